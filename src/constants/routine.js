@@ -1,0 +1,8 @@
+export const ROUTINE_CATEGORIES = [
+  'movement',
+  'medication',
+  'meals',
+  'hydration',
+  'rest',
+  'other',
+];

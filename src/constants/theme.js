@@ -1,0 +1,39 @@
+import palettes from './palettes.json';
+
+// An "accent" is a color token that has a `<token>-tint` background. Each
+// accent reaches 7:1 on its tint, on `surface` and on `page`.
+export const STANDARD_COLORS = palettes.standard;
+export const HIGH_CONTRAST_COLORS = {
+  ...palettes.standard,
+  ...palettes.highContrastOverrides,
+};
+
+export const FONT_FAMILIES = {
+  regular: 'RedditSans-Regular',
+  semibold: 'RedditSans-SemiBold',
+  bold: 'RedditSans-Bold',
+};
+
+export const TEXT_VARIANTS = {
+  display: { fontSize: 46, weight: 'bold', maxScale: 1 },
+  title: { fontSize: 32, weight: 'bold', maxScale: 1.4 },
+  heading: { fontSize: 24, weight: 'bold', maxScale: 1.7 },
+  button: { fontSize: 22, weight: 'bold', maxScale: 1.7 },
+  body: { fontSize: 20, weight: 'regular', maxScale: 2 },
+  detail: { fontSize: 18, weight: 'regular', maxScale: 2 },
+  tab: { fontSize: 15, weight: 'semibold', maxScale: 2 },
+};
+
+export const MAX_TEXT_SCALE = 2;
+export const MAX_CONTENT_WIDTH = 600;
+export const MIN_TARGET_SIZE = 56;
+export const CARD_SHADOW = '0 4px 14px rgba(52, 44, 24, 0.08)';
+
+export const ANIMATION_DURATIONS_MS = {
+  tick: 200,
+  fade: 250,
+  flip: 350,
+  fill: 600,
+};
+export const GENTLE_ANIMATION_SCALE = 2;
+export const GENTLE_DISPLAY_TIME_SCALE = 1.5;

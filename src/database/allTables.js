@@ -1,0 +1,28 @@
+import { insertRows, selectRows } from './rows';
+import { TABLE_NAMES } from './tables';
+
+/** Resolves an object that maps each table name to its records. */
+export const readAllTables = async transaction => {
+  const recordsByTable = {};
+  for (const table of TABLE_NAMES) {
+    recordsByTable[table] = await selectRows(
+      transaction,
+      `SELECT * FROM ${table} ORDER BY rowid`,
+    );
+  }
+  return recordsByTable;
+};
+
+export const clearAllTables = async transaction => {
+  for (const table of [...TABLE_NAMES].reverse()) {
+    await transaction.execute(`DELETE FROM ${table}`);
+  }
+};
+
+/** A table that `recordsByTable` omits ends up empty. */
+export const replaceAllTables = async (transaction, recordsByTable) => {
+  await clearAllTables(transaction);
+  for (const table of TABLE_NAMES) {
+    await insertRows(transaction, table, recordsByTable[table] ?? []);
+  }
+};

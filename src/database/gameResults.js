@@ -1,0 +1,42 @@
+import { GAME_IDS } from '../constants/games';
+import { insertRow, selectRow, selectRows } from './rows';
+
+export const insertGameResult = (transaction, result) =>
+  insertRow(transaction, 'gameResults', result);
+
+/** Resolves each local date that has a completed game. */
+export const listPlayedDates = async transaction => {
+  const rows = await transaction.execute(
+    'SELECT DISTINCT playedDate FROM gameResults WHERE skipped = 0',
+  );
+  return rows.map(row => row.playedDate);
+};
+
+/**
+ * Resolves one row per game. `lastOfferedAt` counts skipped games and
+ * `lastPlayedDate` does not. Both are `null` without a result.
+ */
+export const listGameActivity = transaction =>
+  selectRows(
+    transaction,
+    `SELECT
+       game.value AS gameId,
+       (SELECT max(playedAt) FROM gameResults
+        WHERE gameId = game.value) AS lastOfferedAt,
+       (SELECT playedDate FROM gameResults
+        WHERE gameId = game.value AND NOT skipped
+        ORDER BY playedAt DESC LIMIT 1) AS lastPlayedDate
+     FROM json_each(?) AS game`,
+    [JSON.stringify(GAME_IDS)],
+  );
+
+/** Tells whether a game was completed within a session on `date`. */
+export const hasSessionResult = async (transaction, date) => {
+  const result = await selectRow(
+    transaction,
+    `SELECT id FROM gameResults
+     WHERE skipped = 0 AND playedDate = ? AND sessionId IS NOT NULL LIMIT 1`,
+    [date],
+  );
+  return result !== null;
+};

@@ -1,0 +1,23 @@
+import { insertRow, updateRow } from './rows';
+
+export const insertSession = (transaction, session) =>
+  insertRow(transaction, 'sessions', session);
+
+export const incrementGamesCompleted = (transaction, id) =>
+  transaction.execute(
+    'UPDATE sessions SET gamesCompleted = gamesCompleted + 1 WHERE id = ?',
+    [id],
+  );
+
+export const closeSession = (transaction, id, endedAt) =>
+  updateRow(transaction, 'sessions', id, { endedAt });
+
+/** Ends each open session at its last result, or at its start if it has none. */
+export const closeOpenSessions = transaction =>
+  transaction.execute(
+    `UPDATE sessions
+     SET endedAt = coalesce(
+       (SELECT max(playedAt) FROM gameResults WHERE sessionId = sessions.id),
+       startedAt)
+     WHERE endedAt IS NULL`,
+  );

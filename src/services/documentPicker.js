@@ -1,0 +1,61 @@
+import {
+  errorCodes,
+  isErrorWithCode,
+  keepLocalCopy,
+  pick,
+  saveDocuments,
+  types,
+} from '@react-native-documents/picker';
+import { convertPathToUri, convertUriToPath } from './fileUris';
+
+const translateCancellation = error => {
+  if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
+    return { status: 'canceled' };
+  }
+  throw error;
+};
+
+export const documentPicker = {
+  /**
+   * Resolves `{ status: 'picked', uri, size }` or the status 'canceled'.
+   * `size` is in bytes, or `null` if the provider does not report it.
+   */
+  pickDocument: async () => {
+    try {
+      const [{ uri, size }] = await pick({ type: [types.json] });
+      return { status: 'picked', uri, size };
+    } catch (error) {
+      return translateCancellation(error);
+    }
+  },
+
+  /** Copies a picked document to a temporary file and resolves its path. */
+  copyDocument: async uri => {
+    const [copy] = await keepLocalCopy({
+      files: [{ uri, fileName: 'backup.json' }],
+      destination: 'cachesDirectory',
+    });
+    if (copy.status === 'error') {
+      throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
+    }
+    return convertUriToPath(copy.localUri);
+  },
+
+  /** Saves a copy of the JSON file at `path`. The status is 'saved' or 'canceled'. */
+  saveDocument: async path => {
+    try {
+      const [document] = await saveDocuments({
+        sourceUris: [convertPathToUri(path)],
+        fileName: path.split('/').pop(),
+        mimeType: 'application/json',
+        copy: true,
+      });
+      if (document.error) {
+        throw new Error(`saveDocuments failed: ${document.error}`);
+      }
+      return { status: 'saved' };
+    } catch (error) {
+      return translateCancellation(error);
+    }
+  },
+};

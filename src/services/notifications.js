@@ -1,0 +1,69 @@
+import notifee, {
+  AlarmType,
+  AuthorizationStatus,
+  EventType,
+  RepeatFrequency,
+  TriggerType,
+} from '@notifee/react-native';
+import { Linking, Platform } from 'react-native';
+
+// A trigger replaces the one with the same id, so at most one exists.
+const REMINDER_ID = 'daily-reminder';
+
+const isAuthorized = ({ authorizationStatus }) =>
+  authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+
+export const notifications = {
+  requestPermission: async () =>
+    isAuthorized(await notifee.requestPermission()),
+
+  hasPermission: async () =>
+    isAuthorized(await notifee.getNotificationSettings()),
+
+  /** Repeats daily from `date`, which must be a future `Date`. */
+  scheduleReminder: async ({ title, body, date }) => {
+    const channelId = await notifee.createChannel({
+      id: REMINDER_ID,
+      name: 'Daily reminder',
+      sound: 'default',
+    });
+    await notifee.createTriggerNotification(
+      {
+        id: REMINDER_ID,
+        title,
+        body,
+        android: {
+          channelId,
+          smallIcon: 'ic_notification',
+          pressAction: { id: 'default' },
+        },
+        ios: { sound: 'default' },
+      },
+      {
+        type: TriggerType.TIMESTAMP,
+        timestamp: date.getTime(),
+        repeatFrequency: RepeatFrequency.DAILY,
+        // An inexact alarm needs no permission and does not drift.
+        alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+      },
+    );
+  },
+
+  cancelReminder: () => notifee.cancelTriggerNotification(REMINDER_ID),
+
+  /** Calls `listener` after each delivery, in the background too. Call once. */
+  setDeliveryListener: listener => {
+    const handleEvent = async ({ type }) => {
+      if (type === EventType.DELIVERED) {
+        await listener();
+      }
+    };
+    notifee.onForegroundEvent(handleEvent);
+    notifee.onBackgroundEvent(handleEvent);
+  },
+
+  openSystemSettings: () =>
+    Platform.OS === 'ios'
+      ? Linking.openSettings()
+      : notifee.openNotificationSettings(),
+};

@@ -1,0 +1,19 @@
+import { generatePDF } from 'react-native-html-to-pdf';
+
+export const pdfGenerator = {
+  /**
+   * Resolves the path of a temporary US Letter PDF. On iOS a failed write
+   * resolves too, a failed load never settles, and calls must not overlap.
+   */
+  generatePdf: async html => {
+    const { filePath } = await generatePDF({
+      html,
+      fileName: 'summary',
+      width: 612,
+      height: 792,
+      bgColor: '#FFFFFF',
+      shouldPrintBackgrounds: true,
+    });
+    return filePath;
+  },
+};

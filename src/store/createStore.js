@@ -1,0 +1,17 @@
+import { configureStore } from '@reduxjs/toolkit';
+import dataVersionReducer from './dataVersionSlice';
+import sessionReducer from './sessionSlice';
+import settingsReducer from './settingsSlice';
+
+/** Thunks receive `services` as their third argument. */
+export const createStore = (services, settings) =>
+  configureStore({
+    reducer: {
+      dataVersion: dataVersionReducer,
+      session: sessionReducer,
+      settings: settingsReducer,
+    },
+    preloadedState: { settings },
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({ thunk: { extraArgument: services } }),
+  });

@@ -1,0 +1,73 @@
+// Local values are strings without a time zone: a date is `yyyy-MM-dd`, a time
+// is `HH:mm` and a date-time is `yyyy-MM-ddTHH:mm`. They compare as text.
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
+
+/**
+ * Hermes's `Date` keeps the time zone it started in. A new
+ * `Intl.DateTimeFormat` reads the device's current zone, so none is reused.
+ */
+export const getLocalDateTime = (instant = new Date()) => {
+  const parts = new Intl.DateTimeFormat('en-US', {
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+    hour: '2-digit',
+    minute: '2-digit',
+    hourCycle: 'h23',
+  }).formatToParts(instant);
+  const { year, month, day, hour, minute } = Object.fromEntries(
+    parts.map(({ type, value }) => [type, value]),
+  );
+  return `${year}-${month}-${day}T${hour}:${minute}`;
+};
+
+export const getDatePart = localDateTime => localDateTime.slice(0, 10);
+
+export const getTimePart = localDateTime => localDateTime.slice(11);
+
+export const getLocalDate = instant => getDatePart(getLocalDateTime(instant));
+
+export const getLocalTime = instant => getTimePart(getLocalDateTime(instant));
+
+/** Returns the current instant in the stored form: ISO 8601 in UTC. */
+export const getTimestamp = () => new Date().toISOString();
+
+export const isLocalDate = value =>
+  typeof value === 'string' &&
+  /^\d{4}-\d{2}-\d{2}$/.test(value) &&
+  isValid(parseISO(value));
+
+export const addLocalDays = (localDate, dayCount) =>
+  format(addDays(parseISO(localDate), dayCount), 'yyyy-MM-dd');
+
+export const countDaysBetween = (startDate, endDate) =>
+  differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+
+/** `pattern` is a date-fns format pattern. */
+export const formatLocalDate = (localDate, pattern) =>
+  format(parseISO(localDate), pattern);
+
+/** Returns "January 4", with the year if it differs from `currentDate`'s. */
+export const formatMonthDay = (localDate, currentDate) => {
+  const isCurrentYear = localDate.slice(0, 4) === currentDate.slice(0, 4);
+  return formatLocalDate(localDate, isCurrentYear ? 'MMMM d' : 'MMMM d, yyyy');
+};
+
+/** Returns "Monday, January 4", with the year as in `formatMonthDay`. */
+export const formatFullDate = (localDate, currentDate) =>
+  `${formatLocalDate(localDate, 'EEEE')}, ${formatMonthDay(localDate, currentDate)}`;
+
+/** Returns "today", "yesterday" or the month and day. */
+export const formatPastDate = (localDate, currentDate) => {
+  const elapsedDayCount = countDaysBetween(localDate, currentDate);
+  if (elapsedDayCount === 0) {
+    return 'today';
+  }
+  return elapsedDayCount === 1
+    ? 'yesterday'
+    : formatMonthDay(localDate, currentDate);
+};

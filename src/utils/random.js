@@ -1,0 +1,21 @@
+// `random` returns a number in [0, 1), like `Math.random`.
+
+export const pickItem = (items, random) =>
+  items[Math.floor(random() * items.length)];
+
+/** Returns a Fisher-Yates shuffled copy of `items`. */
+export const shuffleItems = (items, random) => {
+  const shuffled = [...items];
+  for (let index = shuffled.length - 1; index > 0; index--) {
+    const swapIndex = Math.floor(random() * (index + 1));
+    [shuffled[index], shuffled[swapIndex]] = [
+      shuffled[swapIndex],
+      shuffled[index],
+    ];
+  }
+  return shuffled;
+};
+
+/** Returns up to `count` items, drawn without replacement. */
+export const sampleItems = (items, count, random) =>
+  shuffleItems(items, random).slice(0, count);

@@ -1,0 +1,17 @@
+/** Returns "1 person" or "3 people". */
+export const formatCount = (count, singular, plural = `${singular}s`) =>
+  `${count} ${count === 1 ? singular : plural}`;
+
+/** Counts code points, as SQLite's `length()` does. */
+export const countCharacters = text => Array.from(text).length;
+
+/** Joins the non-empty parts of a screen-reader label. */
+export const joinLabelParts = (...parts) => parts.filter(Boolean).join(', ');
+
+/** Returns a copy of `records` in alphabetical order of the text at `key`. */
+export const sortByText = (records, key) => {
+  const collator = new Intl.Collator('en-US', { numeric: true });
+  return [...records].sort((first, second) =>
+    collator.compare(first[key], second[key]),
+  );
+};
