@@ -1,0 +1,10 @@
+import { AppRegistry } from 'react-native';
+import App from './App';
+import { name as appName } from './app.json';
+import './global.css';
+import { createNativeServices } from './src/services';
+
+const services = createNativeServices();
+const Root = () => <App services={services} />;
+
+AppRegistry.registerComponent(appName, () => Root);

@@ -1,0 +1,67 @@
+import { ActivityIndicator } from 'react-native';
+import { useAppearance } from '../context/AppearanceContext';
+import { useCardEdgeStyle } from '../hooks/useCardEdgeStyle';
+import AppPressable from './AppPressable';
+import AppText from './AppText';
+import Icon from './Icon';
+
+const VARIANTS = {
+  primary: { className: 'bg-primary', color: 'surface' },
+  secondary: {
+    className: 'border-2 border-primary bg-surface',
+    color: 'primary',
+  },
+  danger: { className: 'border-2 border-danger bg-surface', color: 'danger' },
+  tinted: { className: 'bg-primary-tint', color: 'primary' },
+  inverse: { className: 'bg-surface', color: 'primary' },
+  raised: { className: 'bg-surface', color: 'foreground' },
+  link: { className: '', color: 'primary' },
+};
+
+/**
+ * A pill button. `accessibilityLabel` replaces `label` for the screen reader.
+ * A busy button shows a spinner and ignores presses.
+ */
+const Button = ({
+  label,
+  accessibilityLabel = label,
+  icon,
+  variant = 'primary',
+  isSmall = false,
+  isBusy = false,
+  className = '',
+  onPress,
+}) => {
+  const { colors, isHighContrast, isStacked } = useAppearance();
+  const edgeStyle = useCardEdgeStyle();
+  const { className: variantClassName, color } = VARIANTS[variant];
+  const hasEdge =
+    variant === 'raised' || (variant === 'tinted' && isHighContrast);
+  const hasIcon = icon && !isBusy && (isSmall || !isStacked);
+
+  return (
+    <AppPressable
+      label={accessibilityLabel}
+      aria-busy={isBusy}
+      disabled={isBusy}
+      onPress={onPress}
+      minHeight={isSmall ? 56 : 64}
+      className={`flex-row items-center justify-center gap-2 rounded-[36px] px-4 py-2 ${variantClassName} ${className}`}
+      style={hasEdge ? edgeStyle : undefined}
+    >
+      {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
+      {hasIcon && <Icon icon={icon} color={color} />}
+      <AppText
+        variant={isSmall ? 'body' : 'button'}
+        weight="bold"
+        maxScale={1.7}
+        color={color}
+        className="shrink text-center"
+      >
+        {label}
+      </AppText>
+    </AppPressable>
+  );
+};
+
+export default Button;

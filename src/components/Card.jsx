@@ -1,0 +1,16 @@
+import { View } from 'react-native';
+import { useCardEdgeStyle } from '../hooks/useCardEdgeStyle';
+
+const Card = ({ isMuted = false, className = '', ...viewProps }) => {
+  const edgeStyle = useCardEdgeStyle();
+
+  return (
+    <View
+      className={`rounded-3xl ${isMuted ? 'bg-inset' : 'bg-surface'} ${className}`}
+      style={edgeStyle}
+      {...viewProps}
+    />
+  );
+};
+
+export default Card;

@@ -1,0 +1,35 @@
+import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
+import AppPressable from './AppPressable';
+import AppText from './AppText';
+import Icon from './Icon';
+
+/** A selectable option. `role` is 'radio' or 'checkbox'. */
+const ChoiceButton = ({
+  label,
+  accessibilityLabel = label,
+  role,
+  textVariant = 'button',
+  isSelected,
+  onPress,
+}) => (
+  <AppPressable
+    role={role}
+    label={accessibilityLabel}
+    aria-checked={isSelected}
+    onPress={onPress}
+    minHeight={64}
+    className={`grow flex-row items-center justify-center gap-1.5 rounded-[18px] border-2 px-1 py-2 ${isSelected ? 'border-primary bg-primary' : 'border-outline bg-surface'}`}
+  >
+    {isSelected && <Icon icon={faCheck} color="surface" size={20} />}
+    <AppText
+      variant={textVariant}
+      weight="bold"
+      color={isSelected ? 'surface' : 'foreground'}
+      className="shrink text-center"
+    >
+      {label}
+    </AppText>
+  </AppPressable>
+);
+
+export default ChoiceButton;

@@ -1,0 +1,44 @@
+import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
+import { useAppearance } from '../context/AppearanceContext';
+import { joinLabelParts } from '../utils/text';
+import AppPressable from './AppPressable';
+import Icon from './Icon';
+import RowText from './RowText';
+
+const CHEVRON = (
+  <Icon icon={faChevronRight} color="foreground-muted" size={22} />
+);
+
+/**
+ * A pressable row for a `Card` or `RowGroup`. As text grows, `leading` drops
+ * out, then `trailing`. A row with `children` passes a `label` that covers them.
+ */
+const ListRow = ({
+  title,
+  detail,
+  label = joinLabelParts(title, detail),
+  leading,
+  trailing = CHEVRON,
+  isLarge = false,
+  onPress,
+  children,
+}) => {
+  const { isStacked, isCompact } = useAppearance();
+
+  return (
+    <AppPressable
+      label={label}
+      onPress={onPress}
+      minHeight={72}
+      className="flex-row items-center gap-3.5 px-4 py-3.5"
+    >
+      {!isStacked && leading}
+      <RowText title={title} detail={detail} isLarge={isLarge}>
+        {children}
+      </RowText>
+      {!isCompact && trailing}
+    </AppPressable>
+  );
+};
+
+export default ListRow;

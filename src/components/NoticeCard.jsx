@@ -1,0 +1,32 @@
+import { View } from 'react-native';
+import { useAppearance } from '../context/AppearanceContext';
+import AppText from './AppText';
+import Card from './Card';
+import Tile from './Tile';
+
+/** An empty or error state: a picture or icon, `message`, then the actions in `children`. */
+const NoticeCard = ({ picture, icon, accent, message, children }) => {
+  const { isCompact } = useAppearance();
+
+  return (
+    <Card className={`gap-4 py-7 ${isCompact ? 'px-4' : 'px-6'}`}>
+      <View className="items-center gap-4">
+        {!isCompact && (
+          <Tile
+            picture={picture}
+            icon={icon}
+            accent={accent}
+            size={picture ? 140 : 88}
+            isRound
+          />
+        )}
+        <AppText variant="button" weight="regular" className="text-center">
+          {message}
+        </AppText>
+      </View>
+      {children}
+    </Card>
+  );
+};
+
+export default NoticeCard;

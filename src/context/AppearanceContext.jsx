@@ -1,0 +1,78 @@
+import { createContext, useContext, useEffect, useMemo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSelector } from 'react-redux';
+import {
+  GENTLE_ANIMATION_SCALE,
+  GENTLE_DISPLAY_TIME_SCALE,
+  HIGH_CONTRAST_COLORS,
+  MAX_CONTENT_WIDTH,
+  MAX_TEXT_SCALE,
+  STANDARD_COLORS,
+} from '../constants/theme';
+import { selectSettings } from '../store/settingsSlice';
+import { useServices } from './ServicesContext';
+
+const AppearanceContext = createContext(null);
+
+/** Returns what the settings, the system and the window size decide together. */
+export const useAppearance = () => useContext(AppearanceContext);
+
+const calculateLayout = (width, height, textScale) => {
+  const isNarrowScreen = width < 360;
+  const gutter = isNarrowScreen ? 12 : 20;
+  const contentWidth = Math.min(width - 2 * gutter, MAX_CONTENT_WIDTH);
+  const unscaledLineWidth = contentWidth / textScale;
+
+  return {
+    contentWidth,
+    isNarrowScreen,
+    isShortScreen: height < 700,
+    // Side-by-side controls stack and decorative tiles drop out.
+    isStacked: unscaledLineWidth < 250,
+    // One long word fills a line, so icons beside text drop out too.
+    isCompact: unscaledLineWidth < 205,
+  };
+};
+
+export const AppearanceProvider = ({ children }) => {
+  const { accessibility } = useServices();
+  const {
+    textScale: appTextScale,
+    highContrast,
+    gentlePace,
+  } = useSelector(selectSettings);
+  const { width, height } = useWindowDimensions();
+  const [system, setSystem] = useState(() => ({
+    fontScale: accessibility.getFontScale(),
+    isScreenReaderEnabled: false,
+    isReduceMotionEnabled: false,
+  }));
+
+  useEffect(
+    () =>
+      accessibility.subscribe(changes =>
+        setSystem(current => ({ ...current, ...changes })),
+      ),
+    [accessibility],
+  );
+
+  const appearance = useMemo(() => {
+    // A system scale below 1 would take text under its minimum size.
+    const textScale = Math.min(
+      appTextScale * Math.max(system.fontScale, 1),
+      MAX_TEXT_SCALE,
+    );
+    return {
+      ...calculateLayout(width, height, textScale),
+      textScale,
+      colors: highContrast ? HIGH_CONTRAST_COLORS : STANDARD_COLORS,
+      isHighContrast: highContrast,
+      animationScale: gentlePace ? GENTLE_ANIMATION_SCALE : 1,
+      displayTimeScale: gentlePace ? GENTLE_DISPLAY_TIME_SCALE : 1,
+      isScreenReaderEnabled: system.isScreenReaderEnabled,
+      isReduceMotionEnabled: system.isReduceMotionEnabled,
+    };
+  }, [appTextScale, highContrast, gentlePace, system, width, height]);
+
+  return <AppearanceContext value={appearance}>{children}</AppearanceContext>;
+};

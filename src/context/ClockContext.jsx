@@ -1,0 +1,51 @@
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useState,
+} from 'react';
+import { useAppStateListener } from '../hooks/useAppStateListener';
+import { getDatePart, getLocalDateTime } from '../utils/dates';
+
+const MS_PER_MINUTE = 60_000;
+
+const DateContext = createContext(null);
+const DateTimeContext = createContext(null);
+
+/** Returns the local date. It changes at midnight. */
+export const useCurrentDate = () => useContext(DateContext);
+
+/** Returns the local date-time. It changes each minute. */
+export const useCurrentDateTime = () => useContext(DateTimeContext);
+
+export const ClockProvider = ({ children }) => {
+  const [dateTime, setDateTime] = useState(() => getLocalDateTime());
+  const refreshDateTime = useCallback(
+    () => setDateTime(getLocalDateTime()),
+    [],
+  );
+
+  useAppStateListener('active', refreshDateTime);
+
+  useEffect(() => {
+    let timer;
+    const scheduleRefresh = () => {
+      timer = setTimeout(
+        () => {
+          refreshDateTime();
+          scheduleRefresh();
+        },
+        MS_PER_MINUTE - (Date.now() % MS_PER_MINUTE),
+      );
+    };
+    scheduleRefresh();
+    return () => clearTimeout(timer);
+  }, [refreshDateTime]);
+
+  return (
+    <DateContext value={getDatePart(dateTime)}>
+      <DateTimeContext value={dateTime}>{children}</DateTimeContext>
+    </DateContext>
+  );
+};

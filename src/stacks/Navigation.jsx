@@ -1,0 +1,25 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useAppearance } from '../context/AppearanceContext';
+import { useServices } from '../context/ServicesContext';
+import RootStack from './RootStack';
+
+const Navigation = () => {
+  const { colors } = useAppearance();
+  const { splashScreen } = useServices();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      colors: { ...DefaultTheme.colors, background: colors.page },
+    }),
+    [colors],
+  );
+
+  return (
+    <NavigationContainer theme={theme} onReady={splashScreen.hide}>
+      <RootStack />
+    </NavigationContainer>
+  );
+};
+
+export default Navigation;

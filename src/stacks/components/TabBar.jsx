@@ -1,0 +1,57 @@
+import { useWindowDimensions, View } from 'react-native';
+import { MAX_CONTENT_WIDTH } from '../../constants/theme';
+import { useAppearance } from '../../context/AppearanceContext';
+import { useCardEdgeStyle } from '../../hooks/useCardEdgeStyle';
+import { TABS } from '../tabDefinitions';
+import TabButton from './TabButton';
+
+const SIDE_MARGIN = 8;
+// The widest word of any tab label at text scale 1, with its spacing.
+const LABEL_WIDTH = 68;
+
+const TabBar = ({ state, navigation, insets }) => {
+  const { isNarrowScreen } = useAppearance();
+  const { width: windowWidth } = useWindowDimensions();
+  const edgeStyle = useCardEdgeStyle();
+  const tabCount = state.routes.length;
+  const width = Math.min(
+    windowWidth - (isNarrowScreen ? 0 : 2 * SIDE_MARGIN),
+    MAX_CONTENT_WIDTH,
+  );
+
+  const handlePress = route => {
+    // The focused tab's stack listens to this event and returns to its first screen.
+    navigation.emit({
+      type: 'tabPress',
+      target: route.key,
+      canPreventDefault: true,
+    });
+    navigation.navigate(route.name);
+  };
+
+  return (
+    <View
+      role="tablist"
+      className={`mt-1.5 flex-row self-center rounded-[32px] bg-surface ${isNarrowScreen ? '' : 'px-1'}`}
+      style={{
+        ...edgeStyle,
+        width,
+        marginBottom: Math.max(insets.bottom, SIDE_MARGIN),
+      }}
+    >
+      {state.routes.map((route, index) => (
+        <TabButton
+          key={route.key}
+          label={TABS[route.name].label}
+          icon={TABS[route.name].icon}
+          textVariant={tabCount > 3 ? 'tab' : 'detail'}
+          maxTextScale={Math.max(1, width / tabCount / LABEL_WIDTH)}
+          isSelected={index === state.index}
+          onPress={() => handlePress(route)}
+        />
+      ))}
+    </View>
+  );
+};
+
+export default TabBar;

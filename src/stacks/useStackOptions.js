@@ -1,0 +1,14 @@
+import { ANIMATION_DURATIONS_MS } from '../constants/theme';
+import { useAppearance } from '../context/AppearanceContext';
+
+/** Returns the screen options that all stacks share. Screens draw their own header. */
+export const useStackOptions = () => {
+  const { animationScale, isReduceMotionEnabled } = useAppearance();
+
+  return {
+    headerShown: false,
+    // iOS applies `animationDuration` to these two animations only.
+    animation: isReduceMotionEnabled ? 'fade' : 'simple_push',
+    animationDuration: ANIMATION_DURATIONS_MS.flip * animationScale,
+  };
+};
