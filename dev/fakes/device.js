@@ -1,0 +1,50 @@
+/**
+ * The state of the simulated phone, shared by all fakes. Tests read and set its
+ * fields, and the preview sets them from query parameters.
+ */
+export const createDevice = overrides => ({
+  // Stored data
+  databaseBytes: undefined,
+  settingsText: undefined,
+  files: new Map(),
+  documentsDirectory: '/documents',
+
+  // System settings
+  fontScale: 1,
+  isScreenReaderEnabled: false,
+  isReduceMotionEnabled: false,
+  hasNotificationPermission: false,
+
+  // Answers of the user or the system
+  grantsNotificationPermission: true,
+  dialerStatus: 'opened',
+  imagePickerStatus: 'picked',
+  saveDocumentStatus: 'saved',
+  // The text of the document to pick. `null` cancels the picker.
+  pickedDocumentText: null,
+  randomSeed: 1,
+
+  // Names of calls that throw or never settle, such as 'fileSystem.copyFile'.
+  // SQL statements are named 'database.read' and 'database.write'.
+  failingCalls: [],
+  pendingCalls: [],
+
+  // Effects of the app
+  announcements: [],
+  focusedElement: null,
+  dialedUrls: [],
+  reminder: null,
+  deliveryListener: null,
+  permissionRequestCount: 0,
+  systemSettingsOpenCount: 0,
+  savedDocuments: [],
+  sharedFiles: [],
+  isSplashVisible: true,
+
+  // Observers
+  onCall: () => {},
+  onStorageChange: () => {},
+  onFileExport: () => {},
+
+  ...overrides,
+});

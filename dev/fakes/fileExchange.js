@@ -1,0 +1,79 @@
+// Fakes of the services through which a file enters or leaves the app.
+import { Buffer } from 'buffer';
+import portraits from '../scenarios/portraits.json';
+import { injectAsyncFaults } from './faults';
+import { getFileBytes, TEMPORARY_DIRECTORY } from './fileSystem';
+
+const writeTemporaryFile = (device, fileName, bytes) => {
+  const path = `${TEMPORARY_DIRECTORY}/${fileName}`;
+  device.files.set(path, bytes);
+  return path;
+};
+
+const exportFile = (device, path) => {
+  const file = {
+    fileName: path.split('/').pop(),
+    text: getFileBytes(device, path).toString(),
+  };
+  device.onFileExport(file);
+  return file;
+};
+
+export const createFakeImagePicker = device =>
+  injectAsyncFaults(device, 'imagePicker', {
+    pickImage: () => {
+      if (device.imagePickerStatus !== 'picked') {
+        return { status: device.imagePickerStatus };
+      }
+      const bytes = Buffer.from(portraits[0], 'base64');
+      return {
+        status: 'picked',
+        path: writeTemporaryFile(
+          device,
+          `picked-${device.files.size}.jpg`,
+          bytes,
+        ),
+      };
+    },
+  });
+
+export const createFakeDocumentPicker = device =>
+  injectAsyncFaults(device, 'documentPicker', {
+    pickDocument: async () => {
+      // The preview sets a promise here, which its file dialog resolves.
+      const text = await device.pickedDocumentText;
+      return text === null
+        ? { status: 'canceled' }
+        : {
+            status: 'picked',
+            uri: 'content://picked',
+            size: Buffer.byteLength(text),
+          };
+    },
+    copyDocument: async () =>
+      writeTemporaryFile(
+        device,
+        'backup.json',
+        Buffer.from(await device.pickedDocumentText),
+      ),
+    saveDocument: path => {
+      if (device.saveDocumentStatus === 'saved') {
+        device.savedDocuments.push(exportFile(device, path));
+      }
+      return { status: device.saveDocumentStatus };
+    },
+  });
+
+/** The generated file holds the HTML itself. */
+export const createFakePdfGenerator = device =>
+  injectAsyncFaults(device, 'pdfGenerator', {
+    generatePdf: html =>
+      writeTemporaryFile(device, 'summary.pdf', Buffer.from(html)),
+  });
+
+export const createFakeShareSheet = device =>
+  injectAsyncFaults(device, 'shareSheet', {
+    sharePdf: path => {
+      device.sharedFiles.push(exportFile(device, path));
+    },
+  });

@@ -1,0 +1,61 @@
+import { Buffer } from 'buffer';
+import { injectAsyncFaults } from './faults';
+
+export const TEMPORARY_DIRECTORY = '/temporary';
+
+/** Returns the file at `path` as a `Buffer`, or throws if it does not exist. */
+export const getFileBytes = (device, path) => {
+  if (!device.files.has(path)) {
+    throw new Error(`ENOENT: no file at path=${path}`);
+  }
+  return Buffer.from(device.files.get(path));
+};
+
+/** `device.files` maps paths to bytes. Like iOS, a copy refuses to overwrite. */
+export const createFakeFileSystem = device => {
+  const getPhotoPath = fileName =>
+    `${device.documentsDirectory}/photos/${fileName}`;
+  const listPaths = prefix =>
+    [...device.files.keys()].filter(path => path.startsWith(prefix));
+  const setFile = (path, bytes) => {
+    device.files.set(path, bytes);
+    device.onStorageChange();
+  };
+  const deleteFile = path => {
+    device.files.delete(path);
+    device.onStorageChange();
+  };
+  const copyFile = (sourcePath, targetPath) => {
+    if (device.files.has(targetPath)) {
+      throw new Error(`EEXIST: a file exists at targetPath=${targetPath}`);
+    }
+    setFile(targetPath, getFileBytes(device, sourcePath));
+  };
+
+  return {
+    getPhotoPath,
+    getTemporaryPath: fileName => `${TEMPORARY_DIRECTORY}/${fileName}`,
+    getPhotoUri: fileName => {
+      const bytes = Buffer.from(device.files.get(getPhotoPath(fileName)) ?? []);
+      return `data:image/jpeg;base64,${bytes.toString('base64')}`;
+    },
+    ...injectAsyncFaults(device, 'fileSystem', {
+      prepareDirectories: () => {},
+      listPhotoNames: () =>
+        listPaths(getPhotoPath('')).map(path => path.split('/').pop()),
+      getFileSize: path => getFileBytes(device, path).length,
+      readFile: (path, encoding) =>
+        getFileBytes(device, path).toString(encoding),
+      writeFile: (path, content, encoding) =>
+        setFile(path, Buffer.from(content, encoding)),
+      copyFile,
+      moveFile: (sourcePath, targetPath) => {
+        copyFile(sourcePath, targetPath);
+        deleteFile(sourcePath);
+      },
+      deleteFile,
+      clearTemporaryFiles: () =>
+        listPaths(TEMPORARY_DIRECTORY).forEach(deleteFile),
+    }),
+  };
+};

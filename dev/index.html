@@ -1,0 +1,37 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Memory Porch</title>
+    <link rel="icon" href="/logo.svg" />
+    <link rel="stylesheet" href="/global.css" />
+    <style>
+      @font-face {
+        font-family: RedditSans-Regular;
+        src: url(/RedditSans-Regular.ttf);
+      }
+      @font-face {
+        font-family: RedditSans-SemiBold;
+        src: url(/RedditSans-SemiBold.ttf);
+      }
+      @font-face {
+        font-family: RedditSans-Bold;
+        src: url(/RedditSans-Bold.ttf);
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+    <script src="/dev/index.bundle"></script>
+  </body>
+</html>

@@ -1,0 +1,49 @@
+import { createLargeScenario } from './large';
+import { createLongestScenario } from './longest';
+import {
+  buildAppointment,
+  buildEmergencyContact,
+  buildGameResult,
+  buildMedication,
+  buildNote,
+  buildObjectPlace,
+  buildPerson,
+  buildRoutineItem,
+} from './records';
+import { createSampleScenario } from './sample';
+
+const createSingleScenario = () => ({
+  records: {
+    people: [buildPerson()],
+    objectPlaces: [buildObjectPlace()],
+    medications: [buildMedication()],
+    appointments: [buildAppointment()],
+    notes: [buildNote()],
+    emergencyContacts: [buildEmergencyContact()],
+    routineItems: [
+      buildRoutineItem({ label: 'Morning pills', category: 'medication' }),
+    ],
+    gameResults: [buildGameResult({ accuracy: 0.8 })],
+  },
+});
+
+const createLevelScenario = level => {
+  const sample = createSampleScenario();
+  const gameLevels = sample.records.gameLevels.map(gameLevel => ({
+    ...gameLevel,
+    level,
+  }));
+  return { ...sample, records: { ...sample.records, gameLevels } };
+};
+
+/** The values of the preview's `scenario` query parameter. */
+export const SCENARIOS = {
+  empty: () => ({}),
+  single: createSingleScenario,
+  sample: createSampleScenario,
+  longest: createLongestScenario,
+  large: createLargeScenario,
+  level1: () => createLevelScenario(1),
+  level10: () => createLevelScenario(10),
+  newerSchema: () => ({ schemaVersion: 999 }),
+};
