@@ -1,0 +1,22 @@
+module.exports = [
+  {
+    name: 'welcome',
+    query: { onboarded: false },
+    run: async app => {
+      await app.checkState('first launch', 'How long each day?');
+      await app.updateDevice({ failingCalls: ['settingsStorage.write'] });
+      await app.pressButton('Start');
+      await app.checkState('failed save', "Couldn't save that");
+    },
+  },
+  {
+    name: 'startup failure',
+    query: { failingCalls: 'database.open' },
+    run: app => app.checkState('message', "Couldn't open your information"),
+  },
+  {
+    name: 'startup newer schema',
+    query: { scenario: 'newerSchema' },
+    run: app => app.checkState('message', 'Please update Memory Porch'),
+  },
+];

@@ -1,0 +1,120 @@
+// Runs in the page. Measures what axe-core does not cover.
+window.findGeometryProblems = ({ isUnscrolled }) => {
+  const { findActiveElements, findOverflowingScrollView, isScrollView } =
+    window.pageHelpers;
+  const MIN_TARGET_SIZE = 56;
+  const TOLERANCE = 1.5;
+  const CONTROL_SELECTOR =
+    'button, input, textarea, [tabindex="0"]:not(:empty)';
+  const problems = [];
+
+  const reportProblem = (rule, element) =>
+    problems.push(
+      `${rule}: ${(element.ariaLabel ?? element.textContent).slice(0, 60)}`,
+    );
+
+  const isWiderThan = (inner, outer) =>
+    inner.left < outer.left - TOLERANCE ||
+    inner.right > outer.right + TOLERANCE;
+
+  const isTallerThan = (inner, outer) =>
+    inner.top < outer.top - TOLERANCE ||
+    inner.bottom > outer.bottom + TOLERANCE;
+
+  /** Returns, for each word, one rectangle per line that the word occupies. */
+  const measureWords = element =>
+    [...element.childNodes]
+      .filter(node => node.nodeType === Node.TEXT_NODE)
+      .flatMap(node =>
+        [...node.data.matchAll(/[^ \n-]+/g)].map(({ 0: word, index }) => {
+          const range = new Range();
+          range.setStart(node, index);
+          range.setEnd(node, index + word.length);
+          return [...range.getClientRects()];
+        }),
+      );
+
+  const overflowsAncestor = (rectangles, element) => {
+    if (element === document.body || isScrollView(element)) {
+      return false;
+    }
+    const bounds = element.getBoundingClientRect();
+    const hasBox = getComputedStyle(element).display !== 'contents';
+    return (
+      (hasBox &&
+        rectangles.some(
+          inner => isWiderThan(inner, bounds) || isTallerThan(inner, bounds),
+        )) ||
+      overflowsAncestor(rectangles, element.parentElement)
+    );
+  };
+
+  const checkText = element => {
+    const words = measureWords(element);
+    if (words.length === 0) {
+      return;
+    }
+    const minFontSize = element.closest('[role="tab"]') ? 15 : 18;
+    if (parseFloat(getComputedStyle(element).fontSize) < minFontSize) {
+      reportProblem('small-text', element);
+    }
+    if (
+      words.some(lines =>
+        lines.some(line => Math.abs(line.top - lines[0].top) > TOLERANCE),
+      )
+    ) {
+      reportProblem('broken-word', element);
+    }
+    // The preview of a long note is the only text that may be cut short.
+    if (
+      element.dataset.testid !== 'note-preview' &&
+      overflowsAncestor(words.flat(), element)
+    ) {
+      reportProblem('clipped-text', element);
+    }
+  };
+
+  const checkControl = element => {
+    if (Math.min(element.offsetWidth, element.offsetHeight) < MIN_TARGET_SIZE) {
+      reportProblem('small-target', element);
+    }
+    if (element.tagName === 'DIV' && !element.role) {
+      reportProblem('missing-role', element);
+    }
+
+    element.scrollIntoView({ block: 'end' });
+    const [tabBar] = findActiveElements('[role="tablist"]');
+    const lowerLimit =
+      tabBar && !tabBar.contains(element)
+        ? tabBar.getBoundingClientRect().top
+        : window.innerHeight;
+    const { bottom } = element.getBoundingClientRect();
+    if (bottom > lowerLimit + TOLERANCE || bottom < MIN_TARGET_SIZE) {
+      reportProblem('unreachable-control', element);
+    }
+  };
+
+  const checkWidth = element => {
+    if (
+      isWiderThan(element.getBoundingClientRect(), {
+        left: 0,
+        right: window.innerWidth,
+      })
+    ) {
+      reportProblem('horizontal-overflow', element);
+    }
+  };
+
+  const scrollView = findOverflowingScrollView();
+  const scrollTop = scrollView?.scrollTop;
+  if (isUnscrolled && scrollView) {
+    reportProblem('unexpected-scroll', scrollView);
+  }
+  findActiveElements('div, button, input, textarea, svg').forEach(checkWidth);
+  findActiveElements(':not(textarea)').forEach(checkText);
+  findActiveElements(CONTROL_SELECTOR).forEach(checkControl);
+  if (scrollView) {
+    scrollView.scrollTop = scrollTop;
+  }
+  return [...new Set(problems)];
+};

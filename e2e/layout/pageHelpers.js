@@ -1,0 +1,34 @@
+// Runs in the page. Defines the queries that the checks and screenshots share.
+window.pageHelpers = (() => {
+  const isInInactiveScreen = element => {
+    const hiddenAncestor = element.closest('[aria-hidden="true"]');
+    return (
+      hiddenAncestor !== null &&
+      (hiddenAncestor.clientWidth === window.innerWidth ||
+        isInInactiveScreen(hiddenAncestor.parentElement))
+    );
+  };
+
+  /** Returns the visible matches in the open dialog, or else in the active screen. */
+  const findActiveElements = selector => {
+    const root = document.querySelector('[aria-modal="true"]') ?? document.body;
+    return [...root.querySelectorAll(selector)].filter(
+      element =>
+        element.checkVisibility({ opacityProperty: true }) &&
+        !isInInactiveScreen(element),
+    );
+  };
+
+  const isScrollView = element =>
+    getComputedStyle(element).overflowY === 'auto';
+
+  /** Returns the scroll view whose content overflows, if there is one. */
+  const findOverflowingScrollView = () =>
+    findActiveElements('div').find(
+      element =>
+        isScrollView(element) &&
+        element.scrollHeight > element.clientHeight + 1,
+    );
+
+  return { findActiveElements, findOverflowingScrollView, isScrollView };
+})();

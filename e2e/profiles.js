@@ -1,0 +1,26 @@
+/** The phones and settings on which the layout test visits every state. */
+const PHONE_PROFILES = [
+  { name: 'standard', viewport: { width: 390, height: 844 }, query: {} },
+  {
+    name: 'contrast',
+    viewport: { width: 360, height: 640 },
+    query: { textScale: 1.6, highContrast: true },
+  },
+  {
+    name: 'smallest',
+    viewport: { width: 320, height: 568 },
+    query: { textScale: 1.6, fontScale: 2 },
+  },
+];
+
+const SCREENSHOT_PROFILES = [
+  ...PHONE_PROFILES,
+  {
+    name: 'medium',
+    viewport: { width: 375, height: 812 },
+    query: { textScale: 1.3 },
+  },
+  { name: 'tablet', viewport: { width: 820, height: 1180 }, query: {} },
+];
+
+module.exports = { PHONE_PROFILES, SCREENSHOT_PROFILES };

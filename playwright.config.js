@@ -1,0 +1,35 @@
+const { defineConfig } = require('@playwright/test');
+const which = require('which');
+
+const port = process.env.PORT ?? '8091';
+const baseURL = `http://127.0.0.1:${port}`;
+
+module.exports = defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: '100%',
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  reporter: 'dot',
+  projects: [
+    { name: 'tests', testMatch: '*.spec.js' },
+    { name: 'screenshots', testMatch: 'screenshots.js' },
+  ],
+  use: {
+    baseURL,
+    actionTimeout: 30_000,
+    timezoneId: 'America/New_York',
+    viewport: { width: 390, height: 844 },
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+    },
+  },
+  webServer: {
+    command: 'node dev/server.js',
+    env: { PORT: port },
+    url: `${baseURL}/dev/index.bundle`,
+    reuseExistingServer: !process.env.CI,
+    timeout: 300_000,
+  },
+});

@@ -1,0 +1,43 @@
+import initSqlJs from 'sql.js';
+import { createFakeServices } from '../dev/fakes';
+import { createDevice } from '../dev/fakes/device';
+import { createStoredData } from '../dev/scenarios/createStoredData';
+import { readAllTables } from '../src/database/allTables';
+import { readSettings } from '../src/operations/settings';
+import { createStore } from '../src/store/createStore';
+
+const sqlJsPromise = initSqlJs();
+
+/**
+ * Returns fake services on a new device. `device` overrides fields of
+ * `createDevice`. The other options form a scenario for `createStoredData`.
+ */
+export const createTestServices = async ({
+  device: overrides,
+  ...scenario
+} = {}) => {
+  const sqlJs = await sqlJsPromise;
+  const device = createDevice({
+    ...(await createStoredData(scenario, sqlJs)),
+    ...overrides,
+  });
+  const services = createFakeServices(device, sqlJs);
+  const readTables = () => services.database.transaction(readAllTables);
+  return { device, services, readTables };
+};
+
+/** Adds an open database and a store, for tests of queries and operations. */
+export const createTestStore = async options => {
+  const context = await createTestServices(options);
+  const { services } = context;
+  await services.database.open();
+  const runQuery = (query, ...parameters) =>
+    services.database.transaction(transaction =>
+      query(transaction, ...parameters),
+    );
+  return {
+    ...context,
+    runQuery,
+    store: createStore(services, readSettings(services)),
+  };
+};
