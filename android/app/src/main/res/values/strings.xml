@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">MemoryPorch</string>
+    <string name="app_name">Memory Porch</string>
 </resources>
