@@ -81,6 +81,7 @@ export const buildRoutineItem = fields => ({
   category: 'movement',
   order: idCount,
   active: true,
+  keepWithDoses: false,
   createdDate: '2025-01-01',
   ...fields,
 });

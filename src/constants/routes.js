@@ -2,6 +2,13 @@ export const ROUTES = {
   WELCOME: 'Welcome',
   TABS: 'Tabs',
 
+  TODAY_TAB: 'TodayTab',
+  GAMES_TAB: 'GamesTab',
+  TOOLS_TAB: 'ToolsTab',
+  PROGRESS_TAB: 'ProgressTab',
+  SETTINGS_TAB: 'SettingsTab',
+  SAFETY_TAB: 'SafetyTab',
+
   // Screens below the tab bar. Each tab can open any of them.
   TODAY: 'Today',
   GAMES: 'Games',

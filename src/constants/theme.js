@@ -15,6 +15,8 @@ export const FONT_FAMILIES = {
 };
 
 export const TEXT_VARIANTS = {
+  digit: { fontSize: 120, weight: 'bold', maxScale: 1 },
+  word: { fontSize: 58, weight: 'bold', maxScale: 1 },
   display: { fontSize: 46, weight: 'bold', maxScale: 1 },
   title: { fontSize: 32, weight: 'bold', maxScale: 1.4 },
   heading: { fontSize: 24, weight: 'bold', maxScale: 1.7 },

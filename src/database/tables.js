@@ -34,7 +34,15 @@ export const COLUMNS_BY_TABLE = {
   appointments: ['id', 'title', 'startsAt', 'place', 'notes'],
   notes: ['id', 'title', 'body', 'updatedAt'],
   emergencyContacts: ['id', 'name', 'relationship', 'phone', 'order'],
-  routineItems: ['id', 'label', 'category', 'order', 'active', 'createdDate'],
+  routineItems: [
+    'id',
+    'label',
+    'category',
+    'order',
+    'active',
+    'keepWithDoses',
+    'createdDate',
+  ],
   routineTicks: ['id', 'itemId', 'date', 'tickedAt'],
   gameLevels: ['gameId', 'level', 'recentAccuracies'],
   sessions: ['id', 'lengthMin', 'startedAt', 'endedAt', 'gamesCompleted'],
@@ -56,6 +64,7 @@ export const TABLE_NAMES = Object.keys(COLUMNS_BY_TABLE);
 /** Stored as 0 or 1. */
 export const BOOLEAN_COLUMNS = [
   'active',
+  'keepWithDoses',
   'showOnToday',
   'skipped',
   'useInGames',

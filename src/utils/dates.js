@@ -3,8 +3,11 @@
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
+import { createRange } from './arrays';
+import { formatTime, padTwoDigits } from './times';
 
 /**
  * Hermes's `Date` keeps the time zone it started in. A new
@@ -36,6 +39,10 @@ export const getLocalTime = instant => getTimePart(getLocalDateTime(instant));
 /** Returns the current instant in the stored form: ISO 8601 in UTC. */
 export const getTimestamp = () => new Date().toISOString();
 
+/** A comparator that sorts `null` first, then the oldest timestamp. */
+export const compareTimestamps = (first, second) =>
+  (first ? Date.parse(first) : 0) - (second ? Date.parse(second) : 0);
+
 export const isLocalDate = value =>
   typeof value === 'string' &&
   /^\d{4}-\d{2}-\d{2}$/.test(value) &&
@@ -46,6 +53,15 @@ export const addLocalDays = (localDate, dayCount) =>
 
 export const countDaysBetween = (startDate, endDate) =>
   differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+
+export const listDatesOfMonth = localDate =>
+  createRange(getDaysInMonth(parseISO(localDate))).map(
+    index => `${localDate.slice(0, 8)}${padTwoDigits(index + 1)}`,
+  );
+
+/** Returns the local time of a stored instant, as "8:05 AM". */
+export const formatTimestampTime = timestamp =>
+  formatTime(getLocalTime(new Date(timestamp)));
 
 /** `pattern` is a date-fns format pattern. */
 export const formatLocalDate = (localDate, pattern) =>

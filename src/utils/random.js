@@ -1,7 +1,6 @@
 // `random` returns a number in [0, 1), like `Math.random`.
 
-export const pickItem = (items, random) =>
-  items[Math.floor(random() * items.length)];
+const pickItem = (items, random) => items[Math.floor(random() * items.length)];
 
 /** Returns a Fisher-Yates shuffled copy of `items`. */
 export const shuffleItems = (items, random) => {
@@ -19,3 +18,13 @@ export const shuffleItems = (items, random) => {
 /** Returns up to `count` items, drawn without replacement. */
 export const sampleItems = (items, count, random) =>
   shuffleItems(items, random).slice(0, count);
+
+/** Returns `length` random items, of which no two adjacent ones are equal. */
+export const createSequence = (items, length, random) => {
+  const sequence = [];
+  while (sequence.length < length) {
+    const candidates = items.filter(item => item !== sequence.at(-1));
+    sequence.push(pickItem(candidates, random));
+  }
+  return sequence;
+};

@@ -1,3 +1,9 @@
+/** More characters than three lines of a tablet hold. */
+export const PREVIEW_LENGTH = 240;
+
+export const createPreview = text =>
+  Array.from(text).slice(0, PREVIEW_LENGTH).join('');
+
 /** Returns "1 person" or "3 people". */
 export const formatCount = (count, singular, plural = `${singular}s`) =>
   `${count} ${count === 1 ? singular : plural}`;

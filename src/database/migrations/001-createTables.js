@@ -77,6 +77,7 @@ export default [
       ('movement', 'medication', 'meals', 'hydration', 'rest', 'other')),
     "order" INTEGER NOT NULL,
     active INTEGER NOT NULL DEFAULT 1 CHECK (active IN (0, 1)),
+    keepWithDoses INTEGER NOT NULL DEFAULT 0 CHECK (keepWithDoses IN (0, 1)),
     createdDate TEXT NOT NULL CHECK (createdDate IS date(createdDate))
   ) STRICT`,
 

@@ -1,0 +1,18 @@
+import { PREVIEW_LENGTH } from '../utils/text';
+import { deleteRow, findRow, saveRow, selectRows } from './rows';
+
+/** Resolves the notes, newest first, with the start of each body as `preview`. */
+export const listNotes = transaction =>
+  selectRows(
+    transaction,
+    `SELECT id, title, substr(body, 1, ${PREVIEW_LENGTH}) AS preview
+     FROM notes ORDER BY updatedAt DESC`,
+  );
+
+export const findNote = (transaction, id) => findRow(transaction, 'notes', id);
+
+export const saveNoteRow = (transaction, note) =>
+  saveRow(transaction, 'notes', note);
+
+export const deleteNoteRow = (transaction, id) =>
+  deleteRow(transaction, 'notes', id);

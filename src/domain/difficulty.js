@@ -1,0 +1,33 @@
+import { MAX_LEVEL, MIN_LEVEL } from '../constants/games';
+import { sumBy } from '../utils/arrays';
+
+const HISTORY_LENGTH = 5;
+const WINDOW_LENGTH = 3;
+const PROMOTION_THRESHOLD = 0.85;
+const DEMOTION_THRESHOLD = 0.5;
+// In floating point, the mean of 0.6, 0.7 and 0.2 is just under 0.5.
+const TOLERANCE = 1e-9;
+
+const calculateLevelChange = accuracies => {
+  if (accuracies.length < WINDOW_LENGTH) {
+    return 0;
+  }
+  const mean =
+    sumBy(accuracies.slice(-WINDOW_LENGTH), accuracy => accuracy) /
+    WINDOW_LENGTH;
+  if (mean >= PROMOTION_THRESHOLD - TOLERANCE) {
+    return 1;
+  }
+  return mean < DEMOTION_THRESHOLD - TOLERANCE ? -1 : 0;
+};
+
+export const applyAccuracy = (gameLevel, accuracy) => {
+  const recentAccuracies = [...gameLevel.recentAccuracies, accuracy].slice(
+    -HISTORY_LENGTH,
+  );
+  const level = gameLevel.level + calculateLevelChange(recentAccuracies);
+  return {
+    level: Math.min(Math.max(level, MIN_LEVEL), MAX_LEVEL),
+    recentAccuracies,
+  };
+};

@@ -1,0 +1,60 @@
+// The time picker's state: `{ hourText, minuteText, meridiem }`, as typed.
+import { convertTo12Hour, convertTo24Hour, padTwoDigits } from '../utils/times';
+
+const MINUTE_STEP = 5;
+
+const parseNumber = (text, maxValue) => {
+  const digits = text.normalize('NFKC').trim();
+  return /^\d{1,2}$/.test(digits) && Number(digits) <= maxValue
+    ? Number(digits)
+    : null;
+};
+
+export const createTimeEntry = localTime => {
+  const { hour, minute, meridiem } = convertTo12Hour(localTime);
+  return { hourText: String(hour), minuteText: padTwoDigits(minute), meridiem };
+};
+
+/** Returns `{ value }`, a local time, or `{ error }`, the message for the user. */
+export const parseTimeEntry = ({ hourText, minuteText, meridiem }) => {
+  const hour = parseNumber(hourText, 23);
+  const minute = parseNumber(minuteText, 59);
+  if (hour === null) {
+    return { error: 'Please enter an hour from 1 to 12.' };
+  }
+  if (minute === null) {
+    return { error: 'Please enter minutes from 0 to 59.' };
+  }
+  return { value: convertTo24Hour({ hour, minute, meridiem }) };
+};
+
+/** An hour that exists only on the 24-hour clock also selects AM or PM. */
+export const typeHour = (entry, hourText) => {
+  const hour = parseNumber(hourText, 23);
+  if (hour > 12) {
+    return { ...entry, hourText, meridiem: 'PM' };
+  }
+  // A single "0" can be the start of "09".
+  return {
+    ...entry,
+    hourText,
+    meridiem: hourText === '00' ? 'AM' : entry.meridiem,
+  };
+};
+
+/** `direction` is 1 or -1. The hour wraps without changing AM or PM. */
+export const stepHour = (entry, direction) => {
+  const hour = parseNumber(entry.hourText, 23) ?? 12;
+  return { ...entry, hourText: String((hour + direction + 12) % 12 || 12) };
+};
+
+/** Moves to the adjacent multiple of five. It wraps without changing the hour. */
+export const stepMinute = (entry, direction) => {
+  const stepCount = (parseNumber(entry.minuteText, 59) ?? 0) / MINUTE_STEP;
+  const nextStepCount =
+    direction > 0 ? Math.floor(stepCount) + 1 : Math.ceil(stepCount) - 1;
+  return {
+    ...entry,
+    minuteText: padTwoDigits((nextStepCount * MINUTE_STEP + 60) % 60),
+  };
+};

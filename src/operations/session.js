@@ -1,0 +1,62 @@
+import { findGameLevel } from '../database/gameLevels';
+import { insertGameResult } from '../database/gameResults';
+import { closeSession, insertSession } from '../database/sessions';
+import { selectSessionGames } from '../domain/sessionSelection';
+import {
+  advanceSession,
+  initializeSession,
+  selectSession,
+} from '../store/sessionSlice';
+import { getLocalDate, getTimestamp } from '../utils/dates';
+import { shuffleItems } from '../utils/random';
+import { commitWrite } from './commitWrite';
+import { loadGameStatuses } from './games';
+
+export const startSession =
+  lengthMin =>
+  async (dispatch, getState, { random }) => {
+    const session = await dispatch(
+      commitWrite(async transaction => {
+        const gameIds = selectSessionGames(
+          await loadGameStatuses(transaction),
+          lengthMin,
+        );
+        const id = await insertSession(transaction, {
+          lengthMin,
+          startedAt: getTimestamp(),
+        });
+        return { id, gameIds: shuffleItems(gameIds, random) };
+      }),
+    );
+    dispatch(initializeSession(session));
+  };
+
+/** Records the current game as skipped, which affects only session selection. */
+export const skipGame = () => async (dispatch, getState) => {
+  const { id: sessionId, gameIds, gameIndex } = selectSession(getState());
+  const gameId = gameIds[gameIndex];
+
+  await dispatch(
+    commitWrite(async transaction => {
+      const { level } = await findGameLevel(transaction, gameId);
+      await insertGameResult(transaction, {
+        gameId,
+        sessionId,
+        level,
+        accuracy: 0,
+        durationSec: 0,
+        playedAt: getTimestamp(),
+        playedDate: getLocalDate(),
+        skipped: true,
+      });
+    }),
+  );
+  dispatch(advanceSession());
+};
+
+export const endSession = () => (dispatch, getState) => {
+  const { id } = selectSession(getState());
+  return dispatch(
+    commitWrite(transaction => closeSession(transaction, id, getTimestamp())),
+  );
+};
