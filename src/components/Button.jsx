@@ -1,9 +1,12 @@
 import { ActivityIndicator } from 'react-native';
+import { TEXT_VARIANTS } from '../constants/theme';
 import { useAppearance } from '../context/AppearanceContext';
 import { useCardEdgeStyle } from '../hooks/useCardEdgeStyle';
 import AppPressable from './AppPressable';
 import AppText from './AppText';
 import Icon from './Icon';
+
+const MAX_LABEL_SCALE = TEXT_VARIANTS.button.maxScale;
 
 const VARIANTS = {
   primary: { className: 'bg-primary', color: 'surface' },
@@ -29,6 +32,7 @@ const Button = ({
   variant = 'primary',
   isSmall = false,
   isBusy = false,
+  maxScale = MAX_LABEL_SCALE,
   className = '',
   onPress,
 }) => {
@@ -54,7 +58,7 @@ const Button = ({
       <AppText
         variant={isSmall ? 'body' : 'button'}
         weight="bold"
-        maxScale={1.7}
+        maxScale={Math.min(maxScale, MAX_LABEL_SCALE)}
         color={color}
         className="shrink text-center"
       >

@@ -1,12 +1,14 @@
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
+import { memo } from 'react';
 import AppPressable from './AppPressable';
 import AppText from './AppText';
 import Icon from './Icon';
 
-/** A selectable option. `role` is 'radio' or 'checkbox'. */
+/** An option that calls `onPress(value)`. `role` is 'radio' or 'checkbox'. */
 const ChoiceButton = ({
   label,
   accessibilityLabel = label,
+  value,
   role,
   textVariant = 'button',
   isSelected,
@@ -16,7 +18,7 @@ const ChoiceButton = ({
     role={role}
     label={accessibilityLabel}
     aria-checked={isSelected}
-    onPress={onPress}
+    onPress={() => onPress(value)}
     minHeight={64}
     className={`grow flex-row items-center justify-center gap-1.5 rounded-[18px] border-2 px-1 py-2 ${isSelected ? 'border-primary bg-primary' : 'border-outline bg-surface'}`}
   >
@@ -32,4 +34,4 @@ const ChoiceButton = ({
   </AppPressable>
 );
 
-export default ChoiceButton;
+export default memo(ChoiceButton);

@@ -27,11 +27,10 @@ const ChoiceGroup = ({
         <ChoiceButton
           key={option.value}
           role="radio"
-          label={option.label}
-          accessibilityLabel={option.accessibilityLabel}
+          {...option}
           textVariant="body"
           isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
+          onPress={onChange}
         />
       ))}
     </Grid>

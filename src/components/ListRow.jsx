@@ -1,4 +1,5 @@
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
+import { View } from 'react-native';
 import { useAppearance } from '../context/AppearanceContext';
 import { joinLabelParts } from '../utils/text';
 import AppPressable from './AppPressable';
@@ -11,7 +12,8 @@ const CHEVRON = (
 
 /**
  * A pressable row for a `Card` or `RowGroup`. As text grows, `leading` drops
- * out, then `trailing`. A row with `children` passes a `label` that covers them.
+ * out, then `trailing`. With `isLeadingEssential`, `leading` moves above the
+ * text instead. A row with `children` passes a `label` that covers them.
  */
 const ListRow = ({
   title,
@@ -20,6 +22,7 @@ const ListRow = ({
   leading,
   trailing = CHEVRON,
   isLarge = false,
+  isLeadingEssential = false,
   onPress,
   children,
 }) => {
@@ -33,9 +36,12 @@ const ListRow = ({
       className="flex-row items-center gap-3.5 px-4 py-3.5"
     >
       {!isStacked && leading}
-      <RowText title={title} detail={detail} isLarge={isLarge}>
-        {children}
-      </RowText>
+      <View className="flex-1 gap-2">
+        {isStacked && isLeadingEssential && leading}
+        <RowText title={title} detail={detail} isLarge={isLarge} className="">
+          {children}
+        </RowText>
+      </View>
       {!isCompact && trailing}
     </AppPressable>
   );

@@ -8,21 +8,21 @@ const styles = StyleSheet.create({ content: { flexGrow: 1 } });
 
 /**
  * A scrolling screen. `footer` is pinned. `header` is pinned until text grows
- * large, then scrolls with the content. `ref` gets `scrollToElement(element)`.
+ * large, then scrolls with the content. `ref` gets two scroll methods.
  */
 const Screen = ({ header, footer, className = '', children, ref }) => {
   const { isStacked, isReduceMotionEnabled } = useAppearance();
   const scrollViewRef = useRef(null);
   const contentRef = useRef(null);
 
+  const scrollToOffset = y => {
+    scrollViewRef.current?.scrollTo({ y, animated: !isReduceMotionEnabled });
+  };
+
   useImperativeHandle(ref, () => ({
+    scrollToTop: () => scrollToOffset(0),
     scrollToElement: element =>
-      element.measureLayout(contentRef.current, (_, y) =>
-        scrollViewRef.current?.scrollTo({
-          y,
-          animated: !isReduceMotionEnabled,
-        }),
-      ),
+      element.measureLayout(contentRef.current, (_, y) => scrollToOffset(y)),
   }));
 
   return (

@@ -1,0 +1,15 @@
+import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
+import { View } from 'react-native';
+import FadeIn from '../../components/FadeIn';
+import Icon from '../../components/Icon';
+
+/** Marks the top right corner of a found card or cell. */
+const CheckBadge = () => (
+  <View className="absolute right-1 top-1">
+    <FadeIn className="h-6 w-6 items-center justify-center rounded-full border border-surface bg-primary">
+      <Icon icon={faCheck} color="surface" size={14} />
+    </FadeIn>
+  </View>
+);
+
+export default CheckBadge;

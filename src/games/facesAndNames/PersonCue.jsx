@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import AppText from '../../components/AppText';
+import Avatar from '../../components/Avatar';
+import { useAppearance } from '../../context/AppearanceContext';
+import BoardArea from '../common/BoardArea';
+
+const MAX_PORTRAIT_SIZE = 280;
+
+/** The photo, or else the initials with the relationship under them. */
+const PersonCue = ({ record: { name, relationship, photoUri } }) => {
+  const { isScreenReaderEnabled } = useAppearance();
+  const [hasPhotoFailed, setHasPhotoFailed] = useState(false);
+  const hasPhoto =
+    photoUri !== null && !hasPhotoFailed && !isScreenReaderEnabled;
+
+  return (
+    <>
+      <BoardArea minHeight={hasPhoto ? 150 : 110}>
+        {({ height }) => (
+          <Avatar
+            name={name}
+            photoUri={hasPhoto ? photoUri : null}
+            size={Math.min(height, MAX_PORTRAIT_SIZE)}
+            onPhotoError={() => setHasPhotoFailed(true)}
+          />
+        )}
+      </BoardArea>
+      {!hasPhoto && relationship !== '' && (
+        <AppText variant="heading" className="text-center">
+          {relationship}
+        </AppText>
+      )}
+    </>
+  );
+};
+
+export default PersonCue;

@@ -1,0 +1,52 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import AppPressable from '../../components/AppPressable';
+import { useAppearance } from '../../context/AppearanceContext';
+import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
+import { joinLabelParts } from '../../utils/text';
+import CardBack from './CardBack';
+import CardFace from './CardFace';
+
+const MemoryCard = ({ card, index, size, isOpen, isMatched, onPress }) => {
+  const { isReduceMotionEnabled } = useAppearance();
+  const isFaceUp = isOpen || isMatched;
+  const progress = useAnimatedNumber(isFaceUp ? 1 : 0, 'flip');
+
+  // The card narrows to its edge, changes sides and widens again.
+  const flipStyle = useAnimatedStyle(() => ({
+    transform: [
+      {
+        scaleX: isReduceMotionEnabled
+          ? 1
+          : Math.abs(Math.cos(progress.get() * Math.PI)),
+      },
+    ],
+  }));
+  const faceStyle = useAnimatedStyle(() => ({
+    opacity: isReduceMotionEnabled
+      ? progress.get()
+      : Math.round(progress.get()),
+  }));
+
+  return (
+    <AppPressable
+      label={joinLabelParts(
+        `Card ${index + 1}`,
+        isFaceUp ? card.name : 'face down',
+        isMatched && 'matched',
+      )}
+      disabled={isMatched}
+      onPress={() => onPress(index)}
+    >
+      <Animated.View style={flipStyle}>
+        <CardBack size={size} />
+        <Animated.View style={[StyleSheet.absoluteFill, faceStyle]}>
+          <CardFace picture={card.picture} size={size} isMatched={isMatched} />
+        </Animated.View>
+      </Animated.View>
+    </AppPressable>
+  );
+};
+
+export default memo(MemoryCard);

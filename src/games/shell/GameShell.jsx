@@ -1,0 +1,143 @@
+import { useCallback, useState } from 'react';
+import QueryError from '../../components/QueryError';
+import Screen from '../../components/Screen';
+import { MIN_LEVEL } from '../../constants/games';
+import { useServices } from '../../context/ServicesContext';
+import { useBackInterceptor } from '../../hooks/useBackInterceptor';
+import { useOperation } from '../../hooks/useOperation';
+import { useQuery } from '../../hooks/useQuery';
+import { loadGameSetup, recordGameResult } from '../../operations/games';
+import { getTimestamp } from '../../utils/dates';
+import { GAMES } from '../registry';
+import GameHeader from './GameHeader';
+import GamePlay from './GamePlay';
+import InstructionsScreen from './InstructionsScreen';
+import ResultScreen from './ResultScreen';
+
+const PRACTICE_POSITION = { label: 'Practice', index: 0, count: 1 };
+
+/**
+ * Runs one game through the stages 'instructions', 'practice', 'play' and
+ * 'result'. `sessionId`, `position`, `nextGameId` and `onSkip` apply in a session.
+ */
+const GameShell = ({
+  gameId,
+  sessionId = null,
+  position,
+  nextGameId,
+  onSkip,
+  onNext,
+  onStop,
+}) => {
+  const game = GAMES[gameId];
+  const { random } = useServices();
+  const loadSetup = useCallback(
+    transaction => loadGameSetup(transaction, gameId),
+    [gameId],
+  );
+  const { data: setup, error, retry } = useQuery(loadSetup);
+  const [runSave] = useOperation(recordGameResult, null);
+  const [stage, setStage] = useState({ name: 'instructions' });
+  const [save, setSave] = useState(null);
+
+  // During play, `GamePlay` turns Android's back into a pause.
+  useBackInterceptor(() => {
+    if (!stage.turns) {
+      onStop();
+    }
+  });
+
+  const saveResult = async result => {
+    setSave({ result, status: 'saving' });
+    const { isSuccess } = await runSave(result);
+    setSave({ result, status: isSuccess ? 'saved' : 'failed' });
+  };
+
+  const handleStart = () =>
+    setStage({
+      name: 'play',
+      level: setup.level,
+      turns: game.createTurns({ ...setup, random }),
+    });
+
+  const handlePractice = () => {
+    const turns = game.createTurns({ level: MIN_LEVEL, random });
+    setStage({
+      name: 'practice',
+      turns: turns.filter(turn => turn.roundIndex === 0),
+    });
+  };
+
+  const handlePracticeEnd = () =>
+    setStage({ name: 'instructions', hasPracticed: true });
+
+  const header = (
+    <GameHeader
+      position={position}
+      action={sessionId ? 'Stop' : 'Back'}
+      onAction={onStop}
+    />
+  );
+
+  if (stage.name === 'practice') {
+    return (
+      <GamePlay
+        game={game}
+        turns={stage.turns}
+        position={PRACTICE_POSITION}
+        onFinish={handlePracticeEnd}
+        onStop={handlePracticeEnd}
+      />
+    );
+  }
+  if (stage.name === 'play') {
+    return (
+      <GamePlay
+        game={game}
+        turns={stage.turns}
+        position={position}
+        onComplete={outcome =>
+          saveResult({
+            ...outcome,
+            gameId,
+            sessionId,
+            level: stage.level,
+            playedAt: getTimestamp(),
+          })
+        }
+        onFinish={() => setStage({ name: 'result' })}
+        onStop={onStop}
+      />
+    );
+  }
+  if (stage.name === 'result') {
+    return (
+      <ResultScreen
+        game={game}
+        nextGame={GAMES[nextGameId]}
+        header={header}
+        score={save.result.score}
+        saveStatus={save.status}
+        onRetry={() => saveResult(save.result)}
+        onNext={onNext}
+      />
+    );
+  }
+  if (!setup) {
+    return (
+      <Screen header={header}>{error && <QueryError onRetry={retry} />}</Screen>
+    );
+  }
+  return (
+    <InstructionsScreen
+      game={game}
+      header={header}
+      hasPracticed={stage.hasPracticed}
+      onStart={handleStart}
+      onPractice={game.unlock ? undefined : handlePractice}
+      onSkip={onSkip}
+    />
+  );
+};
+
+export default GameShell;
