@@ -25,14 +25,14 @@ const openApp = async (page, query = {}) => {
   await page.goto(`/?${new URLSearchParams({ randomSeed: 1, ...query })}`);
   await expect(page.getByRole('heading').first()).toBeVisible();
 
-  const advanceTime = durationMs => page.clock.runFor(durationMs);
+  const advanceTime = durationMs => page.clock.fastForward(durationMs);
 
   const findControl = (role, name) =>
     page.getByRole(role, { name, exact: true });
 
   const pressElement = async locator => {
     await locator.click();
-    await page.clock.fastForward(PRESS_INTERVAL_MS);
+    await advanceTime(PRESS_INTERVAL_MS);
   };
 
   // The last match is the topmost one: a dialog follows the screen under it.

@@ -28,7 +28,7 @@ const runFlow = async (page, flow, profile, handleState) => {
     ).toBeVisible();
     for (const durationMs of SETTLE_STEPS_MS) {
       await waitForPaint(page);
-      await page.clock.fastForward(durationMs);
+      await app.advanceTime(durationMs);
     }
     await waitForPaint(page);
     await handleState(name, options);

@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useAppearance } from '../context/AppearanceContext';
 import { useServices } from '../context/ServicesContext';
+import { useReminderSync } from '../hooks/useReminderSync';
 import RootStack from './RootStack';
 
 const Navigation = () => {
@@ -14,6 +15,8 @@ const Navigation = () => {
     }),
     [colors],
   );
+
+  useReminderSync();
 
   return (
     <NavigationContainer theme={theme} onReady={splashScreen.hide}>

@@ -1,12 +1,25 @@
+import { faBookOpen } from '@fortawesome/free-solid-svg-icons/faBookOpen';
+import { faGear } from '@fortawesome/free-solid-svg-icons/faGear';
+import { Fragment } from 'react';
+import { useSelector } from 'react-redux';
+import LinkRow from '../../components/LinkRow';
 import QueryError from '../../components/QueryError';
+import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import StreakChip from '../../components/StreakChip';
+import { ROUTES } from '../../constants/routes';
 import { useCurrentDateTime } from '../../context/ClockContext';
+import { isPastAppointment } from '../../domain/appointments';
 import { useQuery } from '../../hooks/useQuery';
 import { loadToday } from '../../operations/loadToday';
-import { formatLocalDate, getDatePart, getTimePart } from '../../utils/dates';
+import { selectSettings } from '../../store/settingsSlice';
+import { formatFullDate, getDatePart, getTimePart } from '../../utils/dates';
 import { getDayPeriod } from '../../utils/times';
+import AppointmentCard from '../tools/health/AppointmentCard';
+import DoseSection from './components/DoseSection';
+import RoutineSection from './components/RoutineSection';
+import SessionCard from './components/SessionCard';
 
 const GREETINGS = {
   morning: 'Good morning',
@@ -16,17 +29,52 @@ const GREETINGS = {
 };
 
 const Today = () => {
+  const { simplified, defaultLengthMin } = useSelector(selectSettings);
   const currentDateTime = useCurrentDateTime();
-  const { data, error, retry } = useQuery(loadToday);
+  const { data, error, isLoading, retry } = useQuery(loadToday);
+  const currentDate = getDatePart(currentDateTime);
+  const currentTime = getTimePart(currentDateTime);
+  const nextAppointment = data?.appointments.find(
+    appointment => !isPastAppointment(appointment, currentDateTime),
+  );
 
   return (
     <Screen>
       <ScreenHeader
-        title={GREETINGS[getDayPeriod(getTimePart(currentDateTime))]}
-        subtitle={formatLocalDate(getDatePart(currentDateTime), 'EEEE, MMMM d')}
+        title={GREETINGS[getDayPeriod(currentTime)]}
+        subtitle={formatFullDate(currentDate, currentDate)}
       />
       {error && <QueryError onRetry={retry} />}
-      {data && <StreakChip dayCount={data.streak} className="self-start" />}
+      {data && (
+        // The key closes a question about a tick when its day ends.
+        <Fragment key={currentDate}>
+          <StreakChip dayCount={data.streak} className="self-start" />
+          <SessionCard
+            gameStatuses={data.gameStatuses}
+            defaultLengthMin={defaultLengthMin}
+            isDone={data.isSessionDone}
+            isSimplified={simplified}
+          />
+          {nextAppointment && <AppointmentCard appointment={nextAppointment} />}
+          {data.checklist.doses.length > 0 && (
+            <DoseSection
+              doses={data.checklist.doses}
+              currentTime={currentTime}
+            />
+          )}
+          <RoutineSection checklist={data.checklist} />
+        </Fragment>
+      )}
+      {simplified && !isLoading && (
+        <RowGroup>
+          <LinkRow
+            title="Memory Tools"
+            icon={faBookOpen}
+            route={ROUTES.TOOLS}
+          />
+          <LinkRow title="Settings" icon={faGear} route={ROUTES.SETTINGS} />
+        </RowGroup>
+      )}
     </Screen>
   );
 };

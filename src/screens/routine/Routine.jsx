@@ -1,0 +1,62 @@
+import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
+import Clipboard from 'fluentui-emoji/icons/flat/clipboard.svg';
+import Button from '../../components/Button';
+import ListRow from '../../components/ListRow';
+import ListScreen from '../../components/ListScreen';
+import NoticeCard from '../../components/NoticeCard';
+import QueryError from '../../components/QueryError';
+import ReorderCard from '../../components/ReorderCard';
+import ScreenHeader from '../../components/ScreenHeader';
+import Tile from '../../components/Tile';
+import { ROUTES } from '../../constants/routes';
+import { listRoutineItems } from '../../database/routineItems';
+import { useQuery } from '../../hooks/useQuery';
+import { reorderRoutine } from '../../operations/routine';
+import { CATEGORIES } from './categoryDefinitions';
+
+const Routine = ({ navigation }) => {
+  const { data: items, error, retry } = useQuery(listRoutineItems);
+
+  const openEditor = id =>
+    navigation.navigate(ROUTES.ROUTINE_ITEM_EDITOR, { id });
+
+  const renderItem = (item, index) => {
+    const { label, picture, accent } = CATEGORIES[item.category];
+    return (
+      <ReorderCard
+        name={item.label}
+        items={items}
+        index={index}
+        reorderOperation={reorderRoutine}
+      >
+        <ListRow
+          title={item.label}
+          detail={label}
+          leading={<Tile picture={picture} accent={accent} />}
+          onPress={() => openEditor(item.id)}
+        />
+      </ReorderCard>
+    );
+  };
+
+  const emptyCard = items?.length === 0 && (
+    <NoticeCard
+      picture={Clipboard}
+      message="No items yet. Add something you do each day."
+    />
+  );
+
+  return (
+    <ListScreen
+      header={<ScreenHeader title="Edit routine" />}
+      listHeader={error ? <QueryError onRetry={retry} /> : emptyCard}
+      footer={
+        <Button label="Add item" icon={faPlus} onPress={() => openEditor()} />
+      }
+      items={items}
+      renderItem={renderItem}
+    />
+  );
+};
+
+export default Routine;

@@ -1,0 +1,29 @@
+import ChoiceGroup from '../../../components/ChoiceGroup';
+import FieldFrame from '../../../components/form/FieldFrame';
+import { useFormField } from '../../../components/form/useFormField';
+import { ROUTINE_CATEGORIES } from '../../../constants/routine';
+import { CATEGORIES } from '../categoryDefinitions';
+
+const OPTIONS = ROUTINE_CATEGORIES.map(value => ({
+  value,
+  label: CATEGORIES[value].label,
+}));
+
+const CategoryField = () => {
+  const { value, setValue, error } = useFormField('category');
+
+  return (
+    <FieldFrame name="category" label="Category" error={error}>
+      <ChoiceGroup
+        label="Category"
+        options={OPTIONS}
+        value={value}
+        columnCount={2}
+        minColumnWidth={148}
+        onChange={setValue}
+      />
+    </FieldFrame>
+  );
+};
+
+export default CategoryField;

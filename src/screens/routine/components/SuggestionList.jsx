@@ -1,0 +1,47 @@
+import { faCirclePlus } from '@fortawesome/free-solid-svg-icons/faCirclePlus';
+import Icon from '../../../components/Icon';
+import ListRow from '../../../components/ListRow';
+import RowGroup from '../../../components/RowGroup';
+import Tile from '../../../components/Tile';
+import { useAppearance } from '../../../context/AppearanceContext';
+import { useServices } from '../../../context/ServicesContext';
+import { useOperation } from '../../../hooks/useOperation';
+import { saveRoutineItem } from '../../../operations/routine';
+import { CATEGORIES } from '../categoryDefinitions';
+
+/** One tap adds a suggestion to the routine. */
+const SuggestionList = ({ suggestions, onAdded }) => {
+  const { isCompact } = useAppearance();
+  const { accessibility } = useServices();
+  const [runSave] = useOperation(saveRoutineItem);
+
+  const addSuggestion = async suggestion => {
+    const { isSuccess } = await runSave(suggestion);
+    if (isSuccess) {
+      accessibility.announce(`Added ${suggestion.label}`);
+      onAdded?.();
+    }
+  };
+
+  return (
+    <RowGroup>
+      {suggestions.map(suggestion => {
+        const { picture, accent } = CATEGORIES[suggestion.category];
+        return (
+          <ListRow
+            key={suggestion.category}
+            title={suggestion.label}
+            // Stands in for the plus sign, which drops out at this text size.
+            detail={isCompact ? 'Tap to add' : undefined}
+            label={`Add ${suggestion.label}`}
+            leading={<Tile picture={picture} accent={accent} />}
+            trailing={<Icon icon={faCirclePlus} color="primary" size={38} />}
+            onPress={() => addSuggestion(suggestion)}
+          />
+        );
+      })}
+    </RowGroup>
+  );
+};
+
+export default SuggestionList;

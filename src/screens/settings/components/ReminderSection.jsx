@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import Button from '../../../components/Button';
+import InlineNotice from '../../../components/InlineNotice';
+import ListRow from '../../../components/ListRow';
+import TimePicker from '../../../components/pickers/TimePicker';
+import RowGroup from '../../../components/RowGroup';
+import SwitchRow from '../../../components/SwitchRow';
+import { useOperation } from '../../../hooks/useOperation';
+import {
+  changeReminder,
+  openNotificationSettings,
+} from '../../../operations/reminder';
+import { formatTime } from '../../../utils/times';
+
+const ReminderSection = ({ settings }) => {
+  const [runChange] = useOperation(
+    changeReminder,
+    "Couldn't change the reminder. Please try again.",
+  );
+  const [runOpenSettings] = useOperation(
+    openNotificationSettings,
+    "Couldn't open your phone's settings.",
+  );
+  const [isPickingTime, setIsPickingTime] = useState(false);
+
+  const handleTimeConfirm = reminderTime => {
+    setIsPickingTime(false);
+    runChange({ reminderTime });
+  };
+
+  return (
+    <>
+      <RowGroup>
+        <SwitchRow
+          title="Daily reminder"
+          value={settings.reminderEnabled}
+          onChange={reminderEnabled => runChange({ reminderEnabled })}
+        />
+        {settings.reminderEnabled && (
+          <ListRow
+            title="Reminder time"
+            detail={formatTime(settings.reminderTime)}
+            onPress={() => setIsPickingTime(true)}
+          />
+        )}
+      </RowGroup>
+      {settings.reminderPermissionDenied && (
+        <InlineNotice message="Reminders are off in your phone's settings">
+          <Button
+            label="Open phone settings"
+            variant="secondary"
+            onPress={runOpenSettings}
+          />
+        </InlineNotice>
+      )}
+      {isPickingTime && (
+        <TimePicker
+          initialTime={settings.reminderTime}
+          onConfirm={handleTimeConfirm}
+          onCancel={() => setIsPickingTime(false)}
+        />
+      )}
+    </>
+  );
+};
+
+export default ReminderSection;

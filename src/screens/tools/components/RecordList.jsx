@@ -1,0 +1,74 @@
+import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import Button from '../../../components/Button';
+import Card from '../../../components/Card';
+import ListScreen from '../../../components/ListScreen';
+import NoticeCard from '../../../components/NoticeCard';
+import QueryError from '../../../components/QueryError';
+import Screen from '../../../components/Screen';
+import ScreenHeader from '../../../components/ScreenHeader';
+import { useQuery } from '../../../hooks/useQuery';
+
+/**
+ * A tool's list in its loading, error, empty and filled states.
+ * `renderRecord(record, openEditor)` returns a card's content. If there is a
+ * `renderActions(records)`, its buttons follow the list in place of a pinned "Add".
+ */
+const RecordList = ({
+  tool,
+  query,
+  editorRoute,
+  emptyMessage,
+  renderRecord,
+  renderActions,
+}) => {
+  const navigation = useNavigation();
+  const { data: records, error, retry } = useQuery(query);
+  const header = <ScreenHeader title={tool.title} />;
+  const addButton = (
+    <Button
+      label="Add"
+      icon={faPlus}
+      onPress={() => navigation.navigate(editorRoute)}
+    />
+  );
+
+  if (!records) {
+    return (
+      <Screen header={header}>{error && <QueryError onRetry={retry} />}</Screen>
+    );
+  }
+  if (records.length === 0) {
+    return (
+      <Screen header={header}>
+        <View className="grow justify-center">
+          <NoticeCard
+            picture={tool.picture}
+            accent={tool.accent}
+            message={emptyMessage}
+          >
+            {addButton}
+          </NoticeCard>
+        </View>
+      </Screen>
+    );
+  }
+  return (
+    <ListScreen
+      header={header}
+      footer={!renderActions && addButton}
+      listFooter={renderActions?.(records)}
+      items={records}
+      renderItem={record => (
+        <Card>
+          {renderRecord(record, () =>
+            navigation.navigate(editorRoute, { id: record.id }),
+          )}
+        </Card>
+      )}
+    />
+  );
+};
+
+export default RecordList;

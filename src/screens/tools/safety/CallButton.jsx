@@ -1,0 +1,35 @@
+import { faPhone } from '@fortawesome/free-solid-svg-icons/faPhone';
+import Button from '../../../components/Button';
+import { useOperation } from '../../../hooks/useOperation';
+import { callPhoneNumber } from '../../../operations/contacts';
+import { showPhoneNumberMessage } from '../../../utils/messages';
+
+const CallButton = ({ contact: { name, phone } }) => {
+  const [runCall] = useOperation(callPhoneNumber);
+
+  const handlePress = async () => {
+    const { isSuccess, value: status } = await runCall(phone);
+    if (isSuccess && status !== 'opened') {
+      showPhoneNumberMessage({
+        reason:
+          status === 'unavailable'
+            ? "Calling isn't available on this device"
+            : undefined,
+        contactName: name,
+        phoneNumber: phone,
+      });
+    }
+  };
+
+  return (
+    <Button
+      label="Call"
+      accessibilityLabel={`Call ${name}`}
+      icon={faPhone}
+      className="mx-4 mb-4 h-[72px]"
+      onPress={handlePress}
+    />
+  );
+};
+
+export default CallButton;
