@@ -1,6 +1,25 @@
 import { open } from 'react-native-nitro-sqlite';
 import { DATABASE_DIRECTORY_NAME } from './directories';
 
+const executeStatement = async (transaction, sql, parameters = []) => {
+  const { rows } = await transaction.executeAsync(sql, parameters);
+  return rows._array;
+};
+
+/**
+ * The library does not roll back a failed COMMIT. SQLite can leave that
+ * transaction open, and every later BEGIN would then fail.
+ */
+const commitTransaction = async (connection, transaction) => {
+  try {
+    transaction.commit();
+  } catch (error) {
+    // ROLLBACK rejects if SQLite has already rolled back, as on a full disk.
+    await connection.executeAsync('ROLLBACK').catch(() => {});
+    throw error;
+  }
+};
+
 export const createDatabase = () => {
   let connection;
 
@@ -22,13 +41,13 @@ export const createDatabase = () => {
      * A nested call deadlocks.
      */
     transaction: async callback =>
-      connection.transaction(transaction =>
-        callback({
-          execute: async (sql, parameters = []) => {
-            const { results } = await transaction.executeAsync(sql, parameters);
-            return results;
-          },
-        }),
-      ),
+      connection.transaction(async transaction => {
+        const value = await callback({
+          execute: (sql, parameters) =>
+            executeStatement(transaction, sql, parameters),
+        });
+        await commitTransaction(connection, transaction);
+        return value;
+      }),
   };
 };
