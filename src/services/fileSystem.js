@@ -17,8 +17,30 @@ import {
   PHOTO_DIRECTORY_NAME,
   SETTINGS_DIRECTORY_NAME,
 } from './directories';
+import { convertPathToUri } from './fileUris';
 
 const PHOTO_DIRECTORY = `${DocumentDirectoryPath}/${PHOTO_DIRECTORY_NAME}`;
+
+// On Android these are one directory.
+const TEMPORARY_DIRECTORIES = [
+  ...new Set([CachesDirectoryPath, TemporaryDirectoryPath]),
+];
+
+// The system and other libraries keep files in the same directories, so only
+// entries that match one of these are deleted.
+const TEMPORARY_NAME_PATTERNS = [
+  // Summaries and backups.
+  /\.(pdf|json)$/,
+  // Both pickers name their copies with a UUID.
+  /^(rn_image_picker_lib_temp_)?[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/i,
+  // iOS first copies a picked document to `<bundle id>-Inbox`.
+  /-Inbox$/,
+];
+
+const isTemporaryEntry = ({ name }) =>
+  TEMPORARY_NAME_PATTERNS.some(pattern => pattern.test(name));
+
+const getPhotoPath = fileName => `${PHOTO_DIRECTORY}/${fileName}`;
 
 const deleteFile = async path => {
   if (await exists(path)) {
@@ -27,13 +49,16 @@ const deleteFile = async path => {
 };
 
 export const fileSystem = {
-  getPhotoPath: fileName => `${PHOTO_DIRECTORY}/${fileName}`,
+  getPhotoPath,
 
-  /** Android can share a file only from the cache directory. */
+  /**
+   * Android can share a file only from the cache directory. `fileName` must end
+   * in `.pdf` or `.json` for `clearTemporaryFiles` to delete it.
+   */
   getTemporaryPath: fileName => `${CachesDirectoryPath}/${fileName}`,
 
   /** Returns the URI from which `Image` loads the photo. */
-  getPhotoUri: fileName => `file://${PHOTO_DIRECTORY}/${fileName}`,
+  getPhotoUri: fileName => convertPathToUri(getPhotoPath(fileName)),
 
   /** Creates the data directories and excludes them from iOS backups. */
   prepareDirectories: async () => {
@@ -68,10 +93,10 @@ export const fileSystem = {
 
   /** Deletes exported PDFs, backups and the copies that pickers leave. */
   clearTemporaryFiles: async () => {
-    for (const directory of [CachesDirectoryPath, TemporaryDirectoryPath]) {
-      for (const entry of await readDir(directory)) {
-        await deleteFile(entry.path);
-      }
-    }
+    const listings = await Promise.all(
+      TEMPORARY_DIRECTORIES.map(directory => readDir(directory)),
+    );
+    const entries = listings.flat().filter(isTemporaryEntry);
+    await Promise.all(entries.map(entry => deleteFile(entry.path)));
   },
 };

@@ -1,4 +1,5 @@
-export const convertPathToUri = path => `file://${encodeURI(path)}`;
+export const convertPathToUri = path =>
+  `file://${path.split('/').map(encodeURIComponent).join('/')}`;
 
 export const convertUriToPath = uri =>
   decodeURIComponent(uri.replace(/^file:\/\//, ''));
