@@ -22,7 +22,9 @@ export const documentPicker = {
    */
   pickDocument: async () => {
     try {
-      const [{ uri, size }] = await pick({ type: [types.json] });
+      // An Android provider can label a JSON file as binary or plain text, and
+      // a type filter would then disable it. The caller validates the content.
+      const [{ uri, size }] = await pick({ type: [types.allFiles] });
       return { status: 'picked', uri, size };
     } catch (error) {
       return translateCancellation(error);
