@@ -4,6 +4,7 @@ export const pdfGenerator = {
   /**
    * Resolves the path of a temporary US Letter PDF. On iOS a failed write
    * resolves too, a failed load never settles, and calls must not overlap.
+   * Android ignores `padding`, so `html` must set `@page { margin: 36pt }`.
    */
   generatePdf: async html => {
     const { filePath } = await generatePDF({
@@ -11,6 +12,7 @@ export const pdfGenerator = {
       fileName: 'summary',
       width: 612,
       height: 792,
+      padding: 36,
       bgColor: '#FFFFFF',
       shouldPrintBackgrounds: true,
     });
