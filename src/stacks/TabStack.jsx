@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ROUTES } from '../constants/routes';
 import Games from '../screens/games/Games';
+import DomainProgress from '../screens/progress/DomainProgress';
+import Progress from '../screens/progress/Progress';
 import Settings from '../screens/settings/Settings';
 import Today from '../screens/today/Today';
 import Tools from '../screens/tools/Tools';
@@ -34,6 +36,8 @@ const TabStack = ({ route }) => {
       <Stack.Screen name={ROUTES.HEALTH} component={Health} />
       <Stack.Screen name={ROUTES.NOTES} component={Notes} />
       <Stack.Screen name={ROUTES.SAFETY} component={Safety} />
+      <Stack.Screen name={ROUTES.PROGRESS} component={Progress} />
+      <Stack.Screen name={ROUTES.DOMAIN_PROGRESS} component={DomainProgress} />
       <Stack.Screen name={ROUTES.SETTINGS} component={Settings} />
     </Stack.Navigator>
   );

@@ -1,4 +1,5 @@
 import { faBookOpen } from '@fortawesome/free-solid-svg-icons/faBookOpen';
+import { faChartSimple } from '@fortawesome/free-solid-svg-icons/faChartSimple';
 import { faGear } from '@fortawesome/free-solid-svg-icons/faGear';
 import { faHouse } from '@fortawesome/free-solid-svg-icons/faHouse';
 import { faPhone } from '@fortawesome/free-solid-svg-icons/faPhone';
@@ -21,6 +22,11 @@ export const TABS = {
     icon: faBookOpen,
     firstRoute: ROUTES.TOOLS,
   },
+  [ROUTES.PROGRESS_TAB]: {
+    label: 'Progress',
+    icon: faChartSimple,
+    firstRoute: ROUTES.PROGRESS,
+  },
   [ROUTES.SETTINGS_TAB]: {
     label: 'Settings',
     icon: faGear,
@@ -37,6 +43,7 @@ export const STANDARD_TAB_NAMES = [
   ROUTES.TODAY_TAB,
   ROUTES.GAMES_TAB,
   ROUTES.TOOLS_TAB,
+  ROUTES.PROGRESS_TAB,
   ROUTES.SETTINGS_TAB,
 ];
 

@@ -1,0 +1,59 @@
+import { useCallback } from 'react';
+import AppText from '../../components/AppText';
+import DetailText from '../../components/DetailText';
+import QueryError from '../../components/QueryError';
+import RowGroup from '../../components/RowGroup';
+import Screen from '../../components/Screen';
+import ScreenHeader from '../../components/ScreenHeader';
+import SectionHeader from '../../components/SectionHeader';
+import { DOMAINS } from '../../constants/progress';
+import { SCORE_NOTE } from '../../constants/text';
+import { useQuery } from '../../hooks/useQuery';
+import { loadDomainProgress } from '../../operations/progress';
+import GameRow from '../games/components/GameRow';
+import NoScoreCard from './components/NoScoreCard';
+import ScoreCard from './components/ScoreCard';
+import { describePlayCount } from './labels';
+
+const DomainProgress = ({ route }) => {
+  const { domainId } = route.params;
+  const { name, description, accent } = DOMAINS[domainId];
+  const loadDomain = useCallback(
+    (transaction, currentDate) =>
+      loadDomainProgress(transaction, currentDate, domainId),
+    [domainId],
+  );
+  const { data: progress, error, retry } = useQuery(loadDomain);
+
+  return (
+    <Screen header={<ScreenHeader title={name} />}>
+      <AppText>{description}</AppText>
+      {error && <QueryError onRetry={retry} />}
+      {progress && (
+        <>
+          {progress.score === null ? (
+            <NoScoreCard accent={accent} />
+          ) : (
+            <>
+              <ScoreCard progress={progress} accent={accent} />
+              <DetailText>{SCORE_NOTE}</DetailText>
+            </>
+          )}
+          <SectionHeader title="Games for this score" />
+          <RowGroup>
+            {progress.games.map(game => (
+              <GameRow
+                key={game.gameId}
+                gameId={game.gameId}
+                detail={describePlayCount(game)}
+                isLocked={game.isLocked}
+              />
+            ))}
+          </RowGroup>
+        </>
+      )}
+    </Screen>
+  );
+};
+
+export default DomainProgress;

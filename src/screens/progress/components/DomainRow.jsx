@@ -1,0 +1,55 @@
+import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import AppPressable from '../../../components/AppPressable';
+import AppText from '../../../components/AppText';
+import DetailText from '../../../components/DetailText';
+import Icon from '../../../components/Icon';
+import ProgressBar from '../../../components/ProgressBar';
+import {
+  DOMAINS,
+  MAX_DOMAIN_SCORE,
+  NOT_PLAYED_LABEL,
+} from '../../../constants/progress';
+import { ROUTES } from '../../../constants/routes';
+import { useAppearance } from '../../../context/AppearanceContext';
+import { joinLabelParts } from '../../../utils/text';
+import { describeScore } from '../labels';
+
+/** Opens a domain's chart. `score` is `null` for a domain without a result. */
+const DomainRow = ({ domainId, score }) => {
+  const navigation = useNavigation();
+  const { isCompact } = useAppearance();
+  const { name, accent } = DOMAINS[domainId];
+  const hasScore = score !== null;
+
+  return (
+    <AppPressable
+      label={joinLabelParts(name, describeScore(score))}
+      onPress={() => navigation.navigate(ROUTES.DOMAIN_PROGRESS, { domainId })}
+      minHeight={72}
+      className="flex-row items-center gap-3.5 px-4 py-2.5"
+    >
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row items-end gap-2">
+          <AppText weight="bold" className="flex-1">
+            {name}
+          </AppText>
+          {hasScore && <AppText weight="bold">{score}</AppText>}
+        </View>
+        {hasScore ? (
+          <View className="py-1">
+            <ProgressBar fraction={score / MAX_DOMAIN_SCORE} accent={accent} />
+          </View>
+        ) : (
+          <DetailText>{NOT_PLAYED_LABEL}</DetailText>
+        )}
+      </View>
+      {!isCompact && (
+        <Icon icon={faChevronRight} color="foreground-muted" size={22} />
+      )}
+    </AppPressable>
+  );
+};
+
+export default DomainRow;

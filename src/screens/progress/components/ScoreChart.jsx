@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import DetailText from '../../../components/DetailText';
+import { MAX_DOMAIN_SCORE } from '../../../constants/progress';
+import { useTextStyle } from '../../../hooks/useTextStyle';
+import { describeDailyScores, formatWindowDate } from '../labels';
+import ScorePlot from './ScorePlot';
+
+const HEIGHT = 200;
+const AXIS_SCORES = [MAX_DOMAIN_SCORE, MAX_DOMAIN_SCORE / 2, 0];
+// Larger labels would leave no room for the plot on a narrow phone.
+const MAX_LABEL_SCALE = 1.3;
+
+/** A line chart with its axis labels. `dailyScores` must not be empty. */
+const ScoreChart = ({ dailyScores, startDate, accent }) => {
+  const [plotWidth, setPlotWidth] = useState(0);
+  const { fontSize, lineHeight } = useTextStyle({
+    variant: 'detail',
+    maxScale: MAX_LABEL_SCALE,
+  });
+  // Fits three digits and the gap before the plot.
+  const axisWidth = 2.4 * fontSize;
+
+  return (
+    <View accessible role="img" aria-label={describeDailyScores(dailyScores)}>
+      <View className="flex-row" style={{ height: HEIGHT }}>
+        <View
+          className="items-end justify-between pr-2"
+          style={{ width: axisWidth }}
+        >
+          {AXIS_SCORES.map(score => (
+            <DetailText key={score} maxScale={MAX_LABEL_SCALE}>
+              {score}
+            </DetailText>
+          ))}
+        </View>
+        <View
+          testID="plot-area"
+          className="flex-1"
+          onLayout={event => setPlotWidth(event.nativeEvent.layout.width)}
+        >
+          {plotWidth > 0 && (
+            <ScorePlot
+              dailyScores={dailyScores}
+              startDate={startDate}
+              gridScores={AXIS_SCORES}
+              accent={accent}
+              width={plotWidth}
+              height={HEIGHT}
+              verticalInset={lineHeight / 2}
+            />
+          )}
+        </View>
+      </View>
+      <View className="flex-row gap-2" style={{ marginLeft: axisWidth }}>
+        <DetailText maxScale={MAX_LABEL_SCALE} className="flex-1">
+          {formatWindowDate(startDate)}
+        </DetailText>
+        <DetailText maxScale={MAX_LABEL_SCALE}>Today</DetailText>
+      </View>
+    </View>
+  );
+};
+
+export default ScoreChart;
