@@ -1,0 +1,48 @@
+import { BACKUP_FORMAT, BACKUP_FORMAT_VERSION } from '../../constants/backup';
+import { isLocalDate } from '../../utils/dates';
+import { normalizeSettings } from '../settings';
+import { parseTables } from './parseTables';
+
+const parseContent = content => {
+  if (content?.format !== BACKUP_FORMAT) {
+    return { status: 'wrongFormat' };
+  }
+  const { formatVersion, createdDate } = content;
+  if (
+    Number.isInteger(formatVersion) &&
+    formatVersion > BACKUP_FORMAT_VERSION
+  ) {
+    return { status: 'newerVersion' };
+  }
+  if (
+    formatVersion !== BACKUP_FORMAT_VERSION ||
+    !isLocalDate(createdDate) ||
+    !content.records
+  ) {
+    return { status: 'damaged' };
+  }
+  const { records, damagedTable } = parseTables(content.records);
+  if (damagedTable) {
+    return { status: 'damaged', damagedTable };
+  }
+  const settings = normalizeSettings(content.settings);
+  return { status: 'valid', backup: { createdDate, settings, records } };
+};
+
+/**
+ * Validates the whole text of a backup file. Returns the status 'valid' with the
+ * `backup`, or 'wrongFormat', 'truncated', 'newerVersion' or 'damaged'. If the
+ * damage is within one table, `damagedTable` names it.
+ */
+export const parseBackup = fileText => {
+  // `trim` also removes a byte-order mark.
+  const text = fileText.trim();
+  let content;
+  try {
+    content = JSON.parse(text);
+  } catch {
+    const isTruncated = text === '' || text.includes(`"${BACKUP_FORMAT}"`);
+    return { status: isTruncated ? 'truncated' : 'wrongFormat' };
+  }
+  return parseContent(content);
+};

@@ -1,0 +1,14 @@
+/* global TextEncoder */
+
+export const countUtf8Bytes = text => new TextEncoder().encode(text).length;
+
+export const calculateBase64Length = byteCount => 4 * Math.ceil(byteCount / 3);
+
+/**
+ * Searches for one invalid character. A pattern that repeats over the whole of a
+ * long `value` can overflow the backtracking stack of Hermes.
+ */
+export const isBase64 = value =>
+  typeof value === 'string' &&
+  value.length % 4 === 0 &&
+  !/[^A-Za-z0-9+/]/.test(value.replace(/[=]{1,2}$/, ''));
