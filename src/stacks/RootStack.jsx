@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSelector } from 'react-redux';
 import { ROUTES } from '../constants/routes';
+import RestoreBackup from '../screens/backup/RestoreBackup';
+import SaveBackup from '../screens/backup/SaveBackup';
 import SingleGame from '../screens/games/SingleGame';
 import Routine from '../screens/routine/Routine';
 import RoutineItemEditor from '../screens/routine/RoutineItemEditor';
@@ -63,10 +65,13 @@ const RootStack = () => {
             name={ROUTES.ROUTINE_ITEM_EDITOR}
             component={RoutineItemEditor}
           />
+          <Stack.Screen name={ROUTES.SAVE_BACKUP} component={SaveBackup} />
         </>
       ) : (
         <Stack.Screen name={ROUTES.WELCOME} component={Welcome} />
       )}
+      {/* A restore can start on the welcome card, and it sets `onboarded`. */}
+      <Stack.Screen name={ROUTES.RESTORE_BACKUP} component={RestoreBackup} />
     </Stack.Navigator>
   );
 };

@@ -11,6 +11,7 @@ import { useOperation } from '../../hooks/useOperation';
 import { updateSettings } from '../../operations/settings';
 import { selectSettings } from '../../store/settingsSlice';
 import AboutSection from './components/AboutSection';
+import BackupSection from './components/BackupSection';
 import ComfortSection from './components/ComfortSection';
 import DeleteAllDataButton from './components/DeleteAllDataButton';
 import ReminderSection from './components/ReminderSection';
@@ -47,6 +48,7 @@ const Settings = () => {
           />
         </Card>
       )}
+      <BackupSection lastBackupDate={settings.lastBackupDate} />
       <AboutSection />
       <DeleteAllDataButton />
     </Screen>

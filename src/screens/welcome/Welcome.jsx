@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import Logo from '../../../assets/images/logo.svg';
@@ -10,6 +11,7 @@ import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
 import SessionLengthChoice from '../../components/SessionLengthChoice';
 import SwitchRow from '../../components/SwitchRow';
+import { ROUTES } from '../../constants/routes';
 import { TEXT_SCALES } from '../../constants/settings';
 import { MEDICAL_STATEMENT } from '../../constants/text';
 import { useOperation } from '../../hooks/useOperation';
@@ -17,6 +19,7 @@ import { updateSettings } from '../../operations/settings';
 import { selectSettings } from '../../store/settingsSlice';
 
 const Welcome = () => {
+  const navigation = useNavigation();
   const { defaultLengthMin, textScale } = useSelector(selectSettings);
   const [saveSettings] = useOperation(updateSettings);
 
@@ -60,6 +63,12 @@ const Welcome = () => {
         />
         <DetailText className="p-4">{MEDICAL_STATEMENT}</DetailText>
       </RowGroup>
+      <Button
+        label="Restore a backup"
+        variant="link"
+        isSmall
+        onPress={() => navigation.navigate(ROUTES.RESTORE_BACKUP)}
+      />
     </Screen>
   );
 };
