@@ -3,18 +3,16 @@ import { STANDARD_COLORS as colors } from './theme';
 /**
  * The style sheet of the PDF summary. Android prints it with Chromium and iOS
  * with WebKit, which differ in three ways:
- * - iOS can ignore `@page` margins and use the generator's padding instead.
- *   Body padding holds on both, so it makes the side and first top margins.
+ * - Android applies the `@page` margin, and iOS `pdfGenerator`'s equal padding.
  * - WebKit splits table rows across pages, so rows are blocks.
  * - iOS before 16.4 prints no backgrounds, so only borders and SVG carry color.
  */
 export const SUMMARY_STYLES = `
-@page { margin: 36pt 10pt; }
+@page { margin: 36pt; }
 * { margin: 0; }
 body {
   max-width: 540pt;
   margin: 0 auto;
-  padding: 16pt 30pt 0;
   color: ${colors.foreground};
   font: 18pt/1.2 Helvetica, Roboto, Arial, sans-serif;
   overflow-wrap: break-word;
@@ -38,9 +36,10 @@ h2 span { font-size: 18pt; font-weight: normal; }
 .statistics dd { font-size: 20pt; font-weight: bold; }
 
 .domain { display: flex; align-items: center; padding: 2pt 0; }
-.domain-name { flex: none; width: 175pt; }
+.domain-name { flex: none; width: 180pt; }
 .domain-bar { flex: 1; min-width: 0; height: 18px; overflow: visible; }
 .domain-score { flex: none; width: 44pt; text-align: right; }
+.domain-description { margin-bottom: 7pt; color: ${colors['foreground-muted']}; }
 
 .notice {
   margin-top: 10pt;

@@ -45,15 +45,19 @@ const renderDomain = ({ domainId, score }) => {
   const { name, accent } = DOMAINS[domainId];
   return `
     <div class="domain">
-      <span class="domain-name">${name}</span>
+      <b class="domain-name">${name}</b>
       ${score === null ? NOT_PLAYED_LABEL : renderScore(score, STANDARD_COLORS[accent])}
     </div>`;
 };
 
+const renderDescribedDomain = domainScore => `
+  ${renderDomain(domainScore)}
+  <p class="domain-description">${DOMAINS[domainScore.domainId].description}</p>`;
+
 // The statement stays on the page of the scores, however many medications follow.
-const renderDomainScores = domainScores => `
+const renderDomainScores = (domainScores, { hasDescriptions }) => `
   <h2>Game scores <span>(average accuracy, out of ${MAX_DOMAIN_SCORE})</span></h2>
-  ${domainScores.map(renderDomain).join('')}
+  ${domainScores.map(hasDescriptions ? renderDescribedDomain : renderDomain).join('')}
   <div class="notice">
     <p>${SCORE_NOTE}</p>
     <p>${MEDICAL_STATEMENT}</p>
@@ -75,7 +79,8 @@ const renderMedications = medications => `
 
 /**
  * Returns the PDF summary as a self-contained HTML document. `progress` comes
- * from `loadProgress`. `medications` is `null` to omit that section.
+ * from `loadProgress`. `medications` is `null` to omit that section. It takes
+ * the space of the domain descriptions, so that a short list fits on one page.
  */
 export const createSummaryHtml = ({ progress, medications }) => `<!DOCTYPE html>
 <html lang="en">
@@ -87,7 +92,7 @@ export const createSummaryHtml = ({ progress, medications }) => `<!DOCTYPE html>
   <body>
     ${renderHeader(progress.dateWindow)}
     ${renderStatistics(progress)}
-    ${renderDomainScores(progress.domainScores)}
+    ${renderDomainScores(progress.domainScores, { hasDescriptions: !medications })}
     ${medications ? renderMedications(medications) : ''}
   </body>
 </html>`;
