@@ -1,3 +1,12 @@
+const { subDays } = require('date-fns/subDays');
+
+// The large scenario's history ends yesterday, which then has 30 of 30 days.
+const setClockToYesterday = async app => {
+  const currentTime = await app.page.evaluate(() => Date.now());
+  await app.page.clock.setSystemTime(subDays(currentTime, 1));
+  await app.advanceTime(60_000);
+};
+
 module.exports = [
   {
     name: 'progress empty',
@@ -32,8 +41,9 @@ module.exports = [
     name: 'progress large',
     query: { scenario: 'large' },
     run: async app => {
+      await setClockToYesterday(app);
       await app.openTab('Progress');
-      await app.checkState('overview', 'You played on');
+      await app.checkState('overview', 'You played on 30 of');
       await app.pressButton(/^Memory,/);
       await app.checkState('chart', 'Games for this score');
     },

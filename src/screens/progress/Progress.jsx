@@ -22,7 +22,7 @@ const Progress = () => {
       header={
         <ScreenHeader
           title="Progress"
-          subtitle={`Your last ${WINDOW_DAY_COUNT} days`}
+          subtitle={`Your last ${WINDOW_DAY_COUNT}\u00A0days`}
         />
       }
     >

@@ -6,11 +6,7 @@ import AppText from '../../../components/AppText';
 import DetailText from '../../../components/DetailText';
 import Icon from '../../../components/Icon';
 import ProgressBar from '../../../components/ProgressBar';
-import {
-  DOMAINS,
-  MAX_DOMAIN_SCORE,
-  NOT_PLAYED_LABEL,
-} from '../../../constants/progress';
+import { DOMAINS, MAX_DOMAIN_SCORE } from '../../../constants/progress';
 import { ROUTES } from '../../../constants/routes';
 import { useAppearance } from '../../../context/AppearanceContext';
 import { joinLabelParts } from '../../../utils/text';
@@ -22,6 +18,7 @@ const DomainRow = ({ domainId, score }) => {
   const { isCompact } = useAppearance();
   const { name, accent } = DOMAINS[domainId];
   const hasScore = score !== null;
+  const isScoreInline = hasScore && !isCompact;
 
   return (
     <AppPressable
@@ -35,14 +32,13 @@ const DomainRow = ({ domainId, score }) => {
           <AppText weight="bold" className="flex-1">
             {name}
           </AppText>
-          {hasScore && <AppText weight="bold">{score}</AppText>}
+          {isScoreInline && <AppText weight="bold">{score}</AppText>}
         </View>
-        {hasScore ? (
+        {!isScoreInline && <DetailText>{describeScore(score)}</DetailText>}
+        {hasScore && (
           <View className="py-1">
             <ProgressBar fraction={score / MAX_DOMAIN_SCORE} accent={accent} />
           </View>
-        ) : (
-          <DetailText>{NOT_PLAYED_LABEL}</DetailText>
         )}
       </View>
       {!isCompact && (

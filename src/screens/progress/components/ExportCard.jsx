@@ -16,7 +16,7 @@ const BUSY_LABEL = 'Making your PDF';
 const ERROR_MESSAGE = "Couldn't create the file. Please try again.";
 
 const ExportCard = () => {
-  const { isStacked } = useAppearance();
+  const { isStacked, textScale } = useAppearance();
   const [includesMedications, setIncludesMedications] = useState(false);
   const [runExport, isExporting] = useOperation(exportSummary, ERROR_MESSAGE);
 
@@ -40,7 +40,13 @@ const ExportCard = () => {
   return (
     <Card className="py-4">
       <View className="flex-row items-center gap-3.5 px-4">
-        {!isStacked && <Tile picture={Clipboard} accent="blue" size={72} />}
+        {!isStacked && (
+          <Tile
+            picture={Clipboard}
+            accent="blue"
+            size={textScale > 1 ? 48 : 72}
+          />
+        )}
         <RowText
           title="Share your progress"
           detail="A PDF to print or bring to an appointment"

@@ -3,8 +3,11 @@ import { View } from 'react-native';
 import Icon from '../../../components/Icon';
 import { useAppearance } from '../../../context/AppearanceContext';
 
+const CHECK_WIDTH_FRACTION = 0.048;
+
 const PlayedDayCell = ({ isPlayed }) => {
-  const { isHighContrast } = useAppearance();
+  const { contentWidth, isHighContrast } = useAppearance();
+  const checkSize = Math.round(contentWidth * CHECK_WIDTH_FRACTION);
   const unplayedClassName = isHighContrast
     ? 'border-2 border-outline'
     : 'bg-divider';
@@ -13,7 +16,7 @@ const PlayedDayCell = ({ isPlayed }) => {
     <View
       className={`aspect-square items-center justify-center rounded-lg ${isPlayed ? 'bg-primary' : unplayedClassName}`}
     >
-      {isPlayed && <Icon icon={faCheck} color="surface" size={16} />}
+      {isPlayed && <Icon icon={faCheck} color="surface" size={checkSize} />}
     </View>
   );
 };

@@ -13,7 +13,7 @@ const MAX_LABEL_SCALE = 1.3;
 
 /** A line chart with its axis labels. `dailyScores` must not be empty. */
 const ScoreChart = ({ dailyScores, startDate, accent }) => {
-  const [plotWidth, setPlotWidth] = useState(0);
+  const [width, setWidth] = useState(0);
   const { fontSize, lineHeight } = useTextStyle({
     variant: 'detail',
     maxScale: MAX_LABEL_SCALE,
@@ -22,7 +22,12 @@ const ScoreChart = ({ dailyScores, startDate, accent }) => {
   const axisWidth = 2.4 * fontSize;
 
   return (
-    <View accessible role="img" aria-label={describeDailyScores(dailyScores)}>
+    <View
+      accessible
+      role="img"
+      aria-label={describeDailyScores(dailyScores)}
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+    >
       <View className="flex-row" style={{ height: HEIGHT }}>
         <View
           className="items-end justify-between pr-2"
@@ -34,23 +39,17 @@ const ScoreChart = ({ dailyScores, startDate, accent }) => {
             </DetailText>
           ))}
         </View>
-        <View
-          testID="plot-area"
-          className="flex-1"
-          onLayout={event => setPlotWidth(event.nativeEvent.layout.width)}
-        >
-          {plotWidth > 0 && (
-            <ScorePlot
-              dailyScores={dailyScores}
-              startDate={startDate}
-              gridScores={AXIS_SCORES}
-              accent={accent}
-              width={plotWidth}
-              height={HEIGHT}
-              verticalInset={lineHeight / 2}
-            />
-          )}
-        </View>
+        {width > axisWidth && (
+          <ScorePlot
+            dailyScores={dailyScores}
+            startDate={startDate}
+            gridScores={AXIS_SCORES}
+            accent={accent}
+            width={width - axisWidth}
+            height={HEIGHT}
+            verticalInset={lineHeight / 2}
+          />
+        )}
       </View>
       <View className="flex-row gap-2" style={{ marginLeft: axisWidth }}>
         <DetailText maxScale={MAX_LABEL_SCALE} className="flex-1">

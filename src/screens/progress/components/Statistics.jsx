@@ -6,18 +6,23 @@ import { useColumnCount } from '../../../hooks/useColumnCount';
 import { formatCount } from '../../../utils/text';
 import StatisticCard from './StatisticCard';
 
-const MIN_CARD_WIDTH = 160;
+const MIN_CARD_WIDTH = 165;
 
 const Statistics = ({ sessionCount, streak }) => {
-  const columnCount = useColumnCount(MIN_CARD_WIDTH, 2);
+  const isFullWidth = useColumnCount(MIN_CARD_WIDTH, 2) === 1;
 
   return (
-    <View className={columnCount === 2 ? 'flex-row gap-2' : 'gap-3.5'}>
+    <View className={`gap-2 ${isFullWidth ? '' : 'flex-row'}`}>
       <StatisticCard
         picture={SpiralCalendar}
         text={formatCount(sessionCount, 'session')}
+        isFullWidth={isFullWidth}
       />
-      <StatisticCard picture={Seedling} text={formatStreak(streak)} />
+      <StatisticCard
+        picture={Seedling}
+        text={formatStreak(streak)}
+        isFullWidth={isFullWidth}
+      />
     </View>
   );
 };
