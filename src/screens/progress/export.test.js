@@ -1,0 +1,142 @@
+import { screen } from '@testing-library/react-native';
+import { buildMedication } from '../../../dev/scenarios/records';
+import {
+  advanceTime,
+  openTab,
+  pressButton,
+  pressControl,
+} from '../../../test/actions';
+import { renderApp } from '../../../test/renderApp';
+import { PDF_TIMEOUT_MS } from '../../operations/exportSummary';
+
+const ERROR_MESSAGE = "Couldn't create the file. Please try again.";
+const CHECKBOX_NAME = 'Include my medications';
+const GENERATOR_CALL = 'pdfGenerator.generatePdf';
+
+const openProgress = async device => {
+  const context = await renderApp({
+    device,
+    records: { medications: [buildMedication({ name: 'Metformin' })] },
+  });
+  await openTab('Progress');
+  return context;
+};
+
+test('leaves medications out by default', async () => {
+  const { device } = await openProgress();
+
+  await pressButton('Export summary');
+
+  expect(device.sharedFiles[0].text).not.toContain('Metformin');
+});
+
+test('includes medications when the box is checked', async () => {
+  const { device } = await openProgress();
+  await pressControl('checkbox', CHECKBOX_NAME);
+
+  await pressButton('Export summary');
+
+  expect(device.sharedFiles[0].text).toContain('Metformin');
+});
+
+test('clears the medication box after an export', async () => {
+  await openProgress();
+  await pressControl('checkbox', CHECKBOX_NAME);
+
+  await pressButton('Export summary');
+
+  expect(
+    screen.getByRole('checkbox', { name: CHECKBOX_NAME }),
+  ).not.toBeChecked();
+});
+
+test('shows no message when the share sheet closes', async () => {
+  const { device } = await openProgress();
+
+  await pressButton('Export summary');
+
+  expect(device.sharedFiles).toHaveLength(1);
+  expect(screen.queryByRole('button', { name: 'OK' })).toBeNull();
+});
+
+describe('during an export', () => {
+  const startPendingExport = async device => {
+    const context = await openProgress({
+      ...device,
+      pendingCalls: [GENERATOR_CALL],
+    });
+    await pressButton('Export summary');
+    context.device.pendingCalls = [];
+    return context;
+  };
+
+  test('shows the busy state', async () => {
+    await startPendingExport();
+
+    expect(screen.getByRole('button', { name: 'Making your PDF' })).toBeBusy();
+  });
+
+  test('announces the busy state to a screen reader', async () => {
+    const { device } = await startPendingExport({
+      isScreenReaderEnabled: true,
+    });
+
+    expect(device.announcements).toContain('Making your PDF');
+  });
+
+  test('ignores a second press', async () => {
+    const { device } = await startPendingExport();
+
+    await pressButton('Making your PDF');
+
+    expect(device.sharedFiles).toEqual([]);
+  });
+
+  test('keeps the medication box as it was', async () => {
+    await startPendingExport();
+
+    await pressControl('checkbox', CHECKBOX_NAME);
+
+    expect(
+      screen.getByRole('checkbox', { name: CHECKBOX_NAME }),
+    ).not.toBeChecked();
+  });
+
+  test('shows the error message after the timeout', async () => {
+    const { services } = await startPendingExport();
+    services.logger.logError = jest.fn();
+
+    await advanceTime(PDF_TIMEOUT_MS);
+
+    expect(screen.getByText(ERROR_MESSAGE)).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: 'Export summary' }),
+    ).toBeEnabled();
+  });
+});
+
+test.each([
+  'database.read',
+  GENERATOR_CALL,
+  'fileSystem.moveFile',
+  'shareSheet.sharePdf',
+])('shows the error message when %s fails', async callName => {
+  const { device } = await openProgress();
+  device.failingCalls = [callName];
+
+  await pressButton('Export summary');
+
+  expect(screen.getByText(ERROR_MESSAGE)).toBeOnTheScreen();
+});
+
+test('exports the same content on a retry after a failure', async () => {
+  const { device } = await openProgress({ failingCalls: [GENERATOR_CALL] });
+  await pressControl('checkbox', CHECKBOX_NAME);
+  await pressButton('Export summary');
+  device.failingCalls = [];
+
+  await pressButton('Export summary');
+
+  expect(device.sharedFiles[0].text).toContain('Metformin');
+  expect(screen.queryByText(ERROR_MESSAGE)).toBeNull();
+});
