@@ -1,6 +1,9 @@
 const fixture = require('../../test/fixtures/v1/backup.json');
 
 const BACKUP_TEXT = JSON.stringify(fixture);
+const EMPTY_TABLES = Object.fromEntries(
+  Object.keys(fixture.records).map(table => [table, []]),
+);
 const OVERSIZE_BYTE_COUNT = 31_000_000;
 
 const editBackup = changes => JSON.stringify({ ...fixture, ...changes });
@@ -77,6 +80,7 @@ module.exports = [
         ['truncated', BACKUP_TEXT.slice(0, 500), 'Part of this file'],
         ['newer', editBackup({ formatVersion: 999 }), 'from a newer'],
         ['damaged', editBackup({ records: {} }), 'This backup is damaged.'],
+        ['empty', editBackup({ records: EMPTY_TABLES }), 'only settings'],
       ]) {
         await chooseFile(app, 'Choose another file', text);
         await app.checkState(stateName, expectedText);
@@ -120,11 +124,20 @@ module.exports = [
   },
   {
     name: 'restore from welcome',
-    query: { onboarded: false, pendingCalls: 'fileSystem.writeFile' },
+    query: { onboarded: false },
     run: async app => {
       await app.pressButton('Restore a backup');
       await chooseValidFile(app);
       await app.pressButton('Restore this backup');
+      await app.checkState('restored', 'Your backup is restored.');
+      await app.pressButton('Go to Today');
+      await app.checkState('today', '2 days in a row');
+      await openFromSettings(app, /^Restore a backup/);
+      await chooseValidFile(app);
+      await app.updateDevice({ pendingCalls: ['fileSystem.writeFile'] });
+      await app.pressButton('Restore this backup');
+      await app.pressButton('Continue');
+      await app.pressButton('Replace everything');
       await app.checkState('busy', 'Restoring your backup.');
     },
   },

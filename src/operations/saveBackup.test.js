@@ -1,8 +1,7 @@
-import { buildNote, buildPerson } from '../../dev/scenarios/records';
+import { buildPerson } from '../../dev/scenarios/records';
 import { openBackupText, recordCallNames } from '../../test/backupData';
 import { createTestStore } from '../../test/createTestServices';
 import { MAX_BACKUP_BYTES } from '../constants/backup';
-import { createRange } from '../utils/arrays';
 import { saveBackup } from './saveBackup';
 import { readSettings } from './settings';
 
@@ -94,12 +93,4 @@ test('saves a file just under the limit that opens again', async () => {
 
   const [{ text }] = context.device.savedDocuments;
   expect((await openBackupText(context, text)).status).toBe('valid');
-});
-
-test('measures records against the limit in UTF-8 bytes', async () => {
-  const body = '阿'.repeat(5000);
-  const notes = createRange(2000).map(() => buildNote({ body }));
-  const { store } = await createTestStore({ records: { notes } });
-
-  expect(await store.dispatch(saveBackup(WITH_PHOTOS))).toBe('recordsTooLarge');
 });

@@ -33,10 +33,3 @@ export const summarizeRecords = records =>
       kind,
       text: formatCount(items.length, ...NOUNS_BY_KIND[kind]),
     }));
-
-/** Returns "12 people, 4 medications and 1 note" for a non-empty `summary`. */
-export const formatSummary = summary => {
-  const texts = summary.map(({ text }) => text);
-  const lastText = texts.pop();
-  return texts.length > 0 ? `${texts.join(', ')} and ${lastText}` : lastText;
-};

@@ -6,7 +6,7 @@ import {
   buildRoutineItem,
 } from '../../../dev/scenarios/records';
 import { fillTables } from '../../../test/backupData';
-import { formatSummary, summarizeRecords } from './summarizeRecords';
+import { summarizeRecords } from './summarizeRecords';
 
 test('lists each kind that has records, with its count', () => {
   const records = fillTables({
@@ -14,15 +14,11 @@ test('lists each kind that has records, with its count', () => {
     medications: [buildMedication()],
   });
 
-  expect(formatSummary(summarizeRecords(records))).toBe(
-    '2 people, 1 photo and 1 medication',
-  );
-});
-
-test('formats a single kind without a conjunction', () => {
-  const records = fillTables({ notes: [buildNote()] });
-
-  expect(formatSummary(summarizeRecords(records))).toBe('1 note');
+  expect(summarizeRecords(records)).toEqual([
+    { kind: 'people', text: '2 people' },
+    { kind: 'photos', text: '1 photo' },
+    { kind: 'medications', text: '1 medication' },
+  ]);
 });
 
 test('omits removed routine items and skipped games', () => {

@@ -2,11 +2,12 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useOperation } from '../../hooks/useOperation';
 import { restoreBackup, restoreSettings } from '../../operations/restoreBackup';
-import ChooseFileStep from './components/ChooseFileStep';
 import NoticeScreen from './components/NoticeScreen';
 import PreviewStep from './components/PreviewStep';
 import RestoredStep from './components/RestoredStep';
+import { getFileNotice } from './fileNotices';
 import { RESTORE_NOTICES } from './restoreNotices';
+import { useBackupFile } from './useBackupFile';
 
 const TITLE = 'Restore a backup';
 
@@ -14,7 +15,7 @@ const RestoreBackup = () => {
   const [runRestore, isRestoringAll] = useOperation(restoreBackup, null);
   const [runSettingsRestore, isRestoringSettings] =
     useOperation(restoreSettings);
-  const [openedFile, setOpenedFile] = useState(null);
+  const [file, chooseFile] = useBackupFile();
   const [status, setStatus] = useState('preview');
   const isRestoring = isRestoringAll || isRestoringSettings;
 
@@ -25,12 +26,18 @@ const RestoreBackup = () => {
     // 'failed' says that nothing has changed.
     const runOperation =
       status === 'settingsFailed' ? runSettingsRestore : runRestore;
-    const { isSuccess, value } = await runOperation(openedFile.backup);
+    const { isSuccess, value } = await runOperation(file.backup);
     setStatus(isSuccess ? value : 'failed');
   };
 
-  if (!openedFile) {
-    return <ChooseFileStep title={TITLE} onOpen={setOpenedFile} />;
+  if (file.status !== 'valid') {
+    return (
+      <NoticeScreen
+        title={TITLE}
+        notice={getFileNotice(file)}
+        onPress={chooseFile}
+      />
+    );
   }
   if (isRestoring) {
     return <NoticeScreen title={TITLE} notice={RESTORE_NOTICES.restoring} />;
@@ -39,19 +46,16 @@ const RestoreBackup = () => {
     return (
       <PreviewStep
         title={TITLE}
-        backup={openedFile.backup}
-        lossSummary={openedFile.lossSummary}
+        backup={file.backup}
+        lossSummary={file.lossSummary}
         onConfirm={handleRestore}
-        onDiscard={() => setOpenedFile(null)}
+        onChooseFile={chooseFile}
       />
     );
   }
   if (status === 'restored') {
     return (
-      <RestoredStep
-        title={TITLE}
-        disablesReminder={openedFile.disablesReminder}
-      />
+      <RestoredStep title={TITLE} disablesReminder={file.disablesReminder} />
     );
   }
   return (

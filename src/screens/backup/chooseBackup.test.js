@@ -35,7 +35,6 @@ test('lets the user choose another file from the preview', async () => {
   device.pickedDocumentText = BACKUP_TEXT;
 
   await pressButton('Choose another file');
-  await pressButton('Choose a file');
 
   expect(screen.getByText('6 people')).toBeOnTheScreen();
 });
@@ -53,7 +52,7 @@ test.each([
     buildBackupText({
       records: { medications: [buildMedication({ name: '' })] },
     }),
-    /Its medications couldn't be read/,
+    /The medications in it couldn't be read/,
   ],
   ['too large', BACKUP_TEXT.padEnd(MAX_BACKUP_BYTES + 1), /never over 30 MB/],
 ])('refuses a %s file and names the cause', async (_, text, expectedCause) => {

@@ -7,7 +7,7 @@ import { BACKUP_TILE, PROBLEM_TILE } from './noticeTiles';
 const FILE_NAME_HINT = `Look for a name that starts with “${BACKUP_FILE_PREFIX}.”`;
 
 const LABELS_BY_TABLE = {
-  people: 'people',
+  people: 'list of people',
   objectPlaces: 'objects',
   medications: 'medications',
   doseTicks: 'medication history',
@@ -22,23 +22,26 @@ const LABELS_BY_TABLE = {
 };
 
 const createProblemNotice = (headline, explanation) => ({
-  ...PROBLEM_TILE,
+  tile: PROBLEM_TILE,
   headline,
-  detail: `${explanation} Nothing has been changed.`,
+  paragraphs: [explanation, 'Nothing has been changed.'],
   buttonLabel: 'Choose another file',
 });
 
 const NOTICES = {
   intro: {
-    ...BACKUP_TILE,
+    tile: BACKUP_TILE,
     headline: 'Choose your backup file.',
-    detail: `${FILE_NAME_HINT} You will see what it holds before anything changes.`,
+    paragraphs: [
+      FILE_NAME_HINT,
+      'You will see what it holds before anything changes.',
+    ],
     buttonLabel: 'Choose a file',
   },
   checking: {
-    ...BACKUP_TILE,
+    tile: BACKUP_TILE,
     headline: 'Checking the file.',
-    detail: 'This can take a moment.',
+    paragraphs: ['This can take a moment.'],
     buttonLabel: 'Please wait',
     isBusy: true,
   },
@@ -67,11 +70,11 @@ const NOTICES = {
   },
 };
 
-/** Returns what `NoticeScreen` shows for a state of `ChooseFileStep`. */
+/** Returns what `NoticeScreen` shows for a `file` of `useBackupFile`. */
 export const getFileNotice = ({ status, damagedTable }) =>
   status === 'damaged'
     ? createProblemNotice(
         'This backup is damaged.',
-        `Its ${LABELS_BY_TABLE[damagedTable] ?? 'contents'} couldn't be read.`,
+        `The ${LABELS_BY_TABLE[damagedTable] ?? 'information'} in it couldn't be read.`,
       )
     : NOTICES[status];

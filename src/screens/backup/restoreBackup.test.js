@@ -31,7 +31,9 @@ test('names the stored records that will be lost', async () => {
   await pressButton('Restore this backup');
 
   expect(
-    screen.getByText(/You will lose .* 1 person and 1 game result\./),
+    screen.getByText(
+      'You will lose what is here now:\n1 person\n1 game result',
+    ),
   ).toBeOnTheScreen();
 });
 

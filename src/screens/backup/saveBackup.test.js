@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { buildPerson } from '../../../dev/scenarios/records';
+import { buildNote, buildPerson } from '../../../dev/scenarios/records';
 import { openTab, pressAndroidBack, pressButton } from '../../../test/actions';
 import { renderApp } from '../../../test/renderApp';
 import { MAX_BACKUP_BYTES } from '../../constants/backup';
+import { createRange } from '../../utils/arrays';
 
 const openSaveScreen = async options => {
   const context = await renderApp(options);
@@ -94,4 +95,15 @@ test('saves without photos when they exceed the limit', async () => {
   expect(JSON.parse(device.savedDocuments[0].text).records).toMatchObject({
     people: [{ name: 'Anna Lee', photo: null }],
   });
+});
+
+test('refuses records whose UTF-8 bytes alone exceed the limit', async () => {
+  const body = '阿'.repeat(5000);
+  const notes = createRange(2000).map(() => buildNote({ body }));
+  const { device } = await openSaveScreen({ records: { notes } });
+
+  await pressButton('Choose where to save');
+
+  expect(screen.getByText(/too much for one backup/)).toBeOnTheScreen();
+  expect(device.savedDocuments).toEqual([]);
 });

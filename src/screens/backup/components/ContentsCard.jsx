@@ -33,7 +33,7 @@ const ContentsCard = ({ backup }) => {
   return (
     <RowGroup>
       <Heading ref={headingRef} variant="button" className="p-4">
-        {`Saved on ${formatLocalDate(backup.createdDate, 'MMMM d, yyyy')}`}
+        {`Saved on\n${formatLocalDate(backup.createdDate, 'MMMM d, yyyy')}`}
       </Heading>
       <View className="gap-3 p-4">
         {summary.map(({ kind, text }) => (

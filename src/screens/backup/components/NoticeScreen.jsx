@@ -5,18 +5,22 @@ import Heading from '../../../components/Heading';
 import NoticeCard from '../../../components/NoticeCard';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
+import { TEXT_VARIANTS } from '../../../constants/theme';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+
+// The paragraphs stop growing with the headline, so they stay smaller than it.
+const MAX_PARAGRAPH_SCALE = TEXT_VARIANTS.button.maxScale;
 
 /**
  * One state of saving or restoring: an announced `notice` above one button. A
- * notice has `headline`, `detail`, `buttonLabel`, the tile props of `NoticeCard`
- * and the optional flags `isBusy` and `isBackHidden`.
+ * notice has `headline`, `paragraphs`, `buttonLabel`, the `tile` props of
+ * `NoticeCard` and the optional flags `isBusy` and `isBackHidden`.
  */
 const NoticeScreen = ({ title, notice, onPress }) => {
-  const { headline, detail, buttonLabel, isBusy, isBackHidden, ...tileProps } =
+  const { tile, headline, paragraphs, buttonLabel, isBusy, isBackHidden } =
     notice;
 
-  useAnnouncement(`${headline} ${detail}`);
+  useAnnouncement([headline, ...paragraphs].join(' '));
 
   return (
     // The key makes each notice start scrolled to its top.
@@ -33,12 +37,19 @@ const NoticeScreen = ({ title, notice, onPress }) => {
     >
       <View className="grow justify-center">
         <NoticeCard
-          {...tileProps}
+          {...tile}
           message={<AppText variant="button">{headline}</AppText>}
         >
-          <AppText color="foreground-muted" className="text-center">
-            {detail}
-          </AppText>
+          {paragraphs.map(paragraph => (
+            <AppText
+              key={paragraph}
+              color="foreground-muted"
+              maxScale={MAX_PARAGRAPH_SCALE}
+              className="text-center"
+            >
+              {paragraph}
+            </AppText>
+          ))}
         </NoticeCard>
       </View>
     </Screen>

@@ -5,13 +5,15 @@ import DetailText from '../../../components/DetailText';
 import DoubleConfirmDialog from '../../../components/DoubleConfirmDialog';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
-import { formatSummary } from '../../../domain/backup/summarizeRecords';
 import ContentsCard from './ContentsCard';
 
 const createQuestions = lossSummary => [
   {
-    title: 'Replace what is on this phone?',
-    message: `You will lose what is here now: ${formatSummary(lossSummary)}. The backup takes its place.`,
+    title: 'Replace your data?',
+    message: [
+      'You will lose what is here now:',
+      ...lossSummary.map(({ text }) => text),
+    ].join('\n'),
     confirmLabel: 'Continue',
   },
   {
@@ -22,7 +24,13 @@ const createQuestions = lossSummary => [
 ];
 
 /** Shows `backup` for confirmation. If stored records would be lost, it asks twice more. */
-const PreviewStep = ({ title, backup, lossSummary, onConfirm, onDiscard }) => {
+const PreviewStep = ({
+  title,
+  backup,
+  lossSummary,
+  onConfirm,
+  onChooseFile,
+}) => {
   const [isConfirming, setIsConfirming] = useState(false);
   const hasStoredRecords = lossSummary.length > 0;
 
@@ -46,7 +54,7 @@ const PreviewStep = ({ title, backup, lossSummary, onConfirm, onDiscard }) => {
         label="Choose another file"
         variant="link"
         isSmall
-        onPress={onDiscard}
+        onPress={onChooseFile}
       />
       {isConfirming && (
         <DoubleConfirmDialog
