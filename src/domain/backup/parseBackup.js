@@ -3,6 +3,15 @@ import { isLocalDate } from '../../utils/dates';
 import { normalizeSettings } from '../settings';
 import { parseTables } from './parseTables';
 
+const classifyInvalidJson = text => {
+  if (text !== '' && !text.includes(`"${BACKUP_FORMAT}"`)) {
+    return 'wrongFormat';
+  }
+  // Only the end of a backup closes two objects in a row.
+  const isComplete = /\}[\s,]*\}$/.test(text.slice(-20));
+  return isComplete ? 'damaged' : 'truncated';
+};
+
 const parseContent = content => {
   if (content?.format !== BACKUP_FORMAT) {
     return { status: 'wrongFormat' };
@@ -41,8 +50,7 @@ export const parseBackup = fileText => {
   try {
     content = JSON.parse(text);
   } catch {
-    const isTruncated = text === '' || text.includes(`"${BACKUP_FORMAT}"`);
-    return { status: isTruncated ? 'truncated' : 'wrongFormat' };
+    return { status: classifyInvalidJson(text) };
   }
   return parseContent(content);
 };

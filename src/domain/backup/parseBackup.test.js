@@ -34,6 +34,12 @@ test('reports an empty file as truncated', () => {
   expect(parseBackup('')).toEqual({ status: 'truncated' });
 });
 
+test('reports a complete file with a syntax error as damaged', () => {
+  const text = BACKUP_TEXT.replace('"Anna Lee"', 'Anna Lee');
+
+  expect(parseBackup(text)).toEqual({ status: 'damaged' });
+});
+
 test('reports a newer version whatever its records hold', () => {
   const formatVersion = BACKUP_FORMAT_VERSION + 1;
 

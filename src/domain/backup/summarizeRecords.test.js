@@ -1,7 +1,6 @@
 import {
   buildGameResult,
   buildMedication,
-  buildNote,
   buildPerson,
   buildRoutineItem,
 } from '../../../dev/scenarios/records';
