@@ -13,10 +13,11 @@ const captureListeners = emitter => {
 };
 
 export const appStateListeners = captureListeners(AppState);
-export const backListeners = captureListeners(BackHandler);
+const backListeners = captureListeners(BackHandler);
 
-export const advanceTime = durationMs =>
-  act(() => jest.advanceTimersByTimeAsync(durationMs));
+export const advanceTime = async durationMs => {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+};
 
 export const pressElement = async (element, event) => {
   fireEvent.press(element, event);
@@ -49,3 +50,21 @@ export const pressAndroidBack = async () => {
   });
   await advanceTime(0);
 };
+
+/** Sends the app to the background and resumes it at the ISO 8601 `dateTime`. */
+export const resumeAppAt = async dateTime => {
+  await setAppState('background');
+  jest.setSystemTime(new Date(dateTime));
+  await setAppState('active');
+};
+
+export const openTool = async toolName => {
+  await openTab('Memory Tools');
+  await pressButton(new RegExp(`^${toolName},`));
+};
+
+/** Returns the accessible names of the matching controls, with plain spaces. */
+export const listControlNames = (role, name) =>
+  screen
+    .queryAllByRole(role, { name })
+    .map(control => control.props.accessibilityLabel.replace(/\s/g, ' '));

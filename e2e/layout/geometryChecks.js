@@ -35,7 +35,7 @@ window.findGeometryProblems = ({ isUnscrolled }) => {
       );
 
   const overflowsAncestor = (rectangles, element) => {
-    if (element === document.body || isScrollView(element)) {
+    if (element.matches('body, [aria-modal="true"]') || isScrollView(element)) {
       return false;
     }
     const bounds = element.getBoundingClientRect();

@@ -15,6 +15,13 @@ const selectAccent = initials =>
     sumBy([...initials], letter => letter.codePointAt(0)) % ACCENTS.length
   ];
 
+const selectTextVariant = size => {
+  if (size < 100) {
+    return 'button';
+  }
+  return size < 160 ? 'display' : 'word';
+};
+
 /** A decorative portrait: the photo, or initials if none exists or loads. */
 const Avatar = ({ name, photoUri = null, size = 64, onPhotoError }) => {
   const { colors } = useAppearance();
@@ -46,11 +53,7 @@ const Avatar = ({ name, photoUri = null, size = 64, onPhotoError }) => {
         />
       )}
       {!hasPhoto && initials !== '' && (
-        <AppText
-          variant={size > 100 ? 'display' : 'button'}
-          maxScale={1}
-          color={accent}
-        >
+        <AppText variant={selectTextVariant(size)} maxScale={1} color={accent}>
           {initials}
         </AppText>
       )}

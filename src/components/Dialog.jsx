@@ -26,7 +26,7 @@ const Dialog = ({ title, message, icon, accent, onClose, children }) => {
             className={`gap-3.5 ${isStacked ? 'p-4' : 'p-5'}`}
             onAccessibilityEscape={onClose}
           >
-            <View className="items-center gap-3">
+            <View className="items-center gap-3 pb-1">
               {icon && !isStacked && (
                 <Tile icon={icon} accent={accent} size={76} isRound />
               )}

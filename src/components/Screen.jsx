@@ -14,6 +14,7 @@ const Screen = ({ header, footer, className = '', children, ref }) => {
   const { isStacked, isReduceMotionEnabled } = useAppearance();
   const scrollViewRef = useRef(null);
   const contentRef = useRef(null);
+  const hasPinnedHeader = Boolean(header) && !isStacked;
 
   const scrollToOffset = y => {
     scrollViewRef.current?.scrollTo({ y, animated: !isReduceMotionEnabled });
@@ -26,7 +27,7 @@ const Screen = ({ header, footer, className = '', children, ref }) => {
   }));
 
   return (
-    <ScreenFrame header={!isStacked && header} footer={footer}>
+    <ScreenFrame header={hasPinnedHeader && header} footer={footer}>
       <ScrollView
         ref={scrollViewRef}
         contentContainerStyle={styles.content}
@@ -35,7 +36,7 @@ const Screen = ({ header, footer, className = '', children, ref }) => {
       >
         <ContentColumn
           ref={contentRef}
-          className={`grow gap-3.5 py-3 ${className}`}
+          className={`grow gap-3.5 pb-3 ${hasPinnedHeader ? 'pt-1.5' : 'pt-3'} ${className}`}
         >
           {isStacked && header}
           {children}

@@ -22,7 +22,9 @@ const ScreenFrame = ({ header, footer, children }) => {
         className="flex-1"
         style={{ paddingTop: insets.top, paddingBottom }}
       >
-        {header && <ContentColumn className="pt-3">{header}</ContentColumn>}
+        {header && (
+          <ContentColumn className="pb-1.5 pt-3">{header}</ContentColumn>
+        )}
         {children}
         {footer && (
           <ContentColumn

@@ -42,10 +42,15 @@ export const typeHour = (entry, hourText) => {
   };
 };
 
-/** `direction` is 1 or -1. The hour wraps without changing AM or PM. */
+/** `direction` is 1 or -1. The hour follows the clock, so 11 AM leads to 12 PM. */
 export const stepHour = (entry, direction) => {
-  const hour = parseNumber(entry.hourText, 23) ?? 12;
-  return { ...entry, hourText: String((hour + direction + 12) % 12 || 12) };
+  const hour = (parseNumber(entry.hourText, 23) ?? 0) % 12;
+  const hourOfDay =
+    (hour + (entry.meridiem === 'PM' ? 12 : 0) + direction + 24) % 24;
+  return {
+    ...createTimeEntry(`${padTwoDigits(hourOfDay)}:00`),
+    minuteText: entry.minuteText,
+  };
 };
 
 /** Moves to the adjacent multiple of five. It wraps without changing the hour. */

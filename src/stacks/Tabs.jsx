@@ -1,8 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useSelector } from 'react-redux';
-import { selectSettings } from '../store/settingsSlice';
 import TabBar from './components/TabBar';
-import { SIMPLIFIED_TAB_NAMES, STANDARD_TAB_NAMES } from './tabDefinitions';
+import { TABS } from './tabDefinitions';
 import TabStack from './TabStack';
 
 const Tab = createBottomTabNavigator();
@@ -12,17 +10,16 @@ const SCREEN_OPTIONS = { headerShown: false, popToTopOnBlur: true };
 
 const renderTabBar = tabBarProps => <TabBar {...tabBarProps} />;
 
-const Tabs = () => {
-  const { simplified } = useSelector(selectSettings);
-  const tabNames = simplified ? SIMPLIFIED_TAB_NAMES : STANDARD_TAB_NAMES;
-
-  return (
-    <Tab.Navigator tabBar={renderTabBar} screenOptions={SCREEN_OPTIONS}>
-      {tabNames.map(name => (
-        <Tab.Screen key={name} name={name} component={TabStack} />
-      ))}
-    </Tab.Navigator>
-  );
-};
+/**
+ * Every tab exists in both layouts, and only the bar differs. Switching the
+ * layout therefore leaves the user on the switch that undoes it.
+ */
+const Tabs = () => (
+  <Tab.Navigator tabBar={renderTabBar} screenOptions={SCREEN_OPTIONS}>
+    {Object.keys(TABS).map(name => (
+      <Tab.Screen key={name} name={name} component={TabStack} />
+    ))}
+  </Tab.Navigator>
+);
 
 export default Tabs;

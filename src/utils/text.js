@@ -14,10 +14,14 @@ export const countCharacters = text => Array.from(text).length;
 /** Joins the non-empty parts of a screen-reader label. */
 export const joinLabelParts = (...parts) => parts.filter(Boolean).join(', ');
 
-/** Returns a copy of `records` in alphabetical order of the text at `key`. */
+/** Returns `records` in alphabetical order of the text at `key`, after any leading symbols. */
 export const sortByText = (records, key) => {
   const collator = new Intl.Collator('en-US', { numeric: true });
-  return [...records].sort((first, second) =>
-    collator.compare(first[key], second[key]),
-  );
+  return records
+    .map(record => ({
+      record,
+      text: record[key].replace(/^[^\p{L}\p{N}]+/u, ''),
+    }))
+    .sort((first, second) => collator.compare(first.text, second.text))
+    .map(({ record }) => record);
 };

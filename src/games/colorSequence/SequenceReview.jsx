@@ -4,6 +4,14 @@ import FadeIn from '../../components/FadeIn';
 import CheckBadge from '../common/CheckBadge';
 import PadFace from './PadFace';
 
+// These sizes put two, three or four pads in a row of the smallest phone.
+const selectPadSize = padCount => {
+  if (padCount <= 2) {
+    return 140;
+  }
+  return padCount <= 6 ? 94 : 69;
+};
+
 /** The correct sequence, with a check on each position that `answer` matches. */
 const SequenceReview = ({ sequence, answer }) => (
   <FadeIn isGrowing className="justify-center">
@@ -16,7 +24,7 @@ const SequenceReview = ({ sequence, answer }) => (
           <View>
             <PadFace
               colorName={colorName}
-              size={sequence.length > 6 ? 69 : 94}
+              size={selectPadSize(sequence.length)}
             />
             {answer[index] === colorName && <CheckBadge />}
           </View>

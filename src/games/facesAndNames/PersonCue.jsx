@@ -4,7 +4,8 @@ import Avatar from '../../components/Avatar';
 import { useAppearance } from '../../context/AppearanceContext';
 import BoardArea from '../common/BoardArea';
 
-const MAX_PORTRAIT_SIZE = 280;
+const MAX_PHOTO_SIZE = 280;
+const MAX_INITIALS_SIZE = 190;
 
 /** The photo, or else the initials with the relationship under them. */
 const PersonCue = ({ record: { name, relationship, photoUri } }) => {
@@ -20,7 +21,10 @@ const PersonCue = ({ record: { name, relationship, photoUri } }) => {
           <Avatar
             name={name}
             photoUri={hasPhoto ? photoUri : null}
-            size={Math.min(height, MAX_PORTRAIT_SIZE)}
+            size={Math.min(
+              height,
+              hasPhoto ? MAX_PHOTO_SIZE : MAX_INITIALS_SIZE,
+            )}
             onPhotoError={() => setHasPhotoFailed(true)}
           />
         )}

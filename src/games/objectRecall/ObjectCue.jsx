@@ -9,7 +9,7 @@ const ObjectCue = ({ record }) => {
 
   return (
     <View className="grow items-center justify-center gap-2 rounded-3xl bg-teal-tint p-4">
-      {!isShortScreen && !isStacked && <Picture source={House} size={64} />}
+      {!isShortScreen && !isStacked && <Picture source={House} size={88} />}
       <AppText variant="title" color="teal" className="text-center">
         {record.item}
       </AppText>

@@ -1,5 +1,5 @@
 import { faPlay } from '@fortawesome/free-solid-svg-icons/faPlay';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import FadeIn from '../../components/FadeIn';
@@ -8,6 +8,10 @@ import Screen from '../../components/Screen';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useAccessibilityFocus } from '../../hooks/useAccessibilityFocus';
 import InstructionList from './InstructionList';
+
+const styles = StyleSheet.create({
+  enlarged: { transform: [{ scale: 1.15 }] },
+});
 
 /** `onPractice` and `onSkip` are absent where the choice does not apply. */
 const InstructionsScreen = ({
@@ -32,7 +36,9 @@ const InstructionsScreen = ({
           className={`items-center justify-center rounded-3xl ${isShortScreen ? 'h-32' : 'max-h-64 min-h-40 grow'}`}
           style={{ backgroundColor: colors[`${game.accent}-tint`] }}
         >
-          <game.Miniature />
+          <View style={isShortScreen ? undefined : styles.enlarged}>
+            <game.Miniature />
+          </View>
         </View>
         <Heading ref={titleRef} variant="title">
           {game.name}

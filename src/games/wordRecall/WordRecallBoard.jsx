@@ -12,7 +12,7 @@ const getFeedbackProps = (wasShown, wasChosen) => {
   }
   return wasChosen
     ? { tone: 'correct', caption: 'You found it' }
-    : { tone: 'plain', caption: 'Also in the list' };
+    : { tone: 'plain', caption: 'In the list' };
 };
 
 const WordRecallBoard = ({

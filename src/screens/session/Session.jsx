@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import GameShell from '../../games/shell/GameShell';
+import { useBackgroundOperation } from '../../hooks/useBackgroundOperation';
 import { useOperation } from '../../hooks/useOperation';
 import { endSession, skipGame } from '../../operations/session';
 import {
@@ -14,8 +15,7 @@ const Session = ({ navigation }) => {
   const dispatch = useDispatch();
   const { id, gameIds, gameIndex, scoresByGameId } = useSelector(selectSession);
   const [runSkipGame] = useOperation(skipGame);
-  // No message: the next launch closes a session that is still open.
-  const [runEndSession] = useOperation(endSession, null);
+  const runEndSession = useBackgroundOperation(endSession);
   const isOver = gameIndex >= gameIds.length;
   const hasScores = Object.keys(scoresByGameId).length > 0;
 

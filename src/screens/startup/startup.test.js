@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { buildGameResult } from '../../../dev/scenarios/records';
-import { pressButton } from '../../../test/actions';
+import { buildGameResult, buildPerson } from '../../../dev/scenarios/records';
+import { openTool, pressButton } from '../../../test/actions';
+import { createTestStore } from '../../../test/createTestServices';
 import { renderApp } from '../../../test/renderApp';
+import { deleteUnusedPhotos } from '../../operations/deleteUnusedPhotos';
 
 const FAILING_DEVICE = { failingCalls: ['database.open'] };
 
@@ -43,4 +45,81 @@ test('refuses a newer schema and leaves the database unchanged', async () => {
   expect(
     Buffer.compare(await services.database.exportBytes(), device.databaseBytes),
   ).toBe(0);
+});
+
+test('unreadable settings fall back to defaults and keep the records', async () => {
+  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+  await renderApp({
+    device: { settingsText: '{"textSca' },
+    records: { gameResults: [buildGameResult()] },
+  });
+
+  await pressButton('Start');
+
+  expect(screen.getByText('1 day')).toBeOnTheScreen();
+});
+
+describe('a render error', () => {
+  const triggerRenderError = async () => {
+    const { services } = await renderApp({
+      records: { people: [buildPerson({ photoUri: 'a.jpg' })] },
+    });
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    jest.spyOn(services.fileSystem, 'getPhotoUri').mockImplementation(() => {
+      throw new Error('Simulated render error');
+    });
+    await openTool('People');
+  };
+
+  test('shows a calm screen', async () => {
+    await triggerRenderError();
+
+    expect(
+      screen.getByRole('heading', { name: 'Something went wrong' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('returns to Today on "Try again"', async () => {
+    await triggerRenderError();
+
+    await pressButton('Try again');
+
+    expect(
+      screen.getByRole('heading', { name: 'Good morning' }),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('cleanup at launch', () => {
+  const SCENARIO = {
+    records: { people: [buildPerson({ photoUri: 'used.jpg' })] },
+    photos: { 'used.jpg': 'AAAA', 'unused.jpg': 'AAAA' },
+  };
+
+  test('removes the photos that no person uses', async () => {
+    const { services } = await renderApp(SCENARIO);
+
+    expect(await services.fileSystem.listPhotoNames()).toEqual(['used.jpg']);
+  });
+
+  test('removes no photo if the people query fails', async () => {
+    const { device, store } = await createTestStore({
+      ...SCENARIO,
+      device: { failingCalls: ['database.read'] },
+    });
+
+    await expect(store.dispatch(deleteUnusedPhotos())).rejects.toThrow(
+      'database.read',
+    );
+
+    expect(device.files.size).toBe(2);
+  });
+
+  test('removes temporary files', async () => {
+    const { device } = await renderApp({
+      device: { files: new Map([['/temporary/summary.pdf', [1]]]) },
+    });
+
+    expect(device.files.size).toBe(0);
+  });
 });

@@ -1,8 +1,14 @@
 import { useWindowDimensions, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { MAX_CONTENT_WIDTH } from '../../constants/theme';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useCardEdgeStyle } from '../../hooks/useCardEdgeStyle';
-import { TABS } from '../tabDefinitions';
+import { selectSettings } from '../../store/settingsSlice';
+import {
+  SIMPLIFIED_TAB_NAMES,
+  STANDARD_TAB_NAMES,
+  TABS,
+} from '../tabDefinitions';
 import TabButton from './TabButton';
 
 const SIDE_MARGIN = 8;
@@ -13,7 +19,9 @@ const TabBar = ({ state, navigation, insets }) => {
   const { isNarrowScreen } = useAppearance();
   const { width: windowWidth } = useWindowDimensions();
   const edgeStyle = useCardEdgeStyle();
-  const tabCount = state.routes.length;
+  const { simplified } = useSelector(selectSettings);
+  const tabNames = simplified ? SIMPLIFIED_TAB_NAMES : STANDARD_TAB_NAMES;
+  const routes = state.routes.filter(route => tabNames.includes(route.name));
   const width = Math.min(
     windowWidth - (isNarrowScreen ? 0 : 2 * SIDE_MARGIN),
     MAX_CONTENT_WIDTH,
@@ -39,14 +47,14 @@ const TabBar = ({ state, navigation, insets }) => {
         marginBottom: Math.max(insets.bottom, SIDE_MARGIN),
       }}
     >
-      {state.routes.map((route, index) => (
+      {routes.map(route => (
         <TabButton
           key={route.key}
           label={TABS[route.name].label}
           icon={TABS[route.name].icon}
-          textVariant={tabCount > 3 ? 'tab' : 'detail'}
-          maxTextScale={Math.max(1, width / tabCount / LABEL_WIDTH)}
-          isSelected={index === state.index}
+          textVariant={simplified ? 'detail' : 'tab'}
+          maxTextScale={Math.max(1, width / routes.length / LABEL_WIDTH)}
+          isSelected={route === state.routes[state.index]}
           onPress={() => handlePress(route)}
         />
       ))}

@@ -1,24 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import InlineNotice from '../../../components/InlineNotice';
 import RowGroup from '../../../components/RowGroup';
 import SwitchRow from '../../../components/SwitchRow';
-import { ROUTES } from '../../../constants/routes';
 import { useAppearance } from '../../../context/AppearanceContext';
 
 const ComfortSection = ({ settings, onChange }) => {
-  const navigation = useNavigation();
   const { isScreenReaderEnabled } = useAppearance();
-
-  const handleSimplifiedChange = simplified => {
-    if (simplified) {
-      // The Settings tab is about to go, so this screen reopens above Today.
-      navigation.navigate(ROUTES.TODAY_TAB, {
-        screen: ROUTES.SETTINGS,
-        initial: false,
-      });
-    }
-    onChange({ simplified });
-  };
 
   return (
     <>
@@ -36,9 +22,13 @@ const ComfortSection = ({ settings, onChange }) => {
         />
         <SwitchRow
           title="Simplified layout"
-          detail="Only three tabs"
+          detail={
+            settings.simplified
+              ? 'Find Settings at the end of Today'
+              : 'Only three tabs'
+          }
           value={settings.simplified}
-          onChange={handleSimplifiedChange}
+          onChange={simplified => onChange({ simplified })}
         />
         <SwitchRow
           title="Voice guidance"

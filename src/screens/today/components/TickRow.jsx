@@ -26,7 +26,7 @@ const TickRow = ({
   const tickTime = isTicked && formatTimestampTime(tickedAt);
   const untickQuestion = isMedication && {
     title: 'Remove the check mark?',
-    message: `You checked off "${title}" at ${tickTime}. Remove the mark only if you did not take it.`,
+    message: `You checked this off at ${tickTime}. If you took it, keep the mark.`,
     cancelLabel: 'Keep it',
     confirmLabel: 'Remove',
   };

@@ -19,7 +19,7 @@ const NoteEditor = () => (
     deleteOperation={deleteNote}
   >
     <TextField name="title" label="Title" />
-    <TextField name="body" label="Note" isOptional multiline isTall />
+    <TextField name="body" label="Note" isOptional multiline />
   </RecordEditor>
 );
 

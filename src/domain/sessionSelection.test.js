@@ -1,0 +1,43 @@
+import { GAME_IDS } from '../constants/games';
+import { selectSessionGames } from './sessionSelection';
+
+const buildStatuses = getFields =>
+  [...GAME_IDS].sort().map(gameId => ({
+    gameId,
+    lastOfferedAt: null,
+    isLocked: false,
+    ...getFields?.(gameId),
+  }));
+
+test('breaks ties in the fixed order', () => {
+  expect(selectSessionGames(buildStatuses(), 10)).toEqual([
+    'memoryMatch',
+    'colorSequence',
+    'categorySort',
+    'objectRecall',
+  ]);
+});
+
+test('leaves out a locked game', () => {
+  const statuses = buildStatuses(gameId => ({
+    isLocked: gameId === 'objectRecall',
+  }));
+
+  expect(selectSessionGames(statuses, 10).at(-1)).toBe('wordRecall');
+});
+
+test('takes a game that was never offered, then the oldest', () => {
+  const overrides = {
+    facesAndNames: { lastOfferedAt: null },
+    wordRecall: { lastOfferedAt: '2027-01-01T00:00:00.000Z' },
+  };
+  const statuses = buildStatuses(
+    gameId =>
+      overrides[gameId] ?? { lastOfferedAt: '2027-01-07T00:00:00.000Z' },
+  );
+
+  expect(selectSessionGames(statuses, 5)).toEqual([
+    'facesAndNames',
+    'wordRecall',
+  ]);
+});
