@@ -28,6 +28,10 @@
       #root {
         display: flex;
       }
+      /* A multiline input grows with its text on a phone. */
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

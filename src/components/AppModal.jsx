@@ -1,7 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useEffect } from 'react';
-import { Keyboard, Modal } from 'react-native';
+import { Keyboard, Modal, View } from 'react-native';
 import ThemeRoot from './ThemeRoot';
+
+// iOS limits a modal to portrait by default, and tablets rotate.
+const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
 
 /** Covers the whole window while mounted. Android's back calls `onClose`. */
 const AppModal = ({ label, className, onClose, children }) => {
@@ -14,11 +17,21 @@ const AppModal = ({ label, className, onClose, children }) => {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={ORIENTATIONS}
       onRequestClose={onClose}
     >
       {/* The modal covers the tab bar, so its content needs the bottom inset. */}
       <BottomTabBarHeightContext value={undefined}>
-        <ThemeRoot className={className}>{children}</ThemeRoot>
+        <ThemeRoot className={className}>
+          {/* A flattened view would not receive VoiceOver's escape gesture. */}
+          <View
+            collapsable={false}
+            className="flex-1"
+            onAccessibilityEscape={onClose}
+          >
+            {children}
+          </View>
+        </ThemeRoot>
       </BottomTabBarHeightContext>
     </Modal>
   );

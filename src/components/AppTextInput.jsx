@@ -1,6 +1,7 @@
-import { useState } from 'react';
-import { TextInput } from 'react-native';
+import { useContext, useEffect, useRef, useState } from 'react';
+import { Keyboard, TextInput } from 'react-native';
 import { useAppearance } from '../context/AppearanceContext';
+import { ScrollContext } from '../context/ScrollContext';
 import { useTextStyle } from '../hooks/useTextStyle';
 
 const getBorderClass = (hasError, isFocused) => {
@@ -16,31 +17,46 @@ const AppTextInput = ({
   hasError = false,
   multiline = false,
   className = '',
-  onBlur,
+  onFocus,
   ...inputProps
 }) => {
   const { colors } = useAppearance();
+  const { revealElement } = useContext(ScrollContext);
   const { lineHeight, ...fontStyle } = useTextStyle({
     variant,
     color: 'foreground',
   });
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef(null);
 
-  const handleBlur = () => {
-    setIsFocused(false);
-    onBlur?.();
+  // iOS does not scroll a focused multiline input clear of the keyboard.
+  useEffect(() => {
+    if (!isFocused) {
+      return undefined;
+    }
+    const revealInput = () => revealElement(inputRef.current);
+    revealInput();
+    const subscription = Keyboard.addListener('keyboardDidShow', revealInput);
+    return () => subscription.remove();
+  }, [isFocused, revealElement]);
+
+  const handleFocus = () => {
+    setIsFocused(true);
+    onFocus?.();
   };
 
   return (
     <TextInput
+      ref={inputRef}
       aria-label={label}
       allowFontScaling={false}
       multiline={multiline}
       textAlignVertical={multiline ? 'top' : 'center'}
       placeholderTextColor={colors['foreground-muted']}
       cursorColor={colors.primary}
-      onFocus={() => setIsFocused(true)}
-      onBlur={handleBlur}
+      onFocus={handleFocus}
+      onBlur={() => setIsFocused(false)}
+      onLayout={() => isFocused && revealElement(inputRef.current)}
       className={`min-h-16 rounded-[18px] border-2 bg-surface px-4 py-4 ${getBorderClass(hasError, isFocused)} ${className}`}
       // iOS draws single-line text off center when it has a `lineHeight`.
       style={multiline ? { ...fontStyle, lineHeight } : fontStyle}

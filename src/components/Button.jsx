@@ -18,6 +18,10 @@ const VARIANTS = {
   tinted: { className: 'bg-primary-tint', color: 'primary' },
   inverse: { className: 'bg-surface', color: 'primary' },
   raised: { className: 'bg-surface', color: 'foreground' },
+  floating: {
+    className: 'border-2 border-surface bg-foreground',
+    color: 'surface',
+  },
   link: { className: '', color: 'primary' },
 };
 

@@ -20,12 +20,9 @@ const Dialog = ({ title, message, icon, accent, onClose, children }) => {
 
   return (
     <AppModal label={title} className="bg-scrim" onClose={onClose}>
-      <Screen key={title} className="justify-center">
+      <Screen key={title} hasMoreButton className="justify-center">
         <FadeIn>
-          <Card
-            className={`gap-3.5 ${isStacked ? 'p-4' : 'p-5'}`}
-            onAccessibilityEscape={onClose}
-          >
+          <Card className={`gap-3.5 ${isStacked ? 'p-4' : 'p-5'}`}>
             <View className="items-center gap-3 pb-1">
               {icon && !isStacked && (
                 <Tile icon={icon} accent={accent} size={76} isRound />
@@ -34,7 +31,11 @@ const Dialog = ({ title, message, icon, accent, onClose, children }) => {
                 {title}
               </Heading>
               {message && (
-                <AppText color="foreground-muted" className="text-center">
+                <AppText
+                  color="foreground-muted"
+                  maxScale={1.7}
+                  className="text-center"
+                >
                   {message}
                 </AppText>
               )}

@@ -3,7 +3,7 @@ import { createRange, splitIntoChunks } from '../utils/arrays';
 
 /** Lays out the array `children` in `columnCount` equal columns. */
 const Grid = ({ columnCount, gap = 12, children, ...viewProps }) => (
-  <View style={{ gap }} {...viewProps}>
+  <View collapsable={false} style={{ gap }} {...viewProps}>
     {splitIntoChunks(children, columnCount).map((cells, rowIndex) => (
       <View key={rowIndex} className="flex-row" style={{ gap }}>
         {createRange(columnCount).map(columnIndex => (

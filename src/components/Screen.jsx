@@ -1,6 +1,10 @@
-import { useImperativeHandle, useRef } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { faArrowDown } from '@fortawesome/free-solid-svg-icons/faArrowDown';
+import { useImperativeHandle } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useAppearance } from '../context/AppearanceContext';
+import { ScrollContext } from '../context/ScrollContext';
+import { useScrollController } from '../hooks/useScrollController';
+import Button from './Button';
 import ContentColumn from './ContentColumn';
 import ScreenFrame from './ScreenFrame';
 
@@ -8,40 +12,54 @@ const styles = StyleSheet.create({ content: { flexGrow: 1 } });
 
 /**
  * A scrolling screen. `footer` is pinned. `header` is pinned until text grows
- * large, then scrolls with the content. `ref` gets two scroll methods.
+ * large, then scrolls with the content. `hasMoreButton` is for a screen whose
+ * choices can be below the visible area. `ref` gets the scroll controller.
  */
-const Screen = ({ header, footer, className = '', children, ref }) => {
-  const { isStacked, isReduceMotionEnabled } = useAppearance();
-  const scrollViewRef = useRef(null);
-  const contentRef = useRef(null);
+const Screen = ({
+  header,
+  footer,
+  hasMoreButton = false,
+  className = '',
+  children,
+  ref,
+}) => {
+  const { isStacked } = useAppearance();
+  const { controller, contentRef, scrollViewProps, hasMoreBelow } =
+    useScrollController(hasMoreButton);
   const hasPinnedHeader = Boolean(header) && !isStacked;
 
-  const scrollToOffset = y => {
-    scrollViewRef.current?.scrollTo({ y, animated: !isReduceMotionEnabled });
-  };
-
-  useImperativeHandle(ref, () => ({
-    scrollToTop: () => scrollToOffset(0),
-    scrollToElement: element =>
-      element.measureLayout(contentRef.current, (_, y) => scrollToOffset(y)),
-  }));
+  useImperativeHandle(ref, () => controller, [controller]);
 
   return (
     <ScreenFrame header={hasPinnedHeader && header} footer={footer}>
-      <ScrollView
-        ref={scrollViewRef}
-        contentContainerStyle={styles.content}
-        keyboardShouldPersistTaps="handled"
-        persistentScrollbar
-      >
-        <ContentColumn
-          ref={contentRef}
-          className={`grow gap-3.5 pb-3 ${hasPinnedHeader ? 'pt-1.5' : 'pt-3'} ${className}`}
+      <View className="flex-1">
+        <ScrollView
+          {...scrollViewProps}
+          contentContainerStyle={styles.content}
+          keyboardShouldPersistTaps="handled"
+          persistentScrollbar
         >
-          {isStacked && header}
-          {children}
-        </ContentColumn>
-      </ScrollView>
+          <ContentColumn
+            ref={contentRef}
+            className={`grow gap-3.5 pb-3 ${hasPinnedHeader ? 'pt-1.5' : 'pt-3'} ${className}`}
+          >
+            {isStacked && header}
+            <ScrollContext value={controller}>{children}</ScrollContext>
+          </ContentColumn>
+        </ScrollView>
+        {hasMoreBelow && (
+          <Button
+            label="More"
+            accessibilityLabel="More below"
+            icon={faArrowDown}
+            variant="floating"
+            isSmall
+            maxScale={1}
+            className="absolute bottom-1 right-2"
+            onPress={controller.scrollPageDown}
+          />
+        )}
+      </View>
     </ScreenFrame>
   );
 };

@@ -23,7 +23,11 @@ const ScreenHeader = ({ title, subtitle }) => {
       ) : (
         <BackHeader title={title} onBack={navigation.goBack} />
       )}
-      {subtitle && <AppText color="foreground-muted">{subtitle}</AppText>}
+      {subtitle && (
+        <AppText color="foreground-muted" maxScale={1.7}>
+          {subtitle}
+        </AppText>
+      )}
     </View>
   );
 };

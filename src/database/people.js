@@ -1,5 +1,5 @@
 import { sortByText } from '../utils/text';
-import { deleteRow, findRow, saveRow, selectRows } from './rows';
+import { deleteRow, findRow, generateId, saveRow, selectRows } from './rows';
 
 export const listPeople = async transaction =>
   sortByText(
@@ -17,6 +17,9 @@ export const listUsedPhotoNames = async transaction => {
   );
   return rows.map(row => row.photoUri);
 };
+
+export const generatePhotoName = async transaction =>
+  `${await generateId(transaction)}.jpg`;
 
 export const findPerson = (transaction, id) =>
   findRow(transaction, 'people', id);

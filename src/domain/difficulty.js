@@ -1,7 +1,7 @@
 import { MAX_LEVEL, MIN_LEVEL } from '../constants/games';
 import { sumBy } from '../utils/arrays';
 
-const HISTORY_LENGTH = 5;
+export const HISTORY_LENGTH = 5;
 const WINDOW_LENGTH = 3;
 const PROMOTION_THRESHOLD = 0.85;
 const DEMOTION_THRESHOLD = 0.5;

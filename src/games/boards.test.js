@@ -4,7 +4,6 @@ import {
   findCategoryName,
   finishGame,
   getCards,
-  PLAYERS,
   readCue,
   startGame,
   watchShowingPhase,

@@ -1,5 +1,8 @@
-import { deletePersonRow, savePersonRow } from '../database/people';
-import { generateId } from '../database/rows';
+import {
+  deletePersonRow,
+  generatePhotoName,
+  savePersonRow,
+} from '../database/people';
 import { commitWrite } from './commitWrite';
 
 export const savePerson = person =>
@@ -20,7 +23,7 @@ export const importPhoto =
     if (status !== 'picked') {
       return { status };
     }
-    const photoUri = `${await database.transaction(generateId)}.jpg`;
+    const photoUri = await database.transaction(generatePhotoName);
     await fileSystem.copyFile(path, fileSystem.getPhotoPath(photoUri));
     return { status, photoUri };
   };

@@ -1,12 +1,12 @@
 import { replaceAllTables } from '../database/allTables';
-import { generateId } from '../database/rows';
+import { generatePhotoName } from '../database/people';
 import { commitWrite } from './commitWrite';
 import { deleteUnusedPhotos } from './deleteUnusedPhotos';
 import { updateSettings } from './settings';
 
 /** Writes the base64 `photo` under a new name and resolves that name. */
 const writePhoto = async ({ database, fileSystem }, photo) => {
-  const photoName = `${await database.transaction(generateId)}.jpg`;
+  const photoName = await database.transaction(generatePhotoName);
   const path = fileSystem.getPhotoPath(photoName);
   await fileSystem.writeFile(path, photo, 'base64');
   return photoName;

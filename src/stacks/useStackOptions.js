@@ -7,6 +7,8 @@ export const useStackOptions = () => {
 
   return {
     headerShown: false,
+    // On iOS 26 an unsteady touch anywhere on the screen would go back.
+    fullScreenGestureEnabled: false,
     // iOS applies `animationDuration` to these two animations only.
     animation: isReduceMotionEnabled ? 'fade' : 'simple_push',
     animationDuration: ANIMATION_DURATIONS_MS.flip * animationScale,

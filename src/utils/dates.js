@@ -70,7 +70,10 @@ export const formatLocalDate = (localDate, pattern) =>
 /** Returns "January 4", with the year if it differs from `currentDate`'s. */
 export const formatMonthDay = (localDate, currentDate) => {
   const isCurrentYear = localDate.slice(0, 4) === currentDate.slice(0, 4);
-  return formatLocalDate(localDate, isCurrentYear ? 'MMMM d' : 'MMMM d, yyyy');
+  return formatLocalDate(
+    localDate,
+    isCurrentYear ? 'MMMM\u00A0d' : 'MMMM\u00A0d, yyyy',
+  );
 };
 
 /** Returns "Monday, January 4", with the year as in `formatMonthDay`. */

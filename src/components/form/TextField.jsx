@@ -1,8 +1,18 @@
+import { useAppearance } from '../../context/AppearanceContext';
 import AppTextInput from '../AppTextInput';
 import FieldFrame from './FieldFrame';
 import { useFormField } from './useFormField';
 
-/** A text field. It has no `maxLength`, which would cut pasted text silently. */
+const SINGLE_PARAGRAPH_PROPS = {
+  submitBehavior: 'blurAndSubmit',
+  enterKeyHint: 'done',
+};
+
+/**
+ * A text field that wraps and grows, so that large text stays visible. Only a
+ * `multiline` field keeps line breaks. It has no `maxLength`, which would cut
+ * pasted text silently.
+ */
 const TextField = ({
   name,
   label,
@@ -11,7 +21,10 @@ const TextField = ({
   multiline = false,
   ...inputProps
 }) => {
+  const { isShortScreen } = useAppearance();
   const { value, setValue, error } = useFormField(name);
+  // The field must fit between the top of the screen and the keyboard.
+  const maxHeightClass = isShortScreen ? 'max-h-48' : 'max-h-60';
 
   return (
     <FieldFrame
@@ -24,11 +37,14 @@ const TextField = ({
       <AppTextInput
         label={label}
         value={value}
-        onChangeText={setValue}
+        onChangeText={text =>
+          setValue(multiline ? text : text.replace(/[\r\n]+/g, ' '))
+        }
         hasError={Boolean(error)}
-        multiline={multiline}
+        multiline
         autoComplete="off"
-        className={multiline ? 'max-h-72 min-h-36' : ''}
+        className={`${maxHeightClass} ${multiline ? 'min-h-36' : ''}`}
+        {...(multiline ? {} : SINGLE_PARAGRAPH_PROPS)}
         {...inputProps}
       />
     </FieldFrame>

@@ -1,40 +1,52 @@
 import { faMinus } from '@fortawesome/free-solid-svg-icons/faMinus';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
+import { useState } from 'react';
 import { View } from 'react-native';
 import AppText from '../AppText';
 import AppTextInput from '../AppTextInput';
 import IconButton from '../IconButton';
 
 /** A number that can be typed or stepped. `onStep` receives 1 or -1. */
-const StepperField = ({ label, text, onChangeText, onStep }) => (
-  <View className="flex-row flex-wrap items-center justify-center gap-2">
-    <AppText weight="bold" className="min-w-[72px] grow">
-      {label}
-    </AppText>
-    <View className="grow basis-56 flex-row items-center gap-2">
-      <IconButton
-        label={`${label} earlier`}
-        icon={faMinus}
-        isRepeatable
-        onPress={() => onStep(-1)}
-      />
-      <AppTextInput
-        label={label}
-        variant="heading"
-        inputMode="numeric"
-        selectTextOnFocus
-        value={text}
-        onChangeText={onChangeText}
-        className="w-0 grow text-center"
-      />
-      <IconButton
-        label={`${label} later`}
-        icon={faPlus}
-        isRepeatable
-        onPress={() => onStep(1)}
-      />
+const StepperField = ({ label, text, onChangeText, onStep }) => {
+  // Typing replaces the number. iOS ignores `selectTextOnFocus` after a tap.
+  const [isSelected, setIsSelected] = useState(false);
+
+  const handleChangeText = nextText => {
+    setIsSelected(false);
+    onChangeText(nextText);
+  };
+
+  return (
+    <View className="flex-row flex-wrap items-center justify-center gap-2">
+      <AppText weight="bold" className="min-w-[72px] grow">
+        {label}
+      </AppText>
+      <View className="grow basis-56 flex-row items-center gap-2">
+        <IconButton
+          label={`${label} earlier`}
+          icon={faMinus}
+          isRepeatable
+          onPress={() => onStep(-1)}
+        />
+        <AppTextInput
+          label={label}
+          variant="heading"
+          inputMode="numeric"
+          value={text}
+          selection={isSelected ? { start: 0, end: text.length } : undefined}
+          onFocus={() => setIsSelected(true)}
+          onChangeText={handleChangeText}
+          className="w-0 grow text-center"
+        />
+        <IconButton
+          label={`${label} later`}
+          icon={faPlus}
+          isRepeatable
+          onPress={() => onStep(1)}
+        />
+      </View>
     </View>
-  </View>
-);
+  );
+};
 
 export default StepperField;

@@ -47,18 +47,12 @@ const TimePicker = ({ initialTime, onConfirm, onCancel }) => {
   return (
     <Dialog title="Choose a time" onClose={onCancel}>
       <View className="min-h-[88px] justify-center rounded-[20px] bg-blue-tint px-3 py-2">
-        {error ? (
-          <FieldError message={error} />
-        ) : (
-          <>
-            <AppText variant="title" color="blue" className="text-center">
-              {formatTime(time)}
-            </AppText>
-            <AppText color="blue" maxScale={1.4} className="text-center">
-              {describeTime(time)}
-            </AppText>
-          </>
-        )}
+        <AppText variant="title" color="blue" className="text-center">
+          {time ? formatTime(time) : '--:--'}
+        </AppText>
+        <AppText color="blue" maxScale={1.4} className="text-center">
+          {time ? describeTime(time) : 'no time yet'}
+        </AppText>
       </View>
       <StepperField
         label="Hour"
@@ -72,6 +66,7 @@ const TimePicker = ({ initialTime, onConfirm, onCancel }) => {
         onChangeText={minuteText => setEntry({ ...entry, minuteText })}
         onStep={direction => setEntry(stepMinute(entry, direction))}
       />
+      {error && <FieldError message={error} />}
       <ChoiceGroup
         label="AM or PM"
         options={MERIDIEM_OPTIONS}

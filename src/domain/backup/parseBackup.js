@@ -40,8 +40,8 @@ const parseContent = content => {
 
 /**
  * Validates the whole text of a backup file. Returns the status 'valid' with the
- * `backup`, or 'wrongFormat', 'truncated', 'newerVersion' or 'damaged'. If the
- * damage is within one table, `damagedTable` names it.
+ * `backup`, or 'wrongFormat', 'truncated', 'newerVersion', 'wrongEncoding' or
+ * 'damaged'. If the damage is within one table, `damagedTable` names it.
  */
 export const parseBackup = fileText => {
   // `trim` also removes a byte-order mark.
@@ -52,5 +52,9 @@ export const parseBackup = fileText => {
   } catch {
     return { status: classifyInvalidJson(text) };
   }
-  return parseContent(content);
+  const result = parseContent(content);
+  // Reading a file that is not UTF-8 replaces its accented letters with U+FFFD.
+  return result.status === 'valid' && text.includes('\uFFFD')
+    ? { status: 'wrongEncoding' }
+    : result;
 };

@@ -3,6 +3,7 @@ import { BACKUP_FORMAT, BACKUP_FORMAT_VERSION } from '../../constants/backup';
 /**
  * Returns the text of a backup file. `photosByName` maps photo file names to
  * base64 content. A person whose photo it lacks is saved without one.
+ * U+FFFD is escaped, because `parseBackup` takes it for a decoding error.
  */
 export const serializeBackup = (
   { createdDate, settings, records },
@@ -21,4 +22,4 @@ export const serializeBackup = (
         photo: photosByName.get(photoUri) ?? null,
       })),
     },
-  });
+  }).replaceAll('\uFFFD', '\\ufffd');

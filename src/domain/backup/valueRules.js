@@ -4,9 +4,8 @@ import { SESSION_LENGTHS_MIN } from '../../constants/settings';
 import { isLocalDate } from '../../utils/dates';
 import { isBase64 } from '../../utils/encoding';
 import { isLocalTime } from '../../utils/times';
+import { HISTORY_LENGTH } from '../difficulty';
 import { createOptionalRule, createRule } from '../fieldRules';
-
-const MAX_ACCURACY_COUNT = 5;
 
 const createValueRule = isValid => createRule(isValid, 'Invalid stored value');
 
@@ -45,7 +44,7 @@ export const accuracyRule = createValueRule(isAccuracy);
 export const accuracyListRule = createValueRule(
   value =>
     Array.isArray(value) &&
-    value.length <= MAX_ACCURACY_COUNT &&
+    value.length <= HISTORY_LENGTH &&
     value.every(isAccuracy),
 );
 

@@ -4,7 +4,16 @@ import { useAppearance } from '../../context/AppearanceContext';
 import CheckBadge from '../common/CheckBadge';
 
 /** During feedback the correct bin is filled in, and a wrong choice is named. */
-const Bin = ({ bin, accent, isEnabled, isCorrect, isChosen, onPress, ref }) => {
+const Bin = ({
+  bin,
+  accent,
+  maxTextScale,
+  isEnabled,
+  isCorrect,
+  isChosen,
+  onPress,
+  ref,
+}) => {
   const { colors, isShortScreen, isStacked } = useAppearance();
   const textColor = isCorrect ? 'surface' : accent;
   const caption =
@@ -25,7 +34,7 @@ const Bin = ({ bin, accent, isEnabled, isCorrect, isChosen, onPress, ref }) => {
         backgroundColor: colors[isCorrect ? accent : `${accent}-tint`],
       }}
     >
-      <AppText variant="button" color={textColor}>
+      <AppText variant="button" maxScale={maxTextScale} color={textColor}>
         {bin.name}
       </AppText>
       {!isStacked && (

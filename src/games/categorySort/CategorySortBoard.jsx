@@ -1,7 +1,9 @@
 import { useRef } from 'react';
 import { View } from 'react-native';
 import Grid from '../../components/Grid';
+import { useAppearance } from '../../context/AppearanceContext';
 import { useColumnCount } from '../../hooks/useColumnCount';
+import { useGameTextScale } from '../common/useGameTextScale';
 import Bin from './Bin';
 import DraggableCard from './DraggableCard';
 
@@ -13,7 +15,11 @@ const CategorySortBoard = ({
   answer,
   onInput,
 }) => {
-  const columnCount = useColumnCount(128, 2);
+  const { isShortScreen } = useAppearance();
+  const fittingColumnCount = useColumnCount(128, 2);
+  const gameTextScale = useGameTextScale();
+  // One column of four bins would need scrolling for every item.
+  const isDense = isShortScreen && bins.length > 3;
   const binElementsRef = useRef([]);
   const isAnswering = phase === 'answering';
 
@@ -37,7 +43,7 @@ const CategorySortBoard = ({
           onDrop={handleDrop}
         />
       </View>
-      <Grid columnCount={columnCount} gap={10}>
+      <Grid columnCount={isDense ? 2 : fittingColumnCount} gap={10}>
         {bins.map((bin, index) => (
           <Bin
             key={bin.name}
@@ -45,6 +51,7 @@ const CategorySortBoard = ({
               binElementsRef.current[index] = element;
             }}
             bin={bin}
+            maxTextScale={isDense ? gameTextScale : undefined}
             accent={BIN_ACCENTS[index]}
             isEnabled={isAnswering}
             isCorrect={!isAnswering && bin.name === correctBinName}

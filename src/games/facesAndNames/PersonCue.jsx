@@ -30,7 +30,7 @@ const PersonCue = ({ record: { name, relationship, photoUri } }) => {
         )}
       </BoardArea>
       {!hasPhoto && relationship !== '' && (
-        <AppText variant="heading" className="text-center">
+        <AppText variant="heading" maxScale={1.3} className="text-center">
           {relationship}
         </AppText>
       )}

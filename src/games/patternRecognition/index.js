@@ -49,7 +49,7 @@ export default {
     feedback: ({ turn, score }) =>
       createFeedbackPrompt(
         score,
-        'The leaves show the pattern.',
+        'Here is the pattern.',
         describePattern(turn),
       ),
   },

@@ -7,7 +7,7 @@ import Button from '../../components/Button';
 import DetailText from '../../components/DetailText';
 import { useAppearance } from '../../context/AppearanceContext';
 import { createRange } from '../../utils/arrays';
-import { useGameTextScale } from './useGameTextScale';
+import { useGameTextScale } from '../common/useGameTextScale';
 
 const ICONS_BY_ACTION = { Back: faArrowLeft, Pause: faPause, Stop: faXmark };
 

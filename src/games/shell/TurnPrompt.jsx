@@ -1,10 +1,9 @@
 import { View } from 'react-native';
 import AppText from '../../components/AppText';
-import Heading from '../../components/Heading';
 import { useAccessibilityFocus } from '../../hooks/useAccessibilityFocus';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { joinLabelParts } from '../../utils/text';
-import { useGameTextScale } from './useGameTextScale';
+import { useGameTextScale } from '../common/useGameTextScale';
 
 /** `announcement` tells a screen reader what the board shows. */
 const TurnPrompt = ({ phase, title, detail, announcement }) => {
@@ -15,17 +14,21 @@ const TurnPrompt = ({ phase, title, detail, announcement }) => {
 
   return (
     <View>
-      {/* Moving the focus can cut an announcement off, so the label repeats it. */}
-      <Heading
+      {/* Moving the focus can cut an announcement off, so the label repeats it.
+          It is on a view because iOS caches the label of unchanged text. */}
+      <View
         ref={titleRef}
+        accessible
+        role="heading"
         aria-label={joinLabelParts(title, announcement)}
-        maxScale={maxScale}
-        className="text-center"
       >
-        {title}
-      </Heading>
+        <AppText variant="heading" maxScale={maxScale} className="text-center">
+          {title}
+        </AppText>
+      </View>
       <AppText
-        color="foreground-muted"
+        color={phase === 'feedback' ? 'primary' : 'foreground-muted'}
+        weight={phase === 'feedback' ? 'semibold' : 'regular'}
         maxScale={maxScale}
         className="text-center"
       >

@@ -40,6 +40,7 @@ const TurnScreen = ({ state, setState, position, onPause }) => {
   return (
     <Screen
       ref={screenRef}
+      hasMoreButton
       header={
         <GameHeader
           gameName={game.name}

@@ -55,7 +55,11 @@ const NOTICES = {
   ),
   newerVersion: createProblemNotice(
     'This backup is from a newer Memory Porch.',
-    'Please update the app, then try again.',
+    'Please update the app first.',
+  ),
+  wrongEncoding: createProblemNotice(
+    'Another program changed some letters in this file.',
+    'Please choose the original backup.',
   ),
   tooLarge: createProblemNotice(
     'This file is too large.',

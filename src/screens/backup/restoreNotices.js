@@ -29,7 +29,7 @@ export const RESTORE_NOTICES = {
     tile: PROBLEM_TILE,
     headline: "Couldn't restore the backup.",
     paragraphs: [
-      'Check that your phone has free space.',
+      'Your phone may be out of space.',
       'Nothing has been changed.',
     ],
     buttonLabel: 'Try again',
@@ -39,7 +39,7 @@ export const RESTORE_NOTICES = {
     headline: 'Everything is restored except your settings.',
     paragraphs: [
       "Settings such as text size couldn't be saved.",
-      'Check that your phone has free space.',
+      'Your phone may be out of space.',
     ],
     buttonLabel: 'Try again',
   },

@@ -2,6 +2,7 @@ import Card from '../../components/Card';
 import QueryError from '../../components/QueryError';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
+import { NOT_PLAYED_LABEL } from '../../constants/progress';
 import { useCurrentDate } from '../../context/ClockContext';
 import { GAMES } from '../../games/registry';
 import { useQuery } from '../../hooks/useQuery';
@@ -19,7 +20,7 @@ const Games = () => {
     );
     const detail = lastPlayedDate
       ? `Played ${formatPastDate(lastPlayedDate, currentDate)}`
-      : 'Not played yet';
+      : NOT_PLAYED_LABEL;
     return (
       <Card key={gameId}>
         <GameRow gameId={gameId} detail={detail} isLocked={isLocked} isLarge />

@@ -47,10 +47,12 @@ const TabBar = ({ state, navigation, insets }) => {
         marginBottom: Math.max(insets.bottom, SIDE_MARGIN),
       }}
     >
-      {routes.map(route => (
+      {routes.map((route, index) => (
         <TabButton
           key={route.key}
           label={TABS[route.name].label}
+          // iOS has no trait for the role "tab".
+          hint={`Tab ${index + 1} of ${routes.length}`}
           icon={TABS[route.name].icon}
           textVariant={simplified ? 'detail' : 'tab'}
           maxTextScale={Math.max(1, width / routes.length / LABEL_WIDTH)}

@@ -5,6 +5,7 @@ import Icon from '../../components/Icon';
 
 const TabButton = ({
   label,
+  hint,
   icon,
   textVariant,
   maxTextScale,
@@ -14,6 +15,7 @@ const TabButton = ({
   <AppPressable
     role="tab"
     label={label}
+    accessibilityHint={hint}
     aria-selected={isSelected}
     onPress={onPress}
     className="flex-1 items-center gap-0.5 pb-1.5 pt-2"

@@ -2,9 +2,12 @@ import InlineNotice from '../../../components/InlineNotice';
 import RowGroup from '../../../components/RowGroup';
 import SwitchRow from '../../../components/SwitchRow';
 import { useAppearance } from '../../../context/AppearanceContext';
+import { useRevealOnAppear } from '../../../hooks/useRevealOnAppear';
 
 const ComfortSection = ({ settings, onChange }) => {
   const { isScreenReaderEnabled } = useAppearance();
+  const isGuidanceSilent = settings.voiceGuidance && !isScreenReaderEnabled;
+  const hintRef = useRevealOnAppear(isGuidanceSilent);
 
   return (
     <>
@@ -37,8 +40,11 @@ const ComfortSection = ({ settings, onChange }) => {
           onChange={voiceGuidance => onChange({ voiceGuidance })}
         />
       </RowGroup>
-      {settings.voiceGuidance && !isScreenReaderEnabled && (
-        <InlineNotice message="Voice guidance is silent until you turn on VoiceOver or TalkBack in your phone's settings." />
+      {isGuidanceSilent && (
+        <InlineNotice
+          ref={hintRef}
+          message="Voice guidance is silent until you turn on VoiceOver or TalkBack in your phone's settings."
+        />
       )}
     </>
   );

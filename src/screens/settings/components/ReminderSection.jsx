@@ -6,6 +6,7 @@ import TimePicker from '../../../components/pickers/TimePicker';
 import RowGroup from '../../../components/RowGroup';
 import SwitchRow from '../../../components/SwitchRow';
 import { useOperation } from '../../../hooks/useOperation';
+import { useRevealOnAppear } from '../../../hooks/useRevealOnAppear';
 import {
   changeReminder,
   openNotificationSettings,
@@ -22,6 +23,7 @@ const ReminderSection = ({ settings }) => {
     "Couldn't open your phone's settings.",
   );
   const [isPickingTime, setIsPickingTime] = useState(false);
+  const hintRef = useRevealOnAppear(settings.reminderPermissionDenied);
 
   const handleTimeConfirm = reminderTime => {
     setIsPickingTime(false);
@@ -45,7 +47,10 @@ const ReminderSection = ({ settings }) => {
         )}
       </RowGroup>
       {settings.reminderPermissionDenied && (
-        <InlineNotice message="Reminders are off in your phone's settings">
+        <InlineNotice
+          ref={hintRef}
+          message="Reminders are off in your phone's settings"
+        >
           <Button
             label="Open phone settings"
             variant="secondary"
