@@ -136,7 +136,7 @@ module.exports = {
   root: true,
   extends: ['@react-native', 'plugin:react/jsx-runtime'],
   env: { es2022: true },
-  globals: { performance: 'readonly' },
+  globals: { performance: 'readonly', TextEncoder: 'readonly' },
   ignorePatterns: ['!.*.js', 'android/', 'build/', 'coverage/', 'ios/'],
   rules: { 'no-nested-ternary': 'error', 'prefer-const': 'error' },
   overrides: [

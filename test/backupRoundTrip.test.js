@@ -10,7 +10,7 @@ import { scenarioArbitrary } from './scenarioArbitrary';
 const transferScenario = async (scenario, rewriteText = text => text) => {
   const source = await createTestStore(scenario);
   const target = await createTestStore(SCENARIOS.sample());
-  await source.store.dispatch(saveBackup({ includePhotos: true }));
+  await source.store.dispatch(saveBackup({ includesPhotos: true }));
   const [{ text }] = source.device.savedDocuments;
   await restoreBackupText(target, rewriteText(text));
   return { source, target };

@@ -112,7 +112,7 @@ export const startGame = async gameName => {
   await pressButton('Start');
 };
 
-export const leaveFeedback = () => advancePhase(2000);
+const leaveFeedback = () => advancePhase(2000);
 
 /** Plays the remaining turns, up to the result card. `records` are the saved records. */
 export const finishGame = async (gameName, records) => {

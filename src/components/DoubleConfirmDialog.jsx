@@ -6,14 +6,14 @@ import ConfirmDialog from './ConfirmDialog';
  * swaps its buttons, so that a repeated press cannot confirm both.
  */
 const DoubleConfirmDialog = ({ questions, onConfirm, ...dialogProps }) => {
-  const [isSecond, setIsSecond] = useState(false);
+  const [isSecondQuestion, setIsSecondQuestion] = useState(false);
 
   return (
     <ConfirmDialog
       {...dialogProps}
-      {...questions[isSecond ? 1 : 0]}
-      isConfirmFirst={isSecond}
-      onConfirm={isSecond ? onConfirm : () => setIsSecond(true)}
+      {...questions[isSecondQuestion ? 1 : 0]}
+      isConfirmFirst={isSecondQuestion}
+      onConfirm={isSecondQuestion ? onConfirm : () => setIsSecondQuestion(true)}
     />
   );
 };

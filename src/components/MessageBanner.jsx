@@ -8,8 +8,8 @@ import Button from './Button';
 import ContentColumn from './ContentColumn';
 import FadeIn from './FadeIn';
 
-const MessageBanner = ({ text, accent }) => {
-  const { colors, isStacked } = useAppearance();
+const MessageBanner = ({ text }) => {
+  const { isStacked } = useAppearance();
   const insets = useSafeAreaInsets();
 
   useAnnouncement(text);
@@ -19,16 +19,12 @@ const MessageBanner = ({ text, accent }) => {
       <ContentColumn className="pt-2">
         <View
           role="alert"
-          className={`gap-3 rounded-3xl border-2 px-4 py-3 ${isStacked ? '' : 'flex-row items-center'}`}
-          style={{
-            marginTop: insets.top,
-            borderColor: colors[accent],
-            backgroundColor: colors[`${accent}-tint`],
-          }}
+          className={`gap-3 rounded-3xl border-2 border-amber bg-amber-tint px-4 py-3 ${isStacked ? '' : 'flex-row items-center'}`}
+          style={{ marginTop: insets.top }}
         >
           <AppText
             weight="bold"
-            color={accent}
+            color="amber"
             maxScale={1.6}
             className={isStacked ? '' : 'flex-1'}
           >

@@ -2,11 +2,11 @@ import MessageBanner from './MessageBanner';
 import PhoneNumberDialog from './PhoneNumberDialog';
 
 /** Renders a flash message that `utils/messages.js` created. */
-const MessageContent = ({ message: { message, accent, callDetails } }) =>
+const MessageContent = ({ message: { id, message, callDetails } }) =>
   callDetails ? (
     <PhoneNumberDialog {...callDetails} />
   ) : (
-    <MessageBanner text={message} accent={accent} />
+    <MessageBanner key={id} text={message} />
   );
 
 export default MessageContent;

@@ -7,12 +7,12 @@ import AppPressable from './AppPressable';
 import DetailText from './DetailText';
 import RowText from './RowText';
 
-const THUMB_TRAVEL = 26;
+const MAX_THUMB_OFFSET = 26;
 
 /** A switch whose whole row is the target. */
 const SwitchRow = ({ title, detail, value, onChange }) => {
   const { isStacked, isReduceMotionEnabled } = useAppearance();
-  const targetOffset = value ? THUMB_TRAVEL : 0;
+  const targetOffset = value ? MAX_THUMB_OFFSET : 0;
   const offset = useAnimatedNumber(targetOffset, 'tick');
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [

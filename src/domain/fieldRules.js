@@ -19,7 +19,7 @@ export const createTextRule = (maxLength, requiredError) => input => {
     return { error: INVALID_TEXT_ERROR };
   }
   const value = normalizeText(input ?? '');
-  if (value === '' && requiredError) {
+  if (requiredError && !/[^\s\p{Cf}]/u.test(value)) {
     return { error: requiredError };
   }
   const excessCount = countCharacters(value) - maxLength;

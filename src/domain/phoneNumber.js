@@ -5,7 +5,10 @@ const MAX_LENGTH = 20;
 const INVISIBLE_CHARACTERS = /\p{Cf}/gu;
 const SEPARATORS = /[\s()[\].·\u2212\p{Pd}]+/gu;
 const TRUNK_PREFIX_AFTER_COUNTRY_CODE =
-  /^(\(?(?:\+|00) ?\d{1,3}\)?)[\s.\p{Pd}]*\( ?0 ?\)/u;
+  /^(\(?(?:\+|00|011)? ?\d{1,3}\)?)[\s.\p{Pd}]*\( ?0 ?\)/u;
+
+// A line break, or a space between two numbers such as "555-0143 555-0178".
+const TWO_NUMBERS = /[\r\n]|\d{3}[.\p{Pd}]\d{4}\s+\(?\d{3}/u;
 
 const findFormatError = text => {
   if (/\d *[,;]? *(extension|ext|x|#)[ :=]*\d/i.test(text)) {
@@ -32,10 +35,14 @@ const findFormatError = text => {
  * `{ error }`, the message for the user.
  */
 export const parsePhoneNumber = input => {
-  const text = input
+  const visibleText = input
     .normalize('NFKC')
     .replace(INVISIBLE_CHARACTERS, '')
-    .trim()
+    .trim();
+  if (TWO_NUMBERS.test(visibleText)) {
+    return { error: 'Please enter just one number, and remove the other.' };
+  }
+  const text = visibleText
     .replace(TRUNK_PREFIX_AFTER_COUNTRY_CODE, '$1 ')
     .replace(SEPARATORS, ' ')
     .trim()

@@ -14,7 +14,7 @@ export const listUnusedSuggestions = (items, hasDoses) =>
       !(hasDoses && category === 'medication'),
   );
 
-/** Returns the first item that may be a second box for a dose, unless the user kept it. */
+/** Returns the first item that may be a second checkbox for a dose, unless the user kept it. */
 export const findDuplicateDoseItem = (items, hasDoses) =>
   items.find(
     item => hasDoses && item.category === 'medication' && !item.keepWithDoses,

@@ -13,7 +13,7 @@ const PLAIN_LETTERS = {
 };
 
 /** Removes the differences of case, accents and apostrophes. */
-export const foldText = text =>
+const foldText = text =>
   text
     .replace(/['‘’ʼ`´]/g, '')
     .normalize('NFKD')
@@ -27,12 +27,21 @@ export const splitIntoWords = text =>
     .split(/[\s\p{P}]+/u)
     .filter(Boolean);
 
+const FILLER_WORDS = ['where', 'is', 'are', 'my', 'the'];
+
+/** Drops the filler of a query such as "where are my glasses". */
+const parseQuery = query => {
+  const words = splitIntoWords(query);
+  const keywords = words.filter(word => !FILLER_WORDS.includes(word));
+  return keywords.length > 0 ? keywords : words;
+};
+
 const containsWords = (foldedText, words) =>
   words.every(word => foldedText.includes(word));
 
 /** Tells whether `text` contains every word of `query`, in any order. */
 export const matchesQuery = (text, query) =>
-  containsWords(foldText(text), splitIntoWords(query));
+  containsWords(foldText(text), parseQuery(query));
 
 /** Folds a record's text once, so that each keystroke only compares. */
 export const createSearchEntry = record => {
@@ -49,7 +58,7 @@ export const createSearchEntry = record => {
 
 /** Returns the matching records. Those whose title matches come first. */
 export const searchEntries = (entries, query) => {
-  const words = splitIntoWords(query);
+  const words = parseQuery(query);
   const titleMatches = [];
   const otherMatches = [];
   for (const { record, foldedTitle, foldedText } of entries) {

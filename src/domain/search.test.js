@@ -5,6 +5,7 @@ test.each([
   ['Reading glasses', ' GLAS '],
   ['Reading glasses', 'glasses reading'],
   ['Nguyễn Đức', 'nguyen duc'],
+  ['Reading glasses', 'Where are my glasses?'],
   ['Jose', 'josé'],
   ['O’Brien', "o'brien"],
   ["O'Brien", 'obrien'],

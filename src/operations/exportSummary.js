@@ -8,7 +8,7 @@ import { loadProgress } from './progress';
 /** Exceeds Android's own 30-second timeout, so that a retry finds it idle. */
 export const PDF_TIMEOUT_MS = 35_000;
 
-const runningExportByGenerator = new WeakMap();
+const busyGenerators = new WeakSet();
 
 const writePdf = async ({ fileSystem, pdfGenerator }, html, targetPath) => {
   const generatedPath = await applyTimeout(
@@ -43,15 +43,18 @@ const runExport = async (services, { includesMedications }) => {
 /**
  * Creates the PDF summary and opens the share sheet. Calls to the generator
  * must not overlap, and an export outlives the screen that started it, so a
- * call during an export settles with that export.
+ * call during an export is refused.
  */
-export const exportSummary = options => (dispatch, getState, services) => {
-  const { pdfGenerator } = services;
-  if (!runningExportByGenerator.has(pdfGenerator)) {
-    const runningExport = runExport(services, options).finally(() =>
-      runningExportByGenerator.delete(pdfGenerator),
-    );
-    runningExportByGenerator.set(pdfGenerator, runningExport);
-  }
-  return runningExportByGenerator.get(pdfGenerator);
-};
+export const exportSummary =
+  options => async (dispatch, getState, services) => {
+    const { pdfGenerator } = services;
+    if (busyGenerators.has(pdfGenerator)) {
+      throw new Error('pdfGenerator is busy with another export');
+    }
+    busyGenerators.add(pdfGenerator);
+    try {
+      await runExport(services, options);
+    } finally {
+      busyGenerators.delete(pdfGenerator);
+    }
+  };

@@ -50,7 +50,7 @@ test('generates and shares once for overlapping calls', async () => {
   const { device, services, runExport } = await createExporter();
   const generatePdf = jest.spyOn(services.pdfGenerator, 'generatePdf');
 
-  await Promise.all([runExport(), runExport()]);
+  await Promise.allSettled([runExport(), runExport()]);
 
   expect(generatePdf).toHaveBeenCalledTimes(1);
   expect(device.sharedFiles).toHaveLength(1);

@@ -55,7 +55,13 @@ export const syncReminder =
       dispatch(updateSettings(DENIED_SETTINGS));
     }
     if (reminderPermissionDenied && hasPermission) {
-      dispatch(updateSettings({ reminderPermissionDenied: false }));
+      // The user had turned the reminder on, and only the permission was missing.
+      dispatch(
+        updateSettings({
+          reminderEnabled: true,
+          reminderPermissionDenied: false,
+        }),
+      );
     }
     await applyReminder(notifications, selectSettings(getState()));
   };

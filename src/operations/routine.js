@@ -39,6 +39,16 @@ export const saveRoutineItem = item =>
     saveRoutineItemRow(transaction, { createdDate: getLocalDate(), ...item }),
   );
 
+/** Adds nothing if a repeated press has already filled the suggestion's category. */
+export const addRoutineSuggestion = suggestion =>
+  commitWrite(async transaction => {
+    const createdDate = getLocalDate();
+    const items = await listRoutineItems(transaction, createdDate);
+    if (!items.some(item => item.category === suggestion.category)) {
+      await saveRoutineItemRow(transaction, { ...suggestion, createdDate });
+    }
+  });
+
 export const removeRoutineItem = id =>
   commitWrite(transaction => deactivateRoutineItem(transaction, id));
 

@@ -49,7 +49,7 @@ const exportFile = async (services, fileName, text) => {
  * the limit even without photos.
  */
 export const saveBackup =
-  ({ includePhotos }) =>
+  ({ includesPhotos }) =>
   async (dispatch, getState, services) => {
     const { database, fileSystem, logger } = services;
     const createdDate = getLocalDate();
@@ -60,7 +60,7 @@ export const saveBackup =
     if (freeBytes < 0) {
       return 'recordsTooLarge';
     }
-    const photoNames = includePhotos
+    const photoNames = includesPhotos
       ? await listExistingPhotoNames(fileSystem, records.people)
       : [];
     if ((await measurePhotos(fileSystem, photoNames)) > freeBytes) {

@@ -5,7 +5,7 @@ import { MAX_BACKUP_BYTES } from '../constants/backup';
 import { saveBackup } from './saveBackup';
 import { readSettings } from './settings';
 
-const WITH_PHOTOS = { includePhotos: true };
+const WITH_PHOTOS = { includesPhotos: true };
 
 const createPhotoStore = (photo = 'AAAA') =>
   createTestStore({

@@ -83,7 +83,8 @@ export const formatFullDate = (localDate, currentDate) =>
 /** Returns "today", "yesterday" or the month and day. */
 export const formatPastDate = (localDate, currentDate) => {
   const elapsedDayCount = countDaysBetween(localDate, currentDate);
-  if (elapsedDayCount === 0) {
+  // The count is negative after travel to the west.
+  if (elapsedDayCount <= 0) {
     return 'today';
   }
   return elapsedDayCount === 1

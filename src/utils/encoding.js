@@ -1,5 +1,3 @@
-/* global TextEncoder */
-
 export const countUtf8Bytes = text => new TextEncoder().encode(text).length;
 
 export const calculateBase64Length = byteCount => 4 * Math.ceil(byteCount / 3);

@@ -2,18 +2,12 @@ import { showMessage } from 'react-native-flash-message';
 
 export { hideMessage } from 'react-native-flash-message';
 
-/** Shows `text` until the user dismisses it. */
-export const showErrorMessage = text =>
-  showMessage({ message: text, accent: 'amber', autoHide: false });
+let messageCount = 0;
 
-/** Shows `text` for a few seconds. */
-export const showSuccessMessage = text =>
-  showMessage({ message: text, accent: 'primary', autoHide: true });
+/** Shows `text` until it is dismissed. The id lets a repeated text be announced again. */
+export const showErrorMessage = text =>
+  showMessage({ message: text, id: ++messageCount });
 
 /** Shows a number to dial by hand, until dismissed. See `PhoneNumberDialog`. */
 export const showPhoneNumberMessage = callDetails =>
-  showMessage({
-    message: callDetails.phoneNumber,
-    callDetails,
-    autoHide: false,
-  });
+  showMessage({ message: callDetails.phoneNumber, callDetails });

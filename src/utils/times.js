@@ -3,7 +3,7 @@
 export const isLocalTime = value =>
   typeof value === 'string' && /^([01]\d|2[0-3]):[0-5]\d$/.test(value);
 
-export const splitTime = localTime => {
+const splitTime = localTime => {
   const [hour, minute] = localTime.split(':').map(Number);
   return { hour, minute };
 };

@@ -36,6 +36,7 @@ import {
 import { changeReminder } from '../../src/operations/reminder';
 import { restoreBackup } from '../../src/operations/restoreBackup';
 import {
+  addRoutineSuggestion,
   removeRoutineItem,
   reorderRoutine,
   saveRoutineItem,
@@ -159,6 +160,10 @@ export const OPERATION_CASES = [
     ]),
 
     'adding a routine item': saveRoutineItem(omitId(TICKED_ITEM)),
+    'adding a suggestion': addRoutineSuggestion({
+      label: 'Nap',
+      category: 'rest',
+    }),
     'editing a routine item': saveRoutineItem({ ...TICKED_ITEM, label: 'Row' }),
     'removing a routine item': removeRoutineItem(TICKED_ITEM.id),
     'reordering the routine': reorderRoutine([

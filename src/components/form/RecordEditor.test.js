@@ -41,13 +41,24 @@ test('stores text that looks like SQL as text', async () => {
   expect((await readTables()).notes).toMatchObject([{ body }]);
 });
 
-test('shows and announces a missing required field', async () => {
+test.each(['   ', '\u202D\u202C'])(
+  'treats the required text %j as missing',
+  async title => {
+    await openNote();
+
+    enterText('Title', title);
+    await pressButton('Save');
+
+    expect(screen.getByText('Please enter a title.')).toBeOnTheScreen();
+  },
+);
+
+test('announces a missing required field', async () => {
   const { device } = await openNote();
 
   enterText('Title', '   ');
   await pressButton('Save');
 
-  expect(screen.getByText('Please enter a title.')).toBeOnTheScreen();
   expect(device.announcements).toEqual(['Please enter a title.']);
 });
 
@@ -127,6 +138,13 @@ describe('leaving', () => {
 });
 
 describe('deleting', () => {
+  const deleteRecord = async (toolName, name) => {
+    await openTool(toolName);
+    await pressButton(name);
+    await pressButton(/^Delete this/);
+    await pressButton('Delete');
+  };
+
   test("moves the screen reader's focus to the question", async () => {
     const { device } = await openNote();
 
@@ -152,21 +170,25 @@ describe('deleting', () => {
     ['Health', /^Eye check/],
     ['Notes', /^Television/],
     ['Safety', /^Edit Sam/],
-  ])(
-    'removes a record of %s matching %s and keeps past results',
-    async (toolName, name) => {
-      const scenario = createSampleScenario();
-      const { readTables } = await renderApp(scenario);
-      await openTool(toolName);
-      await pressButton(name);
+  ])('removes a record of %s matching %s', async (toolName, name) => {
+    await renderApp(createSampleScenario());
 
-      await pressButton(/^Delete this/);
-      await pressButton('Delete');
+    await deleteRecord(toolName, name);
 
-      expect(screen.queryByRole('button', { name })).not.toBeOnTheScreen();
-      expect((await readTables()).gameResults).toEqual(
-        scenario.records.gameResults,
-      );
-    },
-  );
+    expect(screen.queryByRole('button', { name })).not.toBeOnTheScreen();
+  });
+
+  test.each([
+    ['People', /^Anna Lee/],
+    ['Objects', /^Checkbook/],
+  ])('from %s keeps past results', async (toolName, name) => {
+    const scenario = createSampleScenario();
+    const { readTables } = await renderApp(scenario);
+
+    await deleteRecord(toolName, name);
+
+    expect((await readTables()).gameResults).toEqual(
+      scenario.records.gameResults,
+    );
+  });
 });

@@ -4,6 +4,7 @@ import { Form } from 'react-final-form';
 import { useServices } from '../../context/ServicesContext';
 import { parseRecord } from '../../domain/fieldRules';
 import { useOperation } from '../../hooks/useOperation';
+import { hideMessage } from '../../utils/messages';
 import Button from '../Button';
 import Screen from '../Screen';
 import DeleteRecordButton from './DeleteRecordButton';
@@ -40,6 +41,7 @@ const RecordForm = ({
 
   const finishOnSuccess = ({ isSuccess }, announcement) => {
     if (isSuccess) {
+      hideMessage();
       accessibility.announce(announcement);
       setIsFinished(true);
     }

@@ -30,6 +30,19 @@ test('reports a file that ends anywhere after its format as truncated', () => {
   );
 });
 
+test('refuses a file whose accented letters were re-saved as Latin-1', () => {
+  const bytes = Buffer.from(BACKUP_TEXT.replace('Anna', 'José'), 'latin1');
+
+  expect(parseBackup(bytes.toString())).toEqual({ status: 'wrongEncoding' });
+});
+
+test('accepts a stored replacement character', () => {
+  const scenario = SCENARIOS.single();
+  scenario.records.notes[0].body = '\uFFFD';
+
+  expect(parseBackup(buildBackupText(scenario)).status).toBe('valid');
+});
+
 test('reports an empty file as truncated', () => {
   expect(parseBackup('')).toEqual({ status: 'truncated' });
 });

@@ -10,7 +10,10 @@ import {
   scoreTurn,
 } from './rules';
 
-const describeLastMove = ({ cards }, { openIndexes, matchedIndexes }) => {
+const describeLastMove = (
+  { cards },
+  { openIndexes, matchedIndexes, isLastMoveMatch },
+) => {
   const describeCard = index => `Card ${index + 1}: ${cards[index].name}.`;
   if (openIndexes.length === 1) {
     return describeCard(openIndexes[0]);
@@ -18,8 +21,8 @@ const describeLastMove = ({ cards }, { openIndexes, matchedIndexes }) => {
   if (openIndexes.length === 2) {
     return `${describeCard(openIndexes[1])} Not a pair.`;
   }
-  return matchedIndexes.length > 0
-    ? `Last pair found: ${cards[matchedIndexes.at(-1)].name}.`
+  return isLastMoveMatch
+    ? `A pair: ${cards[matchedIndexes.at(-1)].name}.`
     : undefined;
 };
 

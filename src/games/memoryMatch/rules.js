@@ -15,6 +15,7 @@ export const emptyAnswer = {
   matchedIndexes: [],
   seenIndexes: [],
   errorCount: 0,
+  isLastMoveMatch: false,
 };
 
 const dealCards = (level, random) => {
@@ -47,6 +48,7 @@ const openSecondCard = (cards, answer, secondIndex) => {
       ...answer,
       openIndexes: [],
       matchedIndexes: [...answer.matchedIndexes, ...pairIndexes],
+      isLastMoveMatch: true,
     };
   }
 
@@ -65,7 +67,9 @@ const openSecondCard = (cards, answer, secondIndex) => {
 export const applyInput = ({ cards }, answer, input) => {
   const { openIndexes, matchedIndexes } = answer;
   if (input === HIDE_MISMATCH) {
-    return openIndexes.length === 2 ? { ...answer, openIndexes: [] } : answer;
+    return openIndexes.length === 2
+      ? { ...answer, openIndexes: [], isLastMoveMatch: false }
+      : answer;
   }
   if (openIndexes.includes(input) || matchedIndexes.includes(input)) {
     return answer;

@@ -12,6 +12,13 @@ const MAX_QUESTION_COUNT = 12;
 const QUESTIONS_PER_RECORD = 3;
 const FOUR_CHOICE_LEVEL = 6;
 const REPEAT_DISTANCE = 2;
+const MIN_STEM_LENGTH = 3;
+
+/** Matches a plural or a compound: "aid" and "aids", "glasses" and "eyeglasses". */
+const isSimilarWord = (first, second) =>
+  first === second ||
+  (Math.min(first.length, second.length) >= MIN_STEM_LENGTH &&
+    (first.includes(second) || second.includes(first)));
 
 /** Tells whether one text has all the words of the other, as "Reading glasses" and "glasses". */
 export const isSimilarText = (firstText, secondText) => {
@@ -20,7 +27,7 @@ export const isSimilarText = (firstText, secondText) => {
     .sort((first, second) => first.length - second.length);
   return shorter.length === 0
     ? longer.length === 0
-    : shorter.every(word => longer.includes(word));
+    : shorter.every(word => longer.some(other => isSimilarWord(word, other)));
 };
 
 /** Takes the records missed in their last game, then the least recently asked. */

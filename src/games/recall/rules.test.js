@@ -16,8 +16,8 @@ import {
   rescheduleTurns,
 } from './rules';
 
-const MISS = { correctCount: 0, totalCount: 1 };
-const HIT = { correctCount: 1, totalCount: 1 };
+const INCORRECT_SCORE = { correctCount: 0, totalCount: 1 };
+const CORRECT_SCORE = { correctCount: 1, totalCount: 1 };
 
 const createObjectTurns = setup => createRecallTurns(OBJECT_SUBJECT, setup);
 
@@ -89,17 +89,20 @@ test('offers exactly one of three spellings of a location', () => {
   });
 });
 
-test('does not offer the location of a second pair of glasses', () => {
-  const records = [
-    buildObjectPlace({ item: 'Glasses', location: 'Car' }),
-    buildObjectPlace({ item: 'Reading glasses', location: 'Desk' }),
-    buildObjectPlace({ item: 'Keys', location: 'Hook' }),
-  ];
+test.each(['Reading glasses', 'Eyeglasses'])(
+  'does not offer the location of %j for "Glasses"',
+  item => {
+    const records = [
+      buildObjectPlace({ item: 'Glasses', location: 'Car' }),
+      buildObjectPlace({ item, location: 'Desk' }),
+      buildObjectPlace({ item: 'Keys', location: 'Hook' }),
+    ];
 
-  checkGeneratedTurns(createObjectTurns, { level: 6, records }, turns => {
-    expect(listChoicesFor(turns, records[0])).not.toContain('Desk');
-  });
-});
+    checkGeneratedTurns(createObjectTurns, { level: 6, records }, turns => {
+      expect(listChoicesFor(turns, records[0])).not.toContain('Desk');
+    });
+  },
+);
 
 test.each([
   ['relationship', { name: 'Eva Diaz', relationship: 'daughter' }],
@@ -140,7 +143,10 @@ describe('after any series of misses', () => {
     fc.assert(
       fc.property(
         fc.integer(),
-        fc.array(fc.constantFrom(HIT, MISS), { minLength: 9, maxLength: 9 }),
+        fc.array(fc.constantFrom(CORRECT_SCORE, INCORRECT_SCORE), {
+          minLength: 9,
+          maxLength: 9,
+        }),
         (seed, scores) => {
           const initialTurns = createObjectTurns({
             level: 1,
@@ -161,7 +167,7 @@ describe('after any series of misses', () => {
   test('a missed record returns two questions later', () => {
     checkPlayedTurns((turns, scores) => {
       for (const index of createRange(7).filter(
-        scoreIndex => scores[scoreIndex] === MISS,
+        scoreIndex => scores[scoreIndex] === INCORRECT_SCORE,
       )) {
         expect(turns[index + 2].record).toBe(turns[index].record);
       }
@@ -184,7 +190,9 @@ describe('after any series of misses', () => {
 test('a record counts as missed even if its repeat is correct', () => {
   const turns = ['a', 'b', 'a'].map(id => ({ record: { id } }));
 
-  expect(listRecallOutcomes(turns, [MISS, HIT, HIT])).toEqual([
+  expect(
+    listRecallOutcomes(turns, [INCORRECT_SCORE, CORRECT_SCORE, CORRECT_SCORE]),
+  ).toEqual([
     { id: 'a', wasMissed: true },
     { id: 'b', wasMissed: false },
   ]);

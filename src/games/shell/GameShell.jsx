@@ -38,19 +38,19 @@ const GameShell = ({
   const { data: setup, error, retry } = useQuery(loadSetup);
   const [runSave] = useOperation(recordGameResult, null);
   const [stage, setStage] = useState({ name: 'instructions' });
-  const [save, setSave] = useState(null);
+  const [saveState, setSaveState] = useState(null);
 
-  // During play, `GamePlay` turns Android's back into a pause.
+  // The later stages handle Android's back themselves.
   useBackInterceptor(() => {
-    if (!stage.turns) {
+    if (stage.name === 'instructions') {
       onStop();
     }
   });
 
   const saveResult = async result => {
-    setSave({ result, status: 'saving' });
+    setSaveState({ result, status: 'saving' });
     const { isSuccess } = await runSave(result);
-    setSave({ result, status: isSuccess ? 'saved' : 'failed' });
+    setSaveState({ result, status: isSuccess ? 'saved' : 'failed' });
   };
 
   const handleStart = () =>
@@ -71,13 +71,8 @@ const GameShell = ({
   const handlePracticeEnd = () =>
     setStage({ name: 'instructions', hasPracticed: true });
 
-  const header = (
-    <GameHeader
-      position={position}
-      action={sessionId ? 'Stop' : 'Back'}
-      onAction={onStop}
-    />
-  );
+  const headerProps = { position, action: sessionId ? 'Stop' : 'Back' };
+  const header = <GameHeader {...headerProps} onAction={onStop} />;
 
   if (stage.name === 'practice') {
     return (
@@ -115,11 +110,12 @@ const GameShell = ({
       <ResultScreen
         game={game}
         nextGame={GAMES[nextGameId]}
-        header={header}
-        score={save.result.score}
-        saveStatus={save.status}
-        onRetry={() => saveResult(save.result)}
+        headerProps={headerProps}
+        score={saveState.result.score}
+        saveStatus={saveState.status}
+        onRetry={() => saveResult(saveState.result)}
         onNext={onNext}
+        onStop={onStop}
       />
     );
   }

@@ -108,6 +108,7 @@ describe('stopping', () => {
     await pressButton('Pause');
     await pressButton('Stop');
     await advanceTime(1000);
+    jest.runAllTicks();
 
     // The one remaining timer refreshes the current time each minute.
     expect(jest.getTimerCount()).toBe(1);
@@ -131,6 +132,16 @@ describe('saving', () => {
     expect(screen.getByText('You found 12 of 12')).toBeOnTheScreen();
     expect(
       screen.getByText("Couldn't save this game. Please try again."),
+    ).toBeOnTheScreen();
+  });
+
+  test('asks before leaving an unsaved result', async () => {
+    await failToSaveGame();
+
+    await pressAndroidBack();
+
+    expect(
+      screen.getByRole('heading', { name: 'Leave without saving?' }),
     ).toBeOnTheScreen();
   });
 

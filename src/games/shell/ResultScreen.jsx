@@ -1,29 +1,44 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
+import ConfirmDialog from '../../components/ConfirmDialog';
 import FadeIn from '../../components/FadeIn';
 import InlineNotice from '../../components/InlineNotice';
 import Screen from '../../components/Screen';
 import Tile from '../../components/Tile';
 import { useAppearance } from '../../context/AppearanceContext';
+import { useBackInterceptor } from '../../hooks/useBackInterceptor';
+import GameHeader from './GameHeader';
 import ResultCard from './ResultCard';
 
 /** `saveStatus` is 'saving', 'saved' or 'failed'. */
 const ResultScreen = ({
   game,
   nextGame,
-  header,
+  headerProps,
   score,
   saveStatus,
   onRetry,
   onNext,
+  onStop,
 }) => {
   const { isStacked } = useAppearance();
+  const [isConfirmingStop, setIsConfirmingStop] = useState(false);
   const hasFailed = saveStatus === 'failed';
+
+  const handleStop = hasFailed ? () => setIsConfirmingStop(true) : onStop;
+
+  const handleStopConfirm = () => {
+    setIsConfirmingStop(false);
+    onStop();
+  };
+
+  useBackInterceptor(handleStop);
 
   return (
     <Screen
-      header={header}
+      header={<GameHeader {...headerProps} onAction={handleStop} />}
       footer={
         <Button
           label={hasFailed ? 'Try again' : 'Next'}
@@ -48,6 +63,16 @@ const ResultScreen = ({
           </View>
         )}
       </FadeIn>
+      {isConfirmingStop && (
+        <ConfirmDialog
+          title="Leave without saving?"
+          message="This game will not be counted."
+          cancelLabel="Stay"
+          confirmLabel="Leave"
+          onCancel={() => setIsConfirmingStop(false)}
+          onConfirm={handleStopConfirm}
+        />
+      )}
     </Screen>
   );
 };

@@ -16,11 +16,11 @@ const SaveBackup = () => {
   usePreventRemove(isSaving, () => {});
 
   const handleSave = async () => {
-    const includePhotos = status !== 'photosTooLarge';
-    const { isSuccess, value } = await runSave({ includePhotos });
+    const includesPhotos = status !== 'photosTooLarge';
+    const { isSuccess, value } = await runSave({ includesPhotos });
     if (!isSuccess) {
       setStatus('failed');
-    } else if (value === 'saved' && !includePhotos) {
+    } else if (value === 'saved' && !includesPhotos) {
       setStatus('savedWithoutPhotos');
     } else if (value !== 'canceled') {
       setStatus(value);

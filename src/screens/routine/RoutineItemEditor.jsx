@@ -37,7 +37,7 @@ const RoutineItemEditor = ({ navigation, route }) => {
           <SectionHeader title="Or add a suggestion" />
           <SuggestionList
             suggestions={checklist.suggestions}
-            onAdded={navigation.goBack}
+            onAdded={() => navigation.isFocused() && navigation.goBack()}
           />
         </>
       )}

@@ -102,14 +102,22 @@ describe('"Skip this game"', () => {
     });
   });
 
-  test('does not count as playing', async () => {
+  test('does not count toward the streak', async () => {
     await renderSession();
 
     await pressButton('Skip this game');
     await pressButton('Stop');
 
     expect(screen.getByText('0 days in a row')).toBeOnTheScreen();
+  });
+
+  test('does not set the last-played date', async () => {
+    await renderSession();
+    await pressButton('Skip this game');
+    await pressButton('Stop');
+
     await openTab('Games');
+
     expect(screen.getAllByText('Not played yet')).toHaveLength(6);
   });
 

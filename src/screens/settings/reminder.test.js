@@ -116,12 +116,13 @@ describe('a permission revoked in system settings', () => {
     expect(screen.getByText(HINT)).toBeOnTheScreen();
   });
 
-  test('hides the hint once it is granted again', async () => {
+  test('turns the reminder back on once it is granted again', async () => {
     const device = await revokePermission();
 
     device.hasNotificationPermission = true;
     await setAppState('active');
 
+    expect(getReminderSwitch()).toBeChecked();
     expect(screen.queryByText(HINT)).not.toBeOnTheScreen();
   });
 });

@@ -50,6 +50,8 @@ const Today = () => {
         <Fragment key={currentDate}>
           <StreakChip dayCount={data.streak} className="self-start" />
           <SessionCard
+            // A change in Settings replaces a length that was chosen here.
+            key={`${defaultLengthMin} ${simplified}`}
             gameStatuses={data.gameStatuses}
             defaultLengthMin={defaultLengthMin}
             isDone={data.isSessionDone}

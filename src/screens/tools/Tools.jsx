@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
 import Screen from '../../components/Screen';
@@ -12,6 +12,12 @@ import { TOOLS } from './toolDefinitions';
 const Tools = ({ navigation }) => {
   const [query, setQuery] = useState('');
   const hasQuery = splitIntoWords(query).length > 0;
+
+  // A forgotten search would otherwise hide every tool, Safety included.
+  useEffect(
+    () => navigation.getParent().addListener('tabPress', () => setQuery('')),
+    [navigation],
+  );
 
   const renderTool = ({ title, detail, picture, accent, route }) => (
     <Card key={route}>

@@ -6,14 +6,14 @@ import Tile from '../../../components/Tile';
 import { useAppearance } from '../../../context/AppearanceContext';
 import { useServices } from '../../../context/ServicesContext';
 import { useOperation } from '../../../hooks/useOperation';
-import { saveRoutineItem } from '../../../operations/routine';
+import { addRoutineSuggestion } from '../../../operations/routine';
 import { CATEGORIES } from '../categoryDefinitions';
 
 /** One tap adds a suggestion to the routine. */
 const SuggestionList = ({ suggestions, onAdded }) => {
   const { isCompact } = useAppearance();
   const { accessibility } = useServices();
-  const [runSave] = useOperation(saveRoutineItem);
+  const [runSave] = useOperation(addRoutineSuggestion);
 
   const addSuggestion = async suggestion => {
     const { isSuccess } = await runSave(suggestion);

@@ -9,7 +9,7 @@ const DoseSection = ({ doses, currentTime }) => {
   const renderDose = ({ medicationId, name, dose, doseTime, tickedAt }) => {
     const earlyQuestion = isDoseEarly(doseTime, currentTime) && {
       title: 'Did you take this already?',
-      message: `This dose of ${name} is for ${formatTime(doseTime)}. It is now ${formatTime(currentTime)}.`,
+      message: `This ${name} is for later today, at ${formatTime(doseTime)}. It is not yesterday's dose.`,
       cancelLabel: 'Not yet',
       confirmLabel: 'Yes, I took it',
     };

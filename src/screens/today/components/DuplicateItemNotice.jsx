@@ -7,7 +7,7 @@ import {
 } from '../../../operations/routine';
 import { formatTimestampTime } from '../../../utils/dates';
 
-/** Offers to remove a routine item that may be a second box for a listed dose. */
+/** Offers to remove a routine item that may be a second checkbox for a listed dose. */
 const DuplicateItemNotice = ({ item }) => {
   const [runRemove] = useOperation(removeRoutineItem);
   const [runSave] = useOperation(saveRoutineItem);

@@ -7,7 +7,7 @@ import { useFormField } from '../../../components/form/useFormField';
 import { useColumnCount } from '../../../hooks/useColumnCount';
 import { useOperation } from '../../../hooks/useOperation';
 import { importPhoto } from '../../../operations/people';
-import { showErrorMessage } from '../../../utils/messages';
+import { hideMessage, showErrorMessage } from '../../../utils/messages';
 
 const DENIAL_MESSAGES = {
   camera: "Camera access is off in your phone's settings.",
@@ -24,6 +24,7 @@ const PhotoField = () => {
   );
 
   const pickPhoto = async source => {
+    hideMessage();
     const { value: result } = await runImport(source);
     if (result?.status === 'picked') {
       setPhotoUri(result.photoUri);

@@ -51,6 +51,15 @@ test('offers the tools again when nothing matches', async () => {
   expect(screen.getByRole('button', { name: /^People/ })).toBeOnTheScreen();
 });
 
+test('shows the tools again when the tab is reopened', async () => {
+  await searchFor('zebra');
+  await openTab('Today');
+
+  await openTab('Memory Tools');
+
+  expect(screen.getByRole('button', { name: /^Safety/ })).toBeOnTheScreen();
+});
+
 test('reaches every match through "Show more"', async () => {
   await searchFor('trash', {
     records: { notes: createRange(12).map(() => buildNote()) },
