@@ -1,5 +1,4 @@
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
-import { memo } from 'react';
 import AppPressable from './AppPressable';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -34,4 +33,4 @@ const ChoiceButton = ({
   </AppPressable>
 );
 
-export default memo(ChoiceButton);
+export default ChoiceButton;

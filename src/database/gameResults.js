@@ -4,12 +4,16 @@ import { insertRow, selectRow, selectRows } from './rows';
 export const insertGameResult = (transaction, result) =>
   insertRow(transaction, 'gameResults', result);
 
-/** Resolves each local date that has a completed game. */
+/**
+ * Resolves each local date that has a completed game. They arrive as one value,
+ * because converting thousands of rows costs more than the query.
+ */
 export const listPlayedDates = async transaction => {
-  const rows = await transaction.execute(
-    'SELECT DISTINCT playedDate FROM gameResults WHERE skipped = 0',
+  const [{ dates }] = await transaction.execute(
+    `SELECT json_group_array(playedDate) AS dates
+     FROM (SELECT DISTINCT playedDate FROM gameResults WHERE skipped = 0)`,
   );
-  return rows.map(row => row.playedDate);
+  return JSON.parse(dates);
 };
 
 /**

@@ -13,19 +13,20 @@ const encodeValues = (record, columns) =>
       : record[column],
   );
 
-const decodeRow = row => {
-  const record = { ...row };
-  for (const column of BOOLEAN_COLUMNS) {
-    if (column in row) {
-      record[column] = row[column] === 1;
+/** Converts the boolean and JSON columns of `rows` in place. */
+const decodeRows = rows => {
+  const isSelected = column => rows.length > 0 && column in rows[0];
+  for (const column of BOOLEAN_COLUMNS.filter(isSelected)) {
+    for (const row of rows) {
+      row[column] = row[column] === 1;
     }
   }
-  for (const column of JSON_COLUMNS) {
-    if (column in row) {
-      record[column] = JSON.parse(row[column]);
+  for (const column of JSON_COLUMNS.filter(isSelected)) {
+    for (const row of rows) {
+      row[column] = JSON.parse(row[column]);
     }
   }
-  return record;
+  return rows;
 };
 
 const getPresentColumns = (table, record) =>
@@ -40,7 +41,7 @@ export const generateId = async transaction => {
 };
 
 export const selectRows = async (transaction, sql, parameters) =>
-  (await transaction.execute(sql, parameters)).map(decodeRow);
+  decodeRows(await transaction.execute(sql, parameters));
 
 /** Resolves the first row, or `null`. */
 export const selectRow = async (transaction, sql, parameters) =>

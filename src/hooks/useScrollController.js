@@ -23,7 +23,12 @@ export const useScrollController = tracksOverflow => {
 
   const controller = useMemo(() => {
     const scrollToOffset = y => {
-      scrollViewRef.current?.scrollTo({ y, animated: !isReduceMotionEnabled });
+      if (y !== metricsRef.current.offset) {
+        scrollViewRef.current?.scrollTo({
+          y,
+          animated: !isReduceMotionEnabled,
+        });
+      }
     };
     const measureElement = (element, onMeasure) =>
       element.measureLayout(contentRef.current, (left, top, width, height) =>

@@ -1,12 +1,18 @@
 import { View } from 'react-native';
-import Grid from '../../components/Grid';
 
-/** A `Grid` exactly as wide as its cells, which are `cellSize` wide. */
+// Keeps rounding to device pixels from wrapping a row early.
+const WIDTH_TOLERANCE = 0.5;
+
+/** Wraps children that are `cellSize` wide into `columnCount` columns. */
 const CellGrid = ({ columnCount, cellSize, gap, children }) => (
-  <View style={{ width: columnCount * (cellSize + gap) - gap }}>
-    <Grid columnCount={columnCount} gap={gap}>
-      {children}
-    </Grid>
+  <View
+    className="flex-row flex-wrap justify-center self-center"
+    style={{
+      gap,
+      width: columnCount * (cellSize + gap) - gap + WIDTH_TOLERANCE,
+    }}
+  >
+    {children}
   </View>
 );
 

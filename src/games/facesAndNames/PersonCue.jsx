@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
 import { useAppearance } from '../../context/AppearanceContext';
@@ -38,4 +38,4 @@ const PersonCue = ({ record: { name, relationship, photoUri } }) => {
   );
 };
 
-export default PersonCue;
+export default memo(PersonCue);

@@ -1,5 +1,6 @@
 import { getInitials } from '../../domain/initials';
-import { isSimilarText } from '../recall/rules';
+import { splitIntoWords } from '../../domain/search';
+import { areWordsSimilar } from '../recall/choices';
 
 const PADDING_NAMES = [
   'Alice Moore',
@@ -19,10 +20,12 @@ const PADDING_NAMES = [
 export const PERSON_SUBJECT = {
   getAnswer: person => person.name,
   // Any prompt can fall back to initials and relationship, so photos do not count.
-  isPromptShared: (person, other) =>
-    getInitials(person.name) === getInitials(other.name) ||
-    (person.relationship !== '' &&
-      other.relationship !== '' &&
-      isSimilarText(person.relationship, other.relationship)),
+  getCue: person => ({
+    initials: getInitials(person.name),
+    relationshipWords: splitIntoWords(person.relationship),
+  }),
+  areCuesSimilar: (first, second) =>
+    first.initials === second.initials ||
+    areWordsSimilar(first.relationshipWords, second.relationshipWords),
   paddingRecords: PADDING_NAMES.map(name => ({ name, relationship: '' })),
 };

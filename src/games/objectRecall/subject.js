@@ -1,4 +1,5 @@
-import { isSimilarText } from '../recall/rules';
+import { splitIntoWords } from '../../domain/search';
+import { areWordsSimilar } from '../recall/choices';
 
 const PADDING_LOCATIONS = [
   'Bathroom cabinet',
@@ -17,10 +18,10 @@ const PADDING_LOCATIONS = [
 
 export const OBJECT_SUBJECT = {
   getAnswer: objectPlace => objectPlace.location,
-  isPromptShared: (objectPlace, other) =>
-    other.item !== null && isSimilarText(objectPlace.item, other.item),
+  getCue: objectPlace => splitIntoWords(objectPlace.item),
+  areCuesSimilar: areWordsSimilar,
   paddingRecords: PADDING_LOCATIONS.map(paddingLocation => ({
-    item: null,
+    item: '',
     location: paddingLocation,
   })),
 };

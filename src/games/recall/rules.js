@@ -1,34 +1,18 @@
 // The rules that Faces & Names and Object Recall share. A `subject` describes
 // one of the two:
 // - `getAnswer(record)` returns the text that answers the record's question.
-// - `isPromptShared(record, other)` tells whether `other` fits that question too.
+// - `getCue(record)` returns what the question shows, in a comparable form.
+// - `areCuesSimilar(first, second)` tells whether one question fits both.
 // - `paddingRecords` supply distractors when the saved records have too few.
 import { isAllCorrect, scoreChoice } from '../../domain/scoring';
-import { splitIntoWords } from '../../domain/search';
 import { compareTimestamps } from '../../utils/dates';
 import { shuffleItems } from '../../utils/random';
+import { createChoiceSelector } from './choices';
 
 const MAX_QUESTION_COUNT = 12;
 const QUESTIONS_PER_RECORD = 3;
 const FOUR_CHOICE_LEVEL = 6;
 const REPEAT_DISTANCE = 2;
-const MIN_STEM_LENGTH = 3;
-
-/** Matches a plural or a compound: "aid" and "aids", "glasses" and "eyeglasses". */
-const isSimilarWord = (first, second) =>
-  first === second ||
-  (Math.min(first.length, second.length) >= MIN_STEM_LENGTH &&
-    (first.includes(second) || second.includes(first)));
-
-/** Tells whether one text has all the words of the other, as "Reading glasses" and "glasses". */
-export const isSimilarText = (firstText, secondText) => {
-  const [shorter, longer] = [firstText, secondText]
-    .map(splitIntoWords)
-    .sort((first, second) => first.length - second.length);
-  return shorter.length === 0
-    ? longer.length === 0
-    : shorter.every(word => longer.some(other => isSimilarWord(word, other)));
-};
 
 /** Takes the records missed in their last game, then the least recently asked. */
 const selectPool = (records, level, random) =>
@@ -56,40 +40,18 @@ const orderQuestions = (pool, random) => {
   return orderedRecords.slice(0, questionCount);
 };
 
-const selectChoices = (subject, record, { level, records, random }) => {
-  const { getAnswer, isPromptShared, paddingRecords } = subject;
+/** Each question is one round. */
+export const createRecallTurns = (subject, { level, records, random }) => {
   const choiceCount = level < FOUR_CHOICE_LEVEL ? 3 : 4;
-  const candidates = [
-    ...shuffleItems(records, random),
-    ...shuffleItems(paddingRecords, random),
-  ];
-  const trueAnswers = candidates
-    .filter(other => isPromptShared(record, other))
-    .map(getAnswer);
-
-  const choices = [getAnswer(record)];
-  for (const text of candidates.map(getAnswer)) {
-    if (choices.length === choiceCount) {
-      break;
-    }
-    if (
-      ![...choices, ...trueAnswers].some(usedText =>
-        isSimilarText(usedText, text),
-      )
-    ) {
-      choices.push(text);
-    }
-  }
-  return choices;
-};
-
-/** `setup` is `{ level, records, random }`. Each question is one round. */
-export const createRecallTurns = (subject, setup) => {
-  const { level, records, random } = setup;
+  const selectChoices = createChoiceSelector(subject, {
+    records,
+    choiceCount,
+    random,
+  });
   const questions = selectPool(records, level, random).map(record => ({
     record,
     correctChoice: subject.getAnswer(record),
-    choices: selectChoices(subject, record, setup),
+    choices: selectChoices(record),
   }));
   return orderQuestions(questions, random).map((question, roundIndex) => ({
     ...question,

@@ -1,6 +1,7 @@
 import { faArrowLeft } from '@fortawesome/free-solid-svg-icons/faArrowLeft';
 import { faPause } from '@fortawesome/free-solid-svg-icons/faPause';
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
+import { memo } from 'react';
 import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
@@ -53,4 +54,4 @@ const GameHeader = ({ gameName, position, action, onAction }) => {
   );
 };
 
-export default GameHeader;
+export default memo(GameHeader);

@@ -1,12 +1,9 @@
-import { useCallback, useState } from 'react';
-import QueryError from '../../components/QueryError';
-import Screen from '../../components/Screen';
+import { useState } from 'react';
 import { MIN_LEVEL } from '../../constants/games';
 import { useServices } from '../../context/ServicesContext';
 import { useBackInterceptor } from '../../hooks/useBackInterceptor';
 import { useOperation } from '../../hooks/useOperation';
-import { useQuery } from '../../hooks/useQuery';
-import { loadGameSetup, recordGameResult } from '../../operations/games';
+import { recordGameResult } from '../../operations/games';
 import { getTimestamp } from '../../utils/dates';
 import { GAMES } from '../registry';
 import GameHeader from './GameHeader';
@@ -31,11 +28,6 @@ const GameShell = ({
 }) => {
   const game = GAMES[gameId];
   const { random } = useServices();
-  const loadSetup = useCallback(
-    transaction => loadGameSetup(transaction, gameId),
-    [gameId],
-  );
-  const { data: setup, error, retry } = useQuery(loadSetup);
   const [runSave] = useOperation(recordGameResult, null);
   const [stage, setStage] = useState({ name: 'instructions' });
   const [saveState, setSaveState] = useState(null);
@@ -53,7 +45,7 @@ const GameShell = ({
     setSaveState({ result, status: isSuccess ? 'saved' : 'failed' });
   };
 
-  const handleStart = () =>
+  const handleStart = setup =>
     setStage({
       name: 'play',
       level: setup.level,
@@ -119,13 +111,9 @@ const GameShell = ({
       />
     );
   }
-  if (!setup) {
-    return (
-      <Screen header={header}>{error && <QueryError onRetry={retry} />}</Screen>
-    );
-  }
   return (
     <InstructionsScreen
+      gameId={gameId}
       game={game}
       header={header}
       hasPracticed={stage.hasPracticed}

@@ -1,12 +1,16 @@
 import { faPlay } from '@fortawesome/free-solid-svg-icons/faPlay';
+import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import FadeIn from '../../components/FadeIn';
 import Heading from '../../components/Heading';
+import QueryError from '../../components/QueryError';
 import Screen from '../../components/Screen';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useAccessibilityFocus } from '../../hooks/useAccessibilityFocus';
+import { useQuery } from '../../hooks/useQuery';
+import { loadGameSetup } from '../../operations/games';
 import InstructionList from './InstructionList';
 
 const styles = StyleSheet.create({
@@ -15,6 +19,7 @@ const styles = StyleSheet.create({
 
 /** `onPractice` and `onSkip` are absent where the choice does not apply. */
 const InstructionsScreen = ({
+  gameId,
   game,
   header,
   hasPracticed,
@@ -23,12 +28,25 @@ const InstructionsScreen = ({
   onSkip,
 }) => {
   const { colors, isShortScreen } = useAppearance();
-  const titleRef = useAccessibilityFocus();
+  const loadSetup = useCallback(
+    transaction => loadGameSetup(transaction, gameId),
+    [gameId],
+  );
+  const { data: setup, error, isLoading, retry } = useQuery(loadSetup);
+  const titleRef = useAccessibilityFocus(isLoading);
+
+  if (!setup) {
+    return (
+      <Screen header={header}>{error && <QueryError onRetry={retry} />}</Screen>
+    );
+  }
 
   return (
     <Screen
       header={header}
-      footer={<Button label="Start" icon={faPlay} onPress={onStart} />}
+      footer={
+        <Button label="Start" icon={faPlay} onPress={() => onStart(setup)} />
+      }
     >
       <FadeIn isGrowing className="gap-3.5">
         <View

@@ -89,6 +89,15 @@ export const pausePlay = state => ({
 
 export const resumePlay = state => ({ ...state, isPaused: false });
 
+export const getRoundPosition = ({ turn, turns }) => {
+  const count = turns.at(-1).roundIndex + 1;
+  return {
+    label: `Round ${turn.roundIndex + 1} of ${count}`,
+    index: turn.roundIndex,
+    count,
+  };
+};
+
 export const getOutcome = ({ game, turns, scores }) => ({
   score: sumScores(scores),
   recallOutcomes: game.listRecallOutcomes?.(turns, scores) ?? [],

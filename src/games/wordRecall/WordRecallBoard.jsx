@@ -1,10 +1,16 @@
 import OpenBook from 'fluentui-emoji/icons/flat/open-book.svg';
-import ChoiceButton from '../../components/ChoiceButton';
+
 import FadeIn from '../../components/FadeIn';
 import Grid from '../../components/Grid';
+import { useAppearance } from '../../context/AppearanceContext';
 import { useColumnCount } from '../../hooks/useColumnCount';
 import AnswerCard from '../common/AnswerCard';
+import { calculateCellSize } from '../common/calculateCellSize';
+import CellGrid from '../common/CellGrid';
 import ShowingCard from '../common/ShowingCard';
+import WordChoice from './WordChoice';
+
+const GAP = 12;
 
 const getFeedbackProps = (wasShown, wasChosen) => {
   if (!wasShown) {
@@ -22,6 +28,7 @@ const WordRecallBoard = ({
   answer,
   onInput,
 }) => {
+  const { contentWidth } = useAppearance();
   const columnCount = useColumnCount(148, 2);
 
   if (phase === 'ready' || phase === 'showing') {
@@ -37,31 +44,35 @@ const WordRecallBoard = ({
     );
   }
 
-  const renderChoice = word => (
-    <ChoiceButton
-      key={word}
-      role="checkbox"
-      label={word}
-      value={word}
-      isSelected={answer.includes(word)}
-      onPress={onInput}
-    />
-  );
-
-  const renderFeedback = word => (
-    <AnswerCard
-      key={word}
-      text={word}
-      {...getFeedbackProps(words.includes(word), answer.includes(word))}
-    />
-  );
+  if (phase === 'answering') {
+    const cellSize = calculateCellSize(contentWidth, columnCount, GAP);
+    return (
+      <FadeIn key={phase} isGrowing className="justify-center">
+        <CellGrid columnCount={columnCount} cellSize={cellSize} gap={GAP}>
+          {choices.map(word => (
+            <WordChoice
+              key={word}
+              word={word}
+              width={cellSize}
+              isSelected={answer.includes(word)}
+              onPress={onInput}
+            />
+          ))}
+        </CellGrid>
+      </FadeIn>
+    );
+  }
 
   return (
     <FadeIn key={phase} isGrowing className="justify-center">
-      <Grid columnCount={columnCount}>
-        {phase === 'answering'
-          ? choices.map(renderChoice)
-          : [...new Set([...words, ...answer])].map(renderFeedback)}
+      <Grid columnCount={columnCount} gap={GAP}>
+        {[...new Set([...words, ...answer])].map(word => (
+          <AnswerCard
+            key={word}
+            text={word}
+            {...getFeedbackProps(words.includes(word), answer.includes(word))}
+          />
+        ))}
       </Grid>
     </FadeIn>
   );

@@ -1,13 +1,16 @@
-import CellGrid from '../common/CellGrid';
+import { View } from 'react-native';
+import Grid from '../../components/Grid';
 import MiniatureChip from '../common/MiniatureChip';
 
 const WordRecallMiniature = () => (
-  <CellGrid columnCount={2} cellSize={120} gap={8}>
-    <MiniatureChip text="Garden" isSelected />
-    <MiniatureChip text="Pencil" />
-    <MiniatureChip text="River" />
-    <MiniatureChip text="Kettle" isSelected />
-  </CellGrid>
+  <View className="w-60">
+    <Grid columnCount={2} gap={8}>
+      <MiniatureChip text="Garden" isSelected />
+      <MiniatureChip text="Pencil" />
+      <MiniatureChip text="River" />
+      <MiniatureChip text="Kettle" isSelected />
+    </Grid>
+  </View>
 );
 
 export default WordRecallMiniature;
