@@ -1,8 +1,7 @@
 // Fakes of the services through which a file enters or leaves the app.
-import { Buffer } from 'buffer';
 import portraits from '../scenarios/portraits.json';
 import { injectAsyncFaults } from './faults';
-import { getFileBytes, TEMPORARY_DIRECTORY } from './fileSystem';
+import { encodeContent, readFile, TEMPORARY_DIRECTORY } from './fileSystem';
 
 const writeTemporaryFile = (device, fileName, bytes) => {
   const path = `${TEMPORARY_DIRECTORY}/${fileName}`;
@@ -13,7 +12,7 @@ const writeTemporaryFile = (device, fileName, bytes) => {
 const exportFile = (device, path) => {
   const file = {
     fileName: path.split('/').pop(),
-    text: getFileBytes(device, path).toString(),
+    text: readFile(device, path, 'utf8'),
   };
   device.onFileExport(file);
   return file;
@@ -25,7 +24,7 @@ export const createFakeImagePicker = device =>
       if (device.imagePickerStatus !== 'picked') {
         return { status: device.imagePickerStatus };
       }
-      const bytes = Buffer.from(portraits[0], 'base64');
+      const bytes = encodeContent(portraits[0], 'base64');
       return {
         status: 'picked',
         path: writeTemporaryFile(
@@ -47,14 +46,14 @@ export const createFakeDocumentPicker = device =>
         : {
             status: 'picked',
             uri: 'content://picked',
-            size: Buffer.byteLength(text),
+            size: encodeContent(text, 'utf8').length,
           };
     },
     copyDocument: async () =>
       writeTemporaryFile(
         device,
         'backup.json',
-        Buffer.from(await device.pickedDocumentText),
+        encodeContent(await device.pickedDocumentText, 'utf8'),
       ),
     saveDocument: path => {
       if (device.saveDocumentStatus === 'saved') {
@@ -68,7 +67,7 @@ export const createFakeDocumentPicker = device =>
 export const createFakePdfGenerator = device =>
   injectAsyncFaults(device, 'pdfGenerator', {
     generatePdf: html =>
-      writeTemporaryFile(device, 'summary.pdf', Buffer.from(html)),
+      writeTemporaryFile(device, 'summary.pdf', encodeContent(html, 'utf8')),
   });
 
 export const createFakeShareSheet = device =>

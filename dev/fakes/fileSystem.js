@@ -3,13 +3,26 @@ import { injectAsyncFaults } from './faults';
 
 export const TEMPORARY_DIRECTORY = '/temporary';
 
-/** Returns the file at `path` as a `Buffer`, or throws if it does not exist. */
-export const getFileBytes = (device, path) => {
+const getFileBytes = (device, path) => {
   if (!device.files.has(path)) {
     throw new Error(`ENOENT: no file at path=${path}`);
   }
-  return Buffer.from(device.files.get(path));
+  return device.files.get(path);
 };
+
+/** `encoding` is 'utf8' or 'base64'. Like the phone, this keeps a byte-order mark. */
+export const readFile = (device, path, encoding) => {
+  const bytes = getFileBytes(device, path);
+  return encoding === 'utf8'
+    ? new TextDecoder('utf-8', { ignoreBOM: true }).decode(bytes)
+    : Buffer.from(bytes).toString('base64');
+};
+
+export const encodeContent = (content, encoding) =>
+  Buffer.from(
+    encoding === 'utf8' ? new TextEncoder().encode(content) : content,
+    encoding,
+  );
 
 /** `device.files` maps paths to bytes. Like iOS, a copy refuses to overwrite. */
 export const createFakeFileSystem = device => {
@@ -44,10 +57,9 @@ export const createFakeFileSystem = device => {
       listPhotoNames: () =>
         listPaths(getPhotoPath('')).map(path => path.split('/').pop()),
       getFileSize: path => getFileBytes(device, path).length,
-      readFile: (path, encoding) =>
-        getFileBytes(device, path).toString(encoding),
+      readFile: (path, encoding) => readFile(device, path, encoding),
       writeFile: (path, content, encoding) =>
-        setFile(path, Buffer.from(content, encoding)),
+        setFile(path, encodeContent(content, encoding)),
       copyFile,
       moveFile: (sourcePath, targetPath) => {
         copyFile(sourcePath, targetPath);

@@ -71,27 +71,38 @@ const VISITS_BY_GAME_NAME = {
   'Object Recall': visitRecallGame,
 };
 
-const createGameFlow = (gameName, scenario) => ({
-  name: `game ${gameName} ${scenario}`,
+const visitGame = async (app, gameName, hasInstructionsState) => {
+  const checkState = (stateName, ...rest) =>
+    app.checkState(`${gameName} ${stateName}`, ...rest);
+
+  await app.pressButton(new RegExp(`^${gameName}`));
+  if (hasInstructionsState) {
+    await checkState('instructions', /^Start$/);
+  }
+  await app.pressButton('Start');
+  await VISITS_BY_GAME_NAME[gameName]({ ...app, checkState });
+  await app.pressButton('Pause');
+  await app.pressButton('Stop');
+};
+
+const createGamesFlow = (
+  scenario,
+  gameNames = Object.keys(VISITS_BY_GAME_NAME),
+) => ({
+  name: `games ${scenario}`,
   query: { scenario },
   run: async app => {
     await app.openTab('Games');
-    await app.pressButton(new RegExp(`^${gameName}`));
-    if (scenario === 'level1') {
-      await app.checkState('instructions', /^Start$/);
+    for (const gameName of gameNames) {
+      await visitGame(app, gameName, scenario === 'level1');
     }
-    await app.pressButton('Start');
-    await VISITS_BY_GAME_NAME[gameName](app);
   },
 });
 
 module.exports = [
-  ...Object.keys(VISITS_BY_GAME_NAME).flatMap(gameName => [
-    createGameFlow(gameName, 'level1'),
-    createGameFlow(gameName, 'level10'),
-  ]),
-  createGameFlow('Faces & Names', 'longest'),
-  createGameFlow('Object Recall', 'longest'),
+  createGamesFlow('level1'),
+  createGamesFlow('level10'),
+  createGamesFlow('longest', ['Faces & Names', 'Object Recall']),
   {
     name: 'games list',
     query: { scenario: 'single' },

@@ -15,6 +15,18 @@ module.exports = [
     run: app => app.checkState('message', "Couldn't open your information"),
   },
   {
+    name: 'render error',
+    query: { scenario: 'sample' },
+    run: async app => {
+      await app.openTab('Memory Tools');
+      await app.updateDevice({ files: null });
+      await app.pressButton(/^People/);
+      await app.checkState('message', 'Something went wrong');
+      // React logs the error that this flow causes.
+      app.consoleErrors.shift();
+    },
+  },
+  {
     name: 'startup newer schema',
     query: { scenario: 'newerSchema' },
     run: app => app.checkState('message', 'Please update Memory Porch'),

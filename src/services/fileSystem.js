@@ -18,6 +18,7 @@ import {
   SETTINGS_DIRECTORY_NAME,
 } from './directories';
 import { convertPathToUri } from './fileUris';
+import { readTextFile, writeTextFile } from './textFiles';
 
 const PHOTO_DIRECTORY = `${DocumentDirectoryPath}/${PHOTO_DIRECTORY_NAME}`;
 
@@ -79,9 +80,13 @@ export const fileSystem = {
   getFileSize: async path => (await stat(path)).size,
 
   /** `encoding` is 'utf8' or 'base64'. */
-  readFile: (path, encoding) => readFile(path, encoding),
+  readFile: (path, encoding) =>
+    encoding === 'utf8' ? readTextFile(path) : readFile(path, encoding),
 
-  writeFile: (path, content, encoding) => writeFile(path, content, encoding),
+  writeFile: (path, content, encoding) =>
+    encoding === 'utf8'
+      ? writeTextFile(path, content)
+      : writeFile(path, content, encoding),
 
   /** Rejects on iOS if `targetPath` exists, as does `moveFile`. */
   copyFile: (sourcePath, targetPath) => copyFile(sourcePath, targetPath),

@@ -53,10 +53,15 @@ test('explains that games adjust to the user', async () => {
   expect(screen.getByText(SCORE_NOTE)).toBeOnTheScreen();
 });
 
-test('shows the sessions count and the streak', async () => {
+test('shows the sessions count', async () => {
   await openProgress(buildDailySessions([-9, -1, 0]));
 
   expect(screen.getByLabelText('3 sessions')).toBeOnTheScreen();
+});
+
+test('shows the streak', async () => {
+  await openProgress(buildDailySessions([-9, -1, 0]));
+
   expect(screen.getByLabelText('2 days in a row')).toBeOnTheScreen();
 });
 
