@@ -12,6 +12,9 @@ module.exports = [
       await app.updateDevice({ failingCalls: ['database.write'] });
       await playGame(app);
       await app.checkState('failed save', "Couldn't save this game");
+      await app.pressButton('Stop');
+      await app.checkState('unsaved result', 'Leave without saving?');
+      await app.pressButton('Stay');
       await app.updateDevice({ failingCalls: [] });
       await app.pressButton('Try again');
       await app.checkState('result', /^Next$/);

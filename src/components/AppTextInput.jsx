@@ -16,11 +16,12 @@ const AppTextInput = ({
   variant = 'body',
   hasError = false,
   multiline = false,
+  isTall = false,
   className = '',
   onFocus,
   ...inputProps
 }) => {
-  const { colors } = useAppearance();
+  const { colors, isShortScreen } = useAppearance();
   const { revealElement } = useContext(ScrollContext);
   const { lineHeight, ...fontStyle } = useTextStyle({
     variant,
@@ -28,6 +29,13 @@ const AppTextInput = ({
   });
   const [isFocused, setIsFocused] = useState(false);
   const inputRef = useRef(null);
+  // Long text shows in full for reading, and fits above the keyboard for typing.
+  const focusedMaxHeight = isShortScreen ? 192 : 240;
+  const multilineStyle = {
+    ...fontStyle,
+    lineHeight,
+    maxHeight: isFocused ? focusedMaxHeight : undefined,
+  };
 
   // iOS does not scroll a focused multiline input clear of the keyboard.
   useEffect(() => {
@@ -57,9 +65,9 @@ const AppTextInput = ({
       onFocus={handleFocus}
       onBlur={() => setIsFocused(false)}
       onLayout={() => isFocused && revealElement(inputRef.current)}
-      className={`min-h-16 rounded-[18px] border-2 bg-surface px-4 py-4 ${getBorderClass(hasError, isFocused)} ${className}`}
+      className={`${isTall ? 'min-h-36' : 'min-h-16'} rounded-[18px] border-2 bg-surface px-4 py-4 ${getBorderClass(hasError, isFocused)} ${className}`}
       // iOS draws single-line text off center when it has a `lineHeight`.
-      style={multiline ? { ...fontStyle, lineHeight } : fontStyle}
+      style={multiline ? multilineStyle : fontStyle}
       {...inputProps}
     />
   );

@@ -1,4 +1,5 @@
 import { ActivityIndicator } from 'react-native';
+import { TEXT_SCALES } from '../constants/settings';
 import { TEXT_VARIANTS } from '../constants/theme';
 import { useAppearance } from '../context/AppearanceContext';
 import { useCardEdgeStyle } from '../hooks/useCardEdgeStyle';
@@ -40,12 +41,13 @@ const Button = ({
   className = '',
   onPress,
 }) => {
-  const { colors, isHighContrast, isStacked } = useAppearance();
+  const { colors, isHighContrast, textScale } = useAppearance();
   const edgeStyle = useCardEdgeStyle();
   const { className: variantClassName, color } = VARIANTS[variant];
   const hasEdge =
     variant === 'raised' || (variant === 'tinted' && isHighContrast);
-  const hasIcon = icon && !isBusy && (isSmall || !isStacked);
+  // With larger text, a long label needs the icon's space.
+  const hasIcon = icon && !isBusy && (isSmall || textScale < TEXT_SCALES.large);
 
   return (
     <AppPressable

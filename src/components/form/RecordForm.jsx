@@ -30,7 +30,15 @@ const RecordForm = ({
   const [deleteRecord] = useOperation(deleteOperation, DELETE_ERROR_MESSAGE);
   const [fieldElements] = useState(() => new Map());
   const [isFinished, setIsFinished] = useState(false);
+  const [scrollRequest, setScrollRequest] = useState(null);
   const screenRef = useRef(null);
+
+  // Scrolls after the render that adds the error message under the field.
+  useEffect(() => {
+    if (scrollRequest) {
+      screenRef.current.scrollToElement(fieldElements.get(scrollRequest.field));
+    }
+  }, [scrollRequest, fieldElements]);
 
   // Leaves after the render that turns off the unsaved-changes guard.
   useEffect(() => {
@@ -59,7 +67,7 @@ const RecordForm = ({
     const [firstError] = Object.entries(form.getState().errors);
     if (firstError) {
       const [field, message] = firstError;
-      screenRef.current.scrollToElement(fieldElements.get(field));
+      setScrollRequest({ field });
       accessibility.announce(message);
     }
     if (!isFinished) {

@@ -1,4 +1,3 @@
-import { useAppearance } from '../../context/AppearanceContext';
 import AppTextInput from '../AppTextInput';
 import FieldFrame from './FieldFrame';
 import { useFormField } from './useFormField';
@@ -21,10 +20,7 @@ const TextField = ({
   multiline = false,
   ...inputProps
 }) => {
-  const { isShortScreen } = useAppearance();
   const { value, setValue, error } = useFormField(name);
-  // The field must fit between the top of the screen and the keyboard.
-  const maxHeightClass = isShortScreen ? 'max-h-48' : 'max-h-60';
 
   return (
     <FieldFrame
@@ -43,7 +39,7 @@ const TextField = ({
         hasError={Boolean(error)}
         multiline
         autoComplete="off"
-        className={`${maxHeightClass} ${multiline ? 'min-h-36' : ''}`}
+        isTall={multiline}
         {...(multiline ? {} : SINGLE_PARAGRAPH_PROPS)}
         {...inputProps}
       />

@@ -42,7 +42,7 @@ const Bin = ({
           {caption}
         </AppText>
       )}
-      {isCorrect && <CheckBadge />}
+      {isCorrect && <CheckBadge isOnEdge />}
     </AppPressable>
   );
 };

@@ -26,7 +26,7 @@ const SequenceReview = ({ sequence, answer }) => (
               colorName={colorName}
               size={selectPadSize(sequence.length)}
             />
-            {answer[index] === colorName && <CheckBadge />}
+            {answer[index] === colorName && <CheckBadge isOnEdge />}
           </View>
         </View>
       ))}

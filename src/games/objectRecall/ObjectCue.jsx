@@ -6,10 +6,13 @@ import { useAppearance } from '../../context/AppearanceContext';
 
 const ObjectCue = ({ record }) => {
   const { isShortScreen, isStacked } = useAppearance();
+  const hasPicture = !isShortScreen && !isStacked;
 
   return (
-    <View className="grow items-center justify-center gap-2 rounded-3xl bg-teal-tint p-4">
-      {!isShortScreen && !isStacked && <Picture source={House} size={88} />}
+    <View
+      className={`items-center gap-2 rounded-3xl bg-teal-tint px-4 ${hasPicture ? 'py-7' : 'py-4'}`}
+    >
+      {hasPicture && <Picture source={House} size={88} />}
       <AppText variant="title" color="teal" className="text-center">
         {record.item}
       </AppText>

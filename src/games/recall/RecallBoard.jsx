@@ -33,7 +33,7 @@ const RecallBoard = ({
   };
 
   return (
-    <View className="grow gap-3">
+    <View className="grow justify-center gap-3">
       {cue}
       <View className="gap-2.5">{choices.map(renderChoice)}</View>
     </View>
