@@ -13,7 +13,10 @@ import { selectDataVersion } from '../store/dataVersionSlice';
 export const useQuery = query => {
   const { database, logger } = useServices();
   const isFocused = useIsFocused();
-  const dataVersion = useSelector(selectDataVersion);
+  // A write must not render the screens that are out of sight.
+  const dataVersion = useSelector(storeState =>
+    isFocused ? selectDataVersion(storeState) : null,
+  );
   const currentDate = useCurrentDate();
   const [retryCount, setRetryCount] = useState(0);
   const [state, setState] = useState({ isLoading: true });

@@ -1,4 +1,5 @@
 import House from 'fluentui-emoji/icons/flat/house-with-garden.svg';
+import { memo } from 'react';
 import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import Picture from '../../components/Picture';
@@ -20,4 +21,4 @@ const ObjectCue = ({ record }) => {
   );
 };
 
-export default ObjectCue;
+export default memo(ObjectCue);
