@@ -59,3 +59,25 @@ test('"More" reaches the last choice of a question', async ({ page }) => {
   // "Pause" precedes the four choices.
   await waitUntilInViewport(app, page.getByRole('button').nth(4));
 });
+
+for (const [toolName, oldestTitle] of [
+  ['Notes', 'Recipe 0'],
+  ['Health', 'Checkup 0'],
+]) {
+  test(`${toolName} scrolls to the oldest of 1,000 records`, async ({
+    page,
+  }) => {
+    const app = await openApp(page, { scenario: 'large' });
+    await app.openTab('Memory Tools');
+    await app.pressButton(new RegExp(`^${toolName}`));
+    await page.mouse.move(viewport.width / 2, viewport.height / 2);
+
+    await expect(async () => {
+      await page.mouse.wheel(0, 100_000);
+      await app.advanceTime(200);
+      await expect(page.getByText(oldestTitle, { exact: true })).toBeVisible({
+        timeout: 50,
+      });
+    }).toPass({ intervals: [10], timeout: 90_000 });
+  });
+}

@@ -46,6 +46,8 @@ const ListScreen = ({
         }
         // Otherwise a record that is added first lands above the visible area.
         maintainVisibleContentPosition={{ disabled: true }}
+        // About one row beyond the screen. Each further row delays the opening.
+        drawDistance={100}
         keyboardShouldPersistTaps="handled"
         persistentScrollbar
         {...listProps}

@@ -1,9 +1,15 @@
 import { deleteRow, findRow, saveRow, selectRows } from './rows';
 
-export const listAppointments = transaction =>
+/** Resolves, in order, the last `limit` appointments before `currentDate` and all later ones. */
+export const listAppointments = (transaction, { currentDate, limit }) =>
   selectRows(
     transaction,
-    'SELECT id, title, startsAt, place FROM appointments ORDER BY startsAt',
+    `SELECT * FROM (
+       SELECT id, title, startsAt, place FROM appointments
+       ORDER BY startsAt DESC
+       LIMIT ? + (SELECT count(*) FROM appointments WHERE startsAt >= ?))
+     ORDER BY startsAt`,
+    [limit, currentDate],
   );
 
 /** Resolves the appointments on `date` and the first one after it, in order. */

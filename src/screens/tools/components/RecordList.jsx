@@ -8,7 +8,7 @@ import NoticeCard from '../../../components/NoticeCard';
 import QueryError from '../../../components/QueryError';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
-import { useQuery } from '../../../hooks/useQuery';
+import { usePagedQuery } from '../../../hooks/usePagedQuery';
 
 /**
  * A tool's list in its loading, error, empty and filled states.
@@ -24,7 +24,7 @@ const RecordList = ({
   renderActions,
 }) => {
   const navigation = useNavigation();
-  const { data: records, error, retry } = useQuery(query);
+  const { data: records, error, retry, loadMore } = usePagedQuery(query);
   const header = <ScreenHeader title={tool.title} />;
   const addButton = (
     <Button
@@ -60,6 +60,7 @@ const RecordList = ({
       footer={!renderActions && addButton}
       listFooter={renderActions?.(records)}
       items={records}
+      onEndReached={() => loadMore(records.length)}
       renderItem={record => (
         <Card>
           {renderRecord(record, () =>

@@ -9,7 +9,7 @@ import { useCurrentDateTime } from '../../../context/ClockContext';
 import { listAppointments } from '../../../database/appointments';
 import { listMedications } from '../../../database/medications';
 import { orderAppointments } from '../../../domain/appointments';
-import { useQuery } from '../../../hooks/useQuery';
+import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import AppointmentCard from './AppointmentCard';
 import HealthSectionHeader from './HealthSectionHeader';
 import MedicationCard from './MedicationCard';
@@ -33,9 +33,9 @@ const SECTIONS = {
   },
 };
 
-const loadHealth = async transaction => ({
+const loadHealth = async (transaction, page) => ({
   medications: await listMedications(transaction),
-  appointments: await listAppointments(transaction),
+  appointments: await listAppointments(transaction, page),
 });
 
 const createSectionItems = (type, records) => [
@@ -52,7 +52,7 @@ const getItemType = item => item.type;
 
 const Health = ({ navigation }) => {
   const currentDateTime = useCurrentDateTime();
-  const { data, error, retry } = useQuery(loadHealth);
+  const { data, error, retry, loadMore } = usePagedQuery(loadHealth);
   const items = data
     ? [
         ...createSectionItems('medication', data.medications),
@@ -91,6 +91,7 @@ const Health = ({ navigation }) => {
         )
       }
       items={items}
+      onEndReached={() => loadMore(data?.appointments.length ?? 0)}
       getItemType={getItemType}
       renderItem={renderItem}
     />
