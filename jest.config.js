@@ -16,6 +16,7 @@ module.exports = {
   resolver: 'react-native-worklets/jest/resolver.js',
   testEnvironment: '<rootDir>/test/setup/environment.js',
   testMatch: ['**/*.test.{js,jsx}'],
+  maxWorkers: '100%',
   testTimeout: 120_000,
   globalSetup: '<rootDir>/test/setup/compileStyles.js',
   setupFiles: [

@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const { defineConfig } = require('@playwright/test');
 const which = require('which');
 
@@ -8,7 +9,7 @@ module.exports = defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: true,
-  workers: '100%',
+  workers: availableParallelism(),
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: 'dot',

@@ -1,4 +1,9 @@
-const axeCore = require('axe-core');
+const fs = require('node:fs');
+
+const AXE_SOURCE = fs.readFileSync(
+  require.resolve('axe-core/axe.min.js'),
+  'utf8',
+);
 
 const AXE_RULES = [
   'aria-allowed-attr',
@@ -29,7 +34,7 @@ const CONTRAST_CHECK = {
 const installChecks = async page => {
   // axe-core waits on timers, and the page's clock is paused.
   await page.addScriptTag({
-    content: `(setTimeout => {${axeCore.source}})(window.nativeSetTimeout ?? window.setTimeout)`,
+    content: `(setTimeout => {${AXE_SOURCE}})(window.nativeSetTimeout ?? window.setTimeout)`,
   });
   await page.evaluate(
     check => window.axe.configure({ checks: [check] }),
