@@ -5,6 +5,19 @@ const which = require('which');
 const port = process.env.PORT ?? '8091';
 const baseURL = `http://127.0.0.1:${port}`;
 
+const DISABLED_FEATURES = [
+  // Chromium otherwise renders its address bar's popups for every test.
+  'PreloadTopChromeWebUI',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+  // This list replaces Playwright's, which turns off these network features.
+  'DialMediaRouteProvider',
+  'MediaRouter',
+  'OptimizationHints',
+  'Translate',
+];
+
 module.exports = defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
@@ -24,6 +37,7 @@ module.exports = defineConfig({
     viewport: { width: 390, height: 844 },
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+      args: [`--disable-features=${DISABLED_FEATURES.join(',')}`],
     },
   },
   webServer: {
