@@ -46,14 +46,14 @@ export const documentPicker = {
   /** Saves a copy of the JSON file at `path`. The status is 'saved' or 'canceled'. */
   saveDocument: async path => {
     try {
-      const [document] = await saveDocuments({
+      const [savedFile] = await saveDocuments({
         sourceUris: [convertPathToUri(path)],
         fileName: path.split('/').pop(),
         mimeType: 'application/json',
         copy: true,
       });
-      if (document.error) {
-        throw new Error(`saveDocuments failed: ${document.error}`);
+      if (savedFile.error) {
+        throw new Error(`saveDocuments failed: ${savedFile.error}`);
       }
       return { status: 'saved' };
     } catch (error) {
