@@ -4,6 +4,7 @@ const { SCREENSHOT_PROFILES } = require('./profiles');
 const { runFlow } = require('./runFlow');
 
 const MAX_PAGE_COUNT = 8;
+const SCROLL_INTERVAL_MS = 110;
 
 /** Scrolls to the page at `pageIndex` and resolves whether it is the last. */
 const scrollToPage = (page, pageIndex) =>
@@ -22,6 +23,8 @@ const captureState = async (page, pathPrefix) => {
   await page.addScriptTag({ path: require.resolve('./layout/pageHelpers') });
   let isLastPage = false;
   for (let index = 0; index < MAX_PAGE_COUNT && !isLastPage; index++) {
+    // Scroll events are throttled by the page's clock, which is paused.
+    await page.clock.fastForward(index > 0 ? SCROLL_INTERVAL_MS : 0);
     isLastPage = await scrollToPage(page, index);
     await page.screenshot({ path: `${pathPrefix}-${index + 1}.png` });
   }

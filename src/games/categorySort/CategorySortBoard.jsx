@@ -19,7 +19,7 @@ const CategorySortBoard = ({
   const fittingColumnCount = useColumnCount(128, 2);
   const gameTextScale = useGameTextScale();
   // One column of four bins would need scrolling for every item.
-  const isDense = isShortScreen && bins.length > 3;
+  const columnCount = isShortScreen && bins.length > 3 ? 2 : fittingColumnCount;
   const binElementsRef = useRef([]);
   const isAnswering = phase === 'answering';
 
@@ -43,7 +43,7 @@ const CategorySortBoard = ({
           onDrop={handleDrop}
         />
       </View>
-      <Grid columnCount={isDense ? 2 : fittingColumnCount} gap={10}>
+      <Grid columnCount={columnCount} gap={10}>
         {bins.map((bin, index) => (
           <Bin
             key={bin.name}
@@ -51,7 +51,7 @@ const CategorySortBoard = ({
               binElementsRef.current[index] = element;
             }}
             bin={bin}
-            maxTextScale={isDense ? gameTextScale : undefined}
+            maxTextScale={columnCount === 2 ? gameTextScale : undefined}
             accent={BIN_ACCENTS[index]}
             isEnabled={isAnswering}
             isCorrect={!isAnswering && bin.name === correctBinName}

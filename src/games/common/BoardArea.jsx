@@ -6,14 +6,14 @@ import { useAppearance } from '../../context/AppearanceContext';
  * Fills the free height and centers `children({ width, height })` in it. The
  * board is out of the layout flow, so its size cannot change the measurement.
  */
-const BoardArea = ({ minHeight, children }) => {
+const BoardArea = ({ minHeight, maxHeight, children }) => {
   const { contentWidth } = useAppearance();
   const [height, setHeight] = useState(minHeight);
 
   return (
     <View
       className="grow"
-      style={{ minHeight }}
+      style={{ minHeight, maxHeight }}
       onLayout={event => setHeight(event.nativeEvent.layout.height)}
     >
       <View className="absolute inset-0 items-center justify-center">

@@ -16,15 +16,15 @@ const PersonCue = ({ record: { name, relationship, photoUri } }) => {
 
   return (
     <>
-      <BoardArea minHeight={hasPhoto ? 150 : 110}>
+      <BoardArea
+        minHeight={hasPhoto ? 150 : 110}
+        maxHeight={hasPhoto ? MAX_PHOTO_SIZE : MAX_INITIALS_SIZE}
+      >
         {({ height }) => (
           <Avatar
             name={name}
             photoUri={hasPhoto ? photoUri : null}
-            size={Math.min(
-              height,
-              hasPhoto ? MAX_PHOTO_SIZE : MAX_INITIALS_SIZE,
-            )}
+            size={height}
             onPhotoError={() => setHasPhotoFailed(true)}
           />
         )}
