@@ -1,3 +1,5 @@
+const fs = require('node:fs');
+
 const NATIVE_PACKAGES = {
   group: [
     '@dr.pogodin/react-native-fs',
@@ -6,9 +8,11 @@ const NATIVE_PACKAGES = {
     'react-native-bootsplash',
     'react-native-html-to-pdf',
     'react-native-image-picker',
+    'react-native-localize',
     'react-native-mmkv',
     'react-native-nitro-sqlite',
     'react-native-share',
+    'react-native-zip-archive',
     '**/services',
   ],
   message: 'Use the injected services.',
@@ -33,7 +37,7 @@ const USER_INTERFACE_CODE = {
 };
 
 const STATEFUL_CODE = {
-  group: ['**/database/**', '**/operations/**', '**/store/**'],
+  group: ['**/database/**', '**/operations/**', '**/queries/**', '**/store/**'],
   message: 'Domain rules are pure.',
 };
 
@@ -126,6 +130,19 @@ const PHONE_RUNTIME_RULES = {
   ],
 };
 
+const AREA_ZONES = fs.readdirSync(`${__dirname}/src/screens`).map(area => ({
+  target: `src/screens/${area}`,
+  from: 'src/screens',
+  except: [area],
+  message: 'Move what two areas use to src/components.',
+}));
+
+const SHARED_CODE_ZONE = {
+  target: 'src/!(screens|stacks)/**',
+  from: 'src/screens',
+  message: 'Only a navigator imports from a screen area.',
+};
+
 const configurePhoneCode = (files, rules) => ({
   files,
   excludedFiles: ['*.test.*'],
@@ -138,7 +155,26 @@ module.exports = {
   env: { es2022: true },
   globals: { performance: 'readonly', TextEncoder: 'readonly' },
   ignorePatterns: ['!.*.js', 'android/', 'build/', 'coverage/', 'ios/'],
-  rules: { 'no-nested-ternary': 'error', 'prefer-const': 'error' },
+  plugins: ['import'],
+  settings: {
+    'import/extensions': ['.js', '.jsx'],
+    'import/ignore': ['node_modules'],
+    'import/resolver': { node: { extensions: ['.js', '.jsx'] } },
+  },
+  rules: {
+    'import/no-restricted-paths': [
+      'error',
+      { zones: [...AREA_ZONES, SHARED_CODE_ZONE] },
+    ],
+    'import/no-unresolved': ['error', { ignore: ['^[^.]'], commonjs: true }],
+    'import/named': 'error',
+    'import/order': [
+      'error',
+      { alphabetize: { order: 'asc', caseInsensitive: true } },
+    ],
+    'no-nested-ternary': 'error',
+    'prefer-const': 'error',
+  },
   overrides: [
     { files: ['*.jsx'], parser: '@babel/eslint-parser' },
     configurePhoneCode(['./index.js', 'App.jsx', 'src/**'], {
@@ -154,7 +190,7 @@ module.exports = {
       restrictImports([], [NATIVE_PACKAGES]),
     ),
     configurePhoneCode(
-      ['src/{database,operations,store}/**'],
+      ['src/{database,operations,queries,store}/**'],
       restrictImports([], [NATIVE_PACKAGES, USER_INTERFACE_CODE]),
     ),
     configurePhoneCode(

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
@@ -7,6 +6,7 @@ import {
 } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import MessageHost from './src/components/MessageHost';
+import PageStatusBar from './src/components/PageStatusBar';
 import ThemeRoot from './src/components/ThemeRoot';
 import { AppearanceProvider } from './src/context/AppearanceContext';
 import { ClockProvider } from './src/context/ClockContext';
@@ -30,8 +30,8 @@ const App = ({ services }) => {
           <GestureHandlerRootView>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <AppearanceProvider>
-                <ThemeRoot className="bg-page">
-                  <StatusBar barStyle="dark-content" />
+                <ThemeRoot className="flex-1 bg-page">
+                  <PageStatusBar />
                   <ErrorBoundary>
                     <StartupGate>
                       <ClockProvider>

@@ -28,6 +28,7 @@ module.exports = defineConfig({
   reporter: 'dot',
   projects: [
     { name: 'tests', testMatch: '*.spec.js' },
+    { name: 'layout', testMatch: 'layoutMatrix.js' },
     { name: 'screenshots', testMatch: 'screenshots.js' },
   ],
   use: {
@@ -44,7 +45,6 @@ module.exports = defineConfig({
     command: 'node dev/server.js',
     env: { PORT: port },
     url: `${baseURL}/dev/index.bundle`,
-    reuseExistingServer: !process.env.CI,
     timeout: 300_000,
   },
 });

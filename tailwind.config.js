@@ -1,7 +1,7 @@
 const palettes = require('./src/constants/palettes.json');
 
 const colors = Object.fromEntries(
-  Object.keys(palettes.standard).map(token => [token, `var(--${token})`]),
+  Object.keys(palettes.light).map(token => [token, `var(--${token})`]),
 );
 
 module.exports = {

@@ -1,8 +1,8 @@
 const { expect } = require('@playwright/test');
 
 const START_TIME = new Date('2027-01-08T09:41:00-05:00');
-// Longer than the press debounce and than a fade.
-const PRESS_INTERVAL_MS = 310;
+// Longer than the longest press debounce and than a fade.
+const PRESS_INTERVAL_MS = 1210;
 
 /**
  * Opens the preview with the query parameters `query` and returns its driver.

@@ -16,6 +16,7 @@ const waitForPaint = page =>
  */
 const runFlow = async (page, flow, profile, handleState) => {
   await page.setViewportSize(profile.viewport);
+  await page.emulateMedia({ colorScheme: profile.colorScheme ?? 'light' });
   const app = await openApp(page, {
     scenario: 'empty',
     ...profile.query,

@@ -1,5 +1,5 @@
 const { expect, test } = require('@playwright/test');
-const { createLongestScenario } = require('../dev/scenarios/longest');
+const { createLongestScenario } = require('../dev/scenarios/areas');
 const { buildMedication } = require('../dev/scenarios/records');
 const { DOMAIN_IDS } = require('../src/constants/progress');
 const { createSummaryHtml } = require('../src/domain/summaryHtml');

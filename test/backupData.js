@@ -1,7 +1,7 @@
 // Builds, saves, opens and compares backups without the user interface.
 import { DEFAULT_SETTINGS } from '../src/constants/settings';
-import { TABLE_NAMES } from '../src/database/tables';
 import { serializeBackup } from '../src/domain/backup/serializeBackup';
+import { TABLE_NAMES } from '../src/domain/records';
 import { openBackup, pickBackupFile } from '../src/operations/openBackup';
 import { restoreBackup } from '../src/operations/restoreBackup';
 

@@ -33,6 +33,7 @@ jest.mock('react-native-nitro-sqlite', () => ({ open: jest.fn() }));
 jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('react-native-html-to-pdf', () => ({}));
 jest.mock('react-native-image-picker', () => ({}));
+jest.mock('react-native-localize', () => ({}));
 jest.mock('react-native-nitro-modules', () => ({}));
 jest.mock('react-native-share', () => ({}));
 

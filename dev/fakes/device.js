@@ -6,11 +6,13 @@ export const createDevice = overrides => ({
   // Stored data
   databaseBytes: undefined,
   settingsText: undefined,
+  draftText: undefined,
   files: new Map(),
   documentsDirectory: '/documents',
 
   // System settings
   fontScale: 1,
+  regionCode: 'US',
   isScreenReaderEnabled: false,
   isReduceMotionEnabled: false,
   hasNotificationPermission: false,
@@ -28,6 +30,8 @@ export const createDevice = overrides => ({
   // SQL statements are named 'database.read' and 'database.write'.
   failingCalls: [],
   pendingCalls: [],
+  // The duration of each asynchronous call.
+  callDelayMs: 0,
 
   // Effects of the app
   announcements: [],

@@ -7,11 +7,14 @@ const throwIfFailing = (device, callName) => {
   }
 };
 
-/** Rejects or never settles if `device` lists `callName` as failing or pending. */
+/** Rejects, never settles or takes `callDelayMs`, as `device` specifies. */
 export const simulateFault = async (device, callName) => {
   throwIfFailing(device, callName);
   if (device.pendingCalls.includes(callName)) {
     await new Promise(() => {});
+  }
+  if (device.callDelayMs > 0) {
+    await new Promise(resolve => setTimeout(resolve, device.callDelayMs));
   }
 };
 

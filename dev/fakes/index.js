@@ -10,7 +10,7 @@ import {
 import { createFakeFileSystem } from './fileSystem';
 import { createFakeNotifications } from './notifications';
 import { createSeededRandom } from './random';
-import { createFakeSettingsStorage } from './settingsStorage';
+import { createFakeTextStorage } from './textStorage';
 
 /** Returns the same services as `createNativeServices`, backed by `device`. */
 export const createFakeServices = (device, sqlJs) => ({
@@ -25,8 +25,10 @@ export const createFakeServices = (device, sqlJs) => ({
     },
   }),
   documentPicker: createFakeDocumentPicker(device),
+  draftStorage: createFakeTextStorage(device, 'draftStorage', 'draftText'),
   fileSystem: createFakeFileSystem(device),
   imagePicker: createFakeImagePicker(device),
+  locale: { getRegionCode: () => device.regionCode },
   logger: {
     // Tests fail on console output, so any error that was not simulated fails them.
     logError: error => {
@@ -38,7 +40,11 @@ export const createFakeServices = (device, sqlJs) => ({
   notifications: createFakeNotifications(device),
   pdfGenerator: createFakePdfGenerator(device),
   random: createSeededRandom(device.randomSeed),
-  settingsStorage: createFakeSettingsStorage(device),
+  settingsStorage: createFakeTextStorage(
+    device,
+    'settingsStorage',
+    'settingsText',
+  ),
   shareSheet: createFakeShareSheet(device),
   splashScreen: injectAsyncFaults(device, 'splashScreen', {
     hide: () => {

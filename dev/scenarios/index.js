@@ -1,5 +1,8 @@
-import { createLargeScenario } from './large';
-import { createLongestScenario } from './longest';
+import {
+  createLargeScenario,
+  createLongestScenario,
+  createSampleScenario,
+} from './areas';
 import {
   buildAppointment,
   buildEmergencyContact,
@@ -10,7 +13,6 @@ import {
   buildPerson,
   buildRoutineItem,
 } from './records';
-import { createSampleScenario } from './sample';
 
 const createSingleScenario = () => ({
   records: {

@@ -1,9 +1,9 @@
 // Builders of complete, valid records, for scenarios and tests.
+import { RECORD_TYPES } from '../../src/domain/records';
 import { addLocalDays, getLocalDate } from '../../src/utils/dates';
 
 const TIMESTAMP = '2025-01-01T12:00:00.000Z';
 const TIMESTAMPS = { createdAt: TIMESTAMP, updatedAt: TIMESTAMP };
-const NEVER_ASKED = { lastAskedAt: null, wasMissed: false };
 
 let idCount = 0;
 
@@ -17,82 +17,101 @@ export const getRelativeDate = dayOffset =>
 export const convertToTimestamp = (localDate, localTime) =>
   new Date(`${localDate}T${localTime}`).toISOString();
 
-export const buildPerson = fields => ({
+/** Completes `values` with an id and the defaults of `table`. */
+const buildRecord = (table, values) => ({
+  ...Object.fromEntries(
+    Object.entries(RECORD_TYPES[table].fields).map(([name, field]) => [
+      name,
+      field.defaultValue,
+    ]),
+  ),
   id: createId(),
-  name: 'Anna Lee',
-  relationship: '',
-  notes: '',
-  photoUri: null,
-  useInGames: true,
-  ...NEVER_ASKED,
-  ...TIMESTAMPS,
-  ...fields,
+  ...values,
 });
 
-export const buildObjectPlace = fields => ({
-  id: createId(),
-  item: 'Reading glasses',
-  location: 'Bedside table',
-  ...NEVER_ASKED,
-  ...TIMESTAMPS,
-  ...fields,
-});
+export const buildPerson = fields =>
+  buildRecord('people', { name: 'Anna Lee', ...TIMESTAMPS, ...fields });
 
-export const buildMedication = fields => ({
-  id: createId(),
-  name: 'Metformin',
-  dose: '500 mg',
-  times: ['08:00'],
-  notes: '',
-  showOnToday: false,
-  updatedAt: TIMESTAMP,
-  ...fields,
-});
+export const buildObjectPlace = fields =>
+  buildRecord('objectPlaces', {
+    item: 'Reading glasses',
+    location: 'Bedside table',
+    ...TIMESTAMPS,
+    ...fields,
+  });
 
-export const buildAppointment = fields => ({
-  id: createId(),
-  title: 'Eye check',
-  startsAt: `${getRelativeDate(4)}T10:30`,
-  place: '',
-  notes: '',
-  ...fields,
-});
+export const buildMedication = fields =>
+  buildRecord('medications', {
+    name: 'Metformin',
+    dose: '500 mg',
+    frequency: 'daily',
+    times: ['08:00'],
+    updatedAt: TIMESTAMP,
+    ...fields,
+  });
 
-export const buildNote = fields => ({
-  id: createId(),
-  title: 'Trash day',
-  body: '',
-  updatedAt: TIMESTAMP,
-  ...fields,
-});
+/** A tick of `medication`, by default today's first dose, made at its time. */
+export const buildDoseTick = (
+  medication,
+  {
+    date = getLocalDate(),
+    doseTime = medication.times[0] ?? null,
+    tickedAt = convertToTimestamp(date, doseTime ?? '08:05'),
+    ...fields
+  } = {},
+) =>
+  buildRecord('doseTicks', {
+    medicationId: medication.id,
+    name: medication.name,
+    dose: medication.dose,
+    doseTime,
+    date,
+    tickedAt,
+    utcOffsetMin: 0 - new Date(tickedAt).getTimezoneOffset(),
+    ...fields,
+  });
 
-export const buildEmergencyContact = fields => ({
-  id: createId(),
-  name: 'Rosa Diaz',
-  relationship: '',
-  phone: '202 555 0143',
-  order: idCount,
-  ...fields,
-});
+export const buildAppointment = fields =>
+  buildRecord('appointments', {
+    title: 'Eye check',
+    startsAt: `${getRelativeDate(4)}T10:30`,
+    ...fields,
+  });
 
-export const buildRoutineItem = fields => ({
-  id: createId(),
-  label: 'Take a short walk',
-  category: 'movement',
-  order: idCount,
-  active: true,
-  keepWithDoses: false,
-  createdDate: '2025-01-01',
-  ...fields,
-});
+export const buildNote = fields =>
+  buildRecord('notes', { title: 'Trash day', updatedAt: TIMESTAMP, ...fields });
 
-/** `fields` needs `itemId` for a routine tick, or `medicationId` and `doseTime` for a dose tick. */
-export const buildTick = ({ date = getLocalDate(), ...fields }) => ({
-  id: createId(),
-  date,
-  tickedAt: convertToTimestamp(date, '08:05'),
-  ...fields,
-});
+export const buildEmergencyContact = fields =>
+  buildRecord('emergencyContacts', {
+    name: 'Rosa Diaz',
+    phone: '202 555 0143',
+    order: idCount,
+    ...fields,
+  });
+
+export const buildEmergencyCard = fields =>
+  buildRecord('emergencyCards', {
+    name: 'Helen Diaz',
+    updatedAt: TIMESTAMP,
+    ...fields,
+  });
+
+export const buildRoutineItem = fields =>
+  buildRecord('routineItems', {
+    label: 'Take a short walk',
+    category: 'movement',
+    order: idCount,
+    createdDate: '2025-01-01',
+    ...fields,
+  });
+
+/** `fields` needs `itemId`. */
+export const buildRoutineTick = ({ date = getLocalDate(), ...fields }) =>
+  buildRecord('routineTicks', {
+    date,
+    tickedAt: convertToTimestamp(date, '08:05'),
+    ...fields,
+  });
 
 export const buildGameLevel = fields => ({
   gameId: 'memoryMatch',
@@ -101,27 +120,25 @@ export const buildGameLevel = fields => ({
   ...fields,
 });
 
-export const buildSession = fields => ({
-  id: createId(),
-  lengthMin: 7,
-  startedAt: TIMESTAMP,
-  endedAt: TIMESTAMP,
-  gamesCompleted: 1,
-  ...fields,
-});
+export const buildSession = fields =>
+  buildRecord('sessions', {
+    lengthMin: 7,
+    startedAt: TIMESTAMP,
+    endedAt: TIMESTAMP,
+    gamesCompleted: 1,
+    ...fields,
+  });
 
 export const buildGameResult = ({
   playedDate = getLocalDate(),
   ...fields
-} = {}) => ({
-  id: createId(),
-  gameId: 'memoryMatch',
-  sessionId: null,
-  level: 1,
-  accuracy: 1,
-  durationSec: 120,
-  playedAt: convertToTimestamp(playedDate, '09:00'),
-  playedDate,
-  skipped: false,
-  ...fields,
-});
+} = {}) =>
+  buildRecord('gameResults', {
+    gameId: 'memoryMatch',
+    level: 1,
+    accuracy: 1,
+    durationSec: 120,
+    playedAt: convertToTimestamp(playedDate, '09:00'),
+    playedDate,
+    ...fields,
+  });

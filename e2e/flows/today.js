@@ -42,8 +42,8 @@ module.exports = [
       await app.checkState('offer', 'their own boxes');
       await app.pressButton('Edit routine');
       await app.pressButton(/^Morning pills/);
-      await app.checkState('edit item', 'Delete this item');
-      await app.pressButton('Delete this item');
+      await app.checkState('edit item', 'Delete this routine item');
+      await app.pressButton('Delete this routine item');
       await app.pressButton('Delete');
       await app.checkState('empty routine', 'No items yet');
     },

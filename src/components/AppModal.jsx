@@ -22,7 +22,7 @@ const AppModal = ({ label, className, onClose, children }) => {
     >
       {/* The modal covers the tab bar, so its content needs the bottom inset. */}
       <BottomTabBarHeightContext value={undefined}>
-        <ThemeRoot className={className}>
+        <ThemeRoot className={`flex-1 ${className}`}>
           {/* A flattened view would not receive VoiceOver's escape gesture. */}
           <View
             collapsable={false}

@@ -10,7 +10,7 @@ import Icon from './Icon';
 const MAX_LABEL_SCALE = TEXT_VARIANTS.button.maxScale;
 
 const VARIANTS = {
-  primary: { className: 'bg-primary', color: 'surface' },
+  primary: { className: 'bg-primary', color: 'on-primary' },
   secondary: {
     className: 'border-2 border-primary bg-surface',
     color: 'primary',
@@ -18,7 +18,11 @@ const VARIANTS = {
   danger: { className: 'border-2 border-danger bg-surface', color: 'danger' },
   tinted: { className: 'bg-primary-tint', color: 'primary' },
   inverse: { className: 'bg-surface', color: 'primary' },
-  raised: { className: 'bg-surface', color: 'foreground' },
+  outlined: {
+    className: 'border-2 border-outline bg-surface',
+    color: 'foreground',
+  },
+  raised: { className: 'bg-surface-raised', color: 'foreground' },
   floating: {
     className: 'border-2 border-surface bg-foreground',
     color: 'surface',

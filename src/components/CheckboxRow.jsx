@@ -35,7 +35,7 @@ const CheckboxRow = ({ title, detail, trailing, isChecked, onPress }) => {
       >
         <Animated.View style={checkStyle}>
           <View style={{ width: CHECK_SIZE }}>
-            <Icon icon={faCheck} color="surface" size={CHECK_SIZE} />
+            <Icon icon={faCheck} color="on-primary" size={CHECK_SIZE} />
           </View>
         </Animated.View>
       </View>

@@ -21,11 +21,11 @@ const ChoiceButton = ({
     minHeight={64}
     className={`grow flex-row items-center justify-center gap-1.5 rounded-[18px] border-2 px-1 py-2 ${isSelected ? 'border-primary bg-primary' : 'border-outline bg-surface'}`}
   >
-    {isSelected && <Icon icon={faCheck} color="surface" size={20} />}
+    {isSelected && <Icon icon={faCheck} color="on-primary" size={20} />}
     <AppText
       variant={textVariant}
       weight="bold"
-      color={isSelected ? 'surface' : 'foreground'}
+      color={isSelected ? 'on-primary' : 'foreground'}
       className="shrink text-center"
     >
       {label}

@@ -4,25 +4,25 @@ import { View } from 'react-native';
 import { useAppearance } from '../context/AppearanceContext';
 import { useServices } from '../context/ServicesContext';
 import { useOperation } from '../hooks/useOperation';
+import { moveRecord } from '../operations/records';
 import Button from './Button';
 import Card from './Card';
 
-/**
- * The card of the item at `index` of `items`, with buttons that move it.
- * `reorderOperation(orderedIds)` is a thunk creator.
- */
-const ReorderCard = ({ name, items, index, reorderOperation, children }) => {
+/** The card of the record at `index` of `items`, with buttons that move it. */
+const ReorderCard = ({ name, items, index, table, children }) => {
   const { isStacked } = useAppearance();
   const { accessibility } = useServices();
-  const [runReorder] = useOperation(reorderOperation);
+  const [runMove] = useOperation(moveRecord);
 
   const moveItem = async targetIndex => {
-    const ids = items.map(item => item.id);
-    [ids[index], ids[targetIndex]] = [ids[targetIndex], ids[index]];
-    const { isSuccess } = await runReorder(ids);
-    if (isSuccess) {
+    const { status, value: newIndex } = await runMove(
+      table,
+      items[index].id,
+      targetIndex - index,
+    );
+    if (status === 'succeeded') {
       accessibility.announce(
-        `${name} is now number ${targetIndex + 1} of ${ids.length}`,
+        `${name} is now number ${newIndex + 1} of ${items.length}`,
       );
     }
   };

@@ -1,25 +1,40 @@
 import { vars } from 'nativewind';
 import { useMemo } from 'react';
 import { View } from 'react-native';
-import { useAppearance } from '../context/AppearanceContext';
+import { AppearanceContext, useAppearance } from '../context/AppearanceContext';
 
-/** Defines the variables behind the color classes. Each `Modal` needs its own. */
-const ThemeRoot = ({ className, children }) => {
-  const { colors } = useAppearance();
+/**
+ * Gives its subtree the app's palette, with the tokens of `colorOverrides`
+ * replaced. Each `Modal` needs its own, which also ends a game's palette.
+ */
+const ThemeRoot = ({ colorOverrides, className, children }) => {
+  const outerAppearance = useAppearance();
+  const appearance = useMemo(
+    () => ({
+      ...outerAppearance,
+      colors: { ...outerAppearance.appColors, ...colorOverrides },
+    }),
+    [outerAppearance, colorOverrides],
+  );
   const variables = useMemo(
     () =>
       vars(
         Object.fromEntries(
-          Object.entries(colors).map(([token, color]) => [`--${token}`, color]),
+          Object.entries(appearance.colors).map(([token, color]) => [
+            `--${token}`,
+            color,
+          ]),
         ),
       ),
-    [colors],
+    [appearance],
   );
 
   return (
-    <View className={`flex-1 ${className}`} style={variables}>
-      {children}
-    </View>
+    <AppearanceContext value={appearance}>
+      <View className={className} style={variables}>
+        {children}
+      </View>
+    </AppearanceContext>
   );
 };
 

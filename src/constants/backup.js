@@ -2,7 +2,7 @@
 export const BACKUP_FORMAT = 'memory-porch-backup';
 
 /** `docs/backup-format.md` says when to increment this. */
-export const BACKUP_FORMAT_VERSION = 1;
+export const BACKUP_FORMAT_VERSION = 2;
 
 export const BACKUP_FILE_PREFIX = 'Memory Porch backup';
 

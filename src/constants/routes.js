@@ -18,9 +18,16 @@ export const ROUTES = {
   HEALTH: 'Health',
   NOTES: 'Notes',
   SAFETY: 'Safety',
+  RECORD_VIEW: 'RecordView',
+  PHOTO_ALBUM: 'PhotoAlbum',
+  EMERGENCY_CARD: 'EmergencyCard',
+  DOSE_HISTORY: 'DoseHistory',
+  SETUP: 'Setup',
+  GARDEN: 'Garden',
   PROGRESS: 'Progress',
   DOMAIN_PROGRESS: 'DomainProgress',
   SETTINGS: 'Settings',
+  PRIVACY: 'Privacy',
 
   // Screens that cover the tab bar.
   SESSION: 'Session',
@@ -31,9 +38,21 @@ export const ROUTES = {
   APPOINTMENT_EDITOR: 'AppointmentEditor',
   NOTE_EDITOR: 'NoteEditor',
   CONTACT_EDITOR: 'ContactEditor',
+  EMERGENCY_CARD_EDITOR: 'EmergencyCardEditor',
   CONTACT_ORDER: 'ContactOrder',
   ROUTINE: 'Routine',
   ROUTINE_ITEM_EDITOR: 'RoutineItemEditor',
   SAVE_BACKUP: 'SaveBackup',
   RESTORE_BACKUP: 'RestoreBackup',
+};
+
+export const EDITOR_ROUTES_BY_TABLE = {
+  people: ROUTES.PERSON_EDITOR,
+  objectPlaces: ROUTES.OBJECT_EDITOR,
+  medications: ROUTES.MEDICATION_EDITOR,
+  appointments: ROUTES.APPOINTMENT_EDITOR,
+  notes: ROUTES.NOTE_EDITOR,
+  emergencyContacts: ROUTES.CONTACT_EDITOR,
+  emergencyCards: ROUTES.EMERGENCY_CARD_EDITOR,
+  routineItems: ROUTES.ROUTINE_ITEM_EDITOR,
 };

@@ -13,4 +13,6 @@ export const DEFAULT_SETTINGS = {
   voiceGuidance: false,
   onboarded: false,
   lastBackupDate: null,
+  restoredAt: null,
+  setupHidden: false,
 };

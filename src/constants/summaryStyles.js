@@ -1,4 +1,4 @@
-import { STANDARD_COLORS as colors } from './theme';
+import { LIGHT_COLORS as colors } from './theme';
 
 /**
  * The style sheet of the PDF summary. Android prints it with Chromium and iOS

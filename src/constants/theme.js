@@ -2,11 +2,16 @@ import palettes from './palettes.json';
 
 // An "accent" is a color token that has a `<token>-tint` background. Each
 // accent reaches 7:1 on its tint, on `surface` and on `page`.
-export const STANDARD_COLORS = palettes.standard;
-export const HIGH_CONTRAST_COLORS = {
-  ...palettes.standard,
-  ...palettes.highContrastOverrides,
-};
+export const LIGHT_COLORS = palettes.light;
+
+/** `colorScheme` is 'light' or 'dark'. */
+export const getPalette = (colorScheme, isHighContrast) =>
+  isHighContrast
+    ? {
+        ...palettes[colorScheme],
+        ...palettes.highContrastOverrides[colorScheme],
+      }
+    : palettes[colorScheme];
 
 export const FONT_FAMILIES = {
   regular: 'RedditSans-Regular',

@@ -1,18 +1,17 @@
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
   GENTLE_ANIMATION_SCALE,
   GENTLE_DISPLAY_TIME_SCALE,
-  HIGH_CONTRAST_COLORS,
+  getPalette,
   MAX_CONTENT_WIDTH,
   MAX_TEXT_SCALE,
-  STANDARD_COLORS,
 } from '../constants/theme';
 import { selectSettings } from '../store/settingsSlice';
 import { useServices } from './ServicesContext';
 
-const AppearanceContext = createContext(null);
+export const AppearanceContext = createContext(null);
 
 /** Returns what the settings, the system and the window size decide together. */
 export const useAppearance = () => useContext(AppearanceContext);
@@ -27,9 +26,9 @@ const calculateLayout = (width, height, textScale) => {
     contentWidth,
     isNarrowScreen,
     isShortScreen: height < 700,
-    // Side-by-side controls stack and decorative tiles drop out.
+    // Side-by-side controls stack and decorative tiles are hidden.
     isStacked: unscaledLineWidth < 250,
-    // One long word fills a line, so icons beside text drop out too.
+    // One long word fills a line, so icons beside text are hidden too.
     isCompact: unscaledLineWidth < 205,
   };
 };
@@ -42,6 +41,7 @@ export const AppearanceProvider = ({ children }) => {
     gentlePace,
   } = useSelector(selectSettings);
   const { width, height } = useWindowDimensions();
+  const isDarkMode = useColorScheme() === 'dark';
   const [system, setSystem] = useState(() => ({
     fontScale: accessibility.getFontScale(),
     isScreenReaderEnabled: false,
@@ -62,17 +62,29 @@ export const AppearanceProvider = ({ children }) => {
       appTextScale * Math.max(system.fontScale, 1),
       MAX_TEXT_SCALE,
     );
+    const colors = getPalette(isDarkMode ? 'dark' : 'light', highContrast);
     return {
       ...calculateLayout(width, height, textScale),
       textScale,
-      colors: highContrast ? HIGH_CONTRAST_COLORS : STANDARD_COLORS,
+      // `ThemeRoot` can override `colors` for a subtree, and never `appColors`.
+      colors,
+      appColors: colors,
+      isDarkMode,
       isHighContrast: highContrast,
       animationScale: gentlePace ? GENTLE_ANIMATION_SCALE : 1,
       displayTimeScale: gentlePace ? GENTLE_DISPLAY_TIME_SCALE : 1,
       isScreenReaderEnabled: system.isScreenReaderEnabled,
       isReduceMotionEnabled: system.isReduceMotionEnabled,
     };
-  }, [appTextScale, highContrast, gentlePace, system, width, height]);
+  }, [
+    appTextScale,
+    highContrast,
+    gentlePace,
+    isDarkMode,
+    system,
+    width,
+    height,
+  ]);
 
   return <AppearanceContext value={appearance}>{children}</AppearanceContext>;
 };

@@ -1,5 +1,5 @@
+import { TABLE_NAMES } from '../domain/records';
 import { insertRows, selectRows } from './rows';
-import { TABLE_NAMES } from './tables';
 
 /** Resolves an object that maps each table name to its records. */
 export const readAllTables = async transaction => {

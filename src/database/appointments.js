@@ -1,4 +1,4 @@
-import { deleteRow, findRow, saveRow, selectRows } from './rows';
+import { selectRows } from './rows';
 
 /** Resolves, in order, the last `limit` appointments before `currentDate` and all later ones. */
 export const listAppointments = (transaction, { currentDate, limit }) =>
@@ -22,12 +22,3 @@ export const listNearestAppointments = (transaction, date) =>
                 WHERE startsAt BETWEEN ?1 AND ?1 || 'T23:59')`,
     [date],
   );
-
-export const findAppointment = (transaction, id) =>
-  findRow(transaction, 'appointments', id);
-
-export const saveAppointmentRow = (transaction, appointment) =>
-  saveRow(transaction, 'appointments', appointment);
-
-export const deleteAppointmentRow = (transaction, id) =>
-  deleteRow(transaction, 'appointments', id);

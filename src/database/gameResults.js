@@ -1,5 +1,5 @@
 import { GAME_IDS } from '../constants/games';
-import { insertRow, selectRow, selectRows } from './rows';
+import { insertRow, selectRows } from './rows';
 
 export const insertGameResult = (transaction, result) =>
   insertRow(transaction, 'gameResults', result);
@@ -33,14 +33,3 @@ export const listGameActivity = transaction =>
      FROM json_each(?) AS game`,
     [JSON.stringify(GAME_IDS)],
   );
-
-/** Tells whether a game was completed within a session on `date`. */
-export const hasSessionResult = async (transaction, date) => {
-  const result = await selectRow(
-    transaction,
-    `SELECT id FROM gameResults
-     WHERE skipped = 0 AND playedDate = ? AND sessionId IS NOT NULL LIMIT 1`,
-    [date],
-  );
-  return result !== null;
-};

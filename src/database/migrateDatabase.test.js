@@ -1,6 +1,6 @@
 import { createTestStore } from '../../test/createTestServices';
+import { RECORD_TYPES, TABLE_NAMES } from '../domain/records';
 import { migrateDatabase } from './migrateDatabase';
-import { COLUMNS_BY_TABLE } from './tables';
 
 const FIRST_MIGRATION = ['CREATE TABLE first (id TEXT)'];
 
@@ -16,7 +16,7 @@ const readSchema = async transaction => {
   return {
     version,
     tables: Object.fromEntries(
-      rows.map(row => [row.name, JSON.parse(row.columns)]),
+      rows.map(row => [row.name, JSON.parse(row.columns).sort()]),
     ),
   };
 };
@@ -28,13 +28,18 @@ const openEmptyDatabase = async () => {
   return services.database;
 };
 
-test('creates exactly the columns that tables.js lists', async () => {
+test('creates exactly the columns of the record definitions', async () => {
   const database = await openEmptyDatabase();
 
   await migrateDatabase(database);
 
   expect((await database.transaction(readSchema)).tables).toEqual(
-    COLUMNS_BY_TABLE,
+    Object.fromEntries(
+      TABLE_NAMES.map(table => [
+        table,
+        Object.keys(RECORD_TYPES[table].fields).sort(),
+      ]),
+    ),
   );
 });
 

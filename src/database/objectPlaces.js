@@ -1,5 +1,5 @@
 import { sortByText } from '../utils/text';
-import { deleteRow, findRow, saveRow, selectRows } from './rows';
+import { selectRows } from './rows';
 
 export const listObjectPlaces = async transaction =>
   sortByText(
@@ -9,12 +9,3 @@ export const listObjectPlaces = async transaction =>
     ),
     'item',
   );
-
-export const findObjectPlace = (transaction, id) =>
-  findRow(transaction, 'objectPlaces', id);
-
-export const saveObjectPlaceRow = (transaction, objectPlace) =>
-  saveRow(transaction, 'objectPlaces', objectPlace);
-
-export const deleteObjectPlaceRow = (transaction, id) =>
-  deleteRow(transaction, 'objectPlaces', id);

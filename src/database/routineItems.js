@@ -1,8 +1,7 @@
-import { saveOrderedRow, saveRowOrder } from './orderedRows';
-import { findRow, selectRows, updateRow } from './rows';
+import { selectRows } from './rows';
 
 /** Resolves the active items in order, each with its `tickedAt` on `date` or `null`. */
-export const listRoutineItems = (transaction, date) =>
+export const listRoutineItems = (transaction, { date }) =>
   selectRows(
     transaction,
     `SELECT item.*, tick.tickedAt
@@ -19,16 +18,3 @@ export const findRoutineStartDate = async transaction => {
   );
   return startDate;
 };
-
-export const findRoutineItem = (transaction, id) =>
-  findRow(transaction, 'routineItems', id);
-
-export const saveRoutineItemRow = (transaction, item) =>
-  saveOrderedRow(transaction, 'routineItems', item);
-
-export const saveRoutineOrder = (transaction, orderedIds) =>
-  saveRowOrder(transaction, 'routineItems', orderedIds);
-
-/** Takes the item off the routine and keeps its past ticks. */
-export const deactivateRoutineItem = (transaction, id) =>
-  updateRow(transaction, 'routineItems', id, { active: false });

@@ -1,36 +1,47 @@
-// Statements that the repositories share. Table and column names come from
-// `tables.js`, and every value is a bound parameter.
+// Statements that all tables share. Table and column names come from the record
+// definitions, and every value is a bound parameter.
+import { hasField, RECORD_TYPES } from '../domain/records';
 import { splitIntoChunks } from '../utils/arrays';
-import { getTimestamp } from '../utils/dates';
-import { BOOLEAN_COLUMNS, COLUMNS_BY_TABLE, JSON_COLUMNS } from './tables';
 
 const ROWS_PER_INSERT = 500;
 
+const DECODERS = { boolean: value => value === 1, json: JSON.parse };
+
+// A column name has the same encoding in every table, so a join decodes too.
+const ENCODINGS_BY_COLUMN = new Map(
+  Object.values(RECORD_TYPES)
+    .flatMap(({ fields }) => Object.entries(fields))
+    .filter(([, field]) => field.encoding)
+    .map(([column, field]) => [column, field.encoding]),
+);
+
 const encodeValues = (record, columns) =>
   columns.map(column =>
-    JSON_COLUMNS.includes(column)
+    ENCODINGS_BY_COLUMN.get(column) === 'json'
       ? JSON.stringify(record[column])
       : record[column],
   );
 
-/** Converts the boolean and JSON columns of `rows` in place. */
+/** Mutates `rows`: copying thousands of them would double the memory. */
 const decodeRows = rows => {
-  const isSelected = column => rows.length > 0 && column in rows[0];
-  for (const column of BOOLEAN_COLUMNS.filter(isSelected)) {
-    for (const row of rows) {
-      row[column] = row[column] === 1;
-    }
-  }
-  for (const column of JSON_COLUMNS.filter(isSelected)) {
-    for (const row of rows) {
-      row[column] = JSON.parse(row[column]);
+  for (const [column, encoding] of ENCODINGS_BY_COLUMN) {
+    if (rows.length > 0 && column in rows[0]) {
+      for (const row of rows) {
+        row[column] = DECODERS[encoding](row[column]);
+      }
     }
   }
   return rows;
 };
 
-const getPresentColumns = (table, record) =>
-  COLUMNS_BY_TABLE[table].filter(column => column in record);
+const listColumns = (table, record) => {
+  const columns = Object.keys(record);
+  const unknownKey = columns.find(column => !hasField(table, column));
+  if (unknownKey !== undefined) {
+    throw new Error(`key=${unknownKey} is not a column of table=${table}`);
+  }
+  return columns;
+};
 
 /** Returns a version 4 UUID. Hermes has no `crypto`, so SQLite supplies the bytes. */
 export const generateId = async transaction => {
@@ -47,13 +58,10 @@ export const selectRows = async (transaction, sql, parameters) =>
 export const selectRow = async (transaction, sql, parameters) =>
   (await selectRows(transaction, sql, parameters))[0] ?? null;
 
-export const findRow = (transaction, table, id) =>
-  selectRow(transaction, `SELECT * FROM ${table} WHERE id = ?`, [id]);
-
 /** All `records` must have the same keys. */
 export const insertRows = async (transaction, table, records) => {
   for (const chunk of splitIntoChunks(records, ROWS_PER_INSERT)) {
-    const columns = getPresentColumns(table, chunk[0]);
+    const columns = listColumns(table, chunk[0]);
     const columnList = columns.map(column => `"${column}"`).join(', ');
     const placeholders = `(${columns.map(() => '?').join(', ')})`;
     await transaction.execute(
@@ -72,33 +80,15 @@ export const insertRow = async (transaction, table, record) => {
 };
 
 export const updateRow = async (transaction, table, id, changes) => {
-  const columns = getPresentColumns(table, changes);
+  const columns = listColumns(table, changes);
   const assignments = columns.map(column => `"${column}" = ?`).join(', ');
   const updatedRows = await transaction.execute(
     `UPDATE ${table} SET ${assignments} WHERE id = ? RETURNING id`,
     [...encodeValues(changes, columns), id],
   );
   if (updatedRows.length === 0) {
-    throw new Error(`Table ${table} has no row with id=${id}`);
+    throw new Error(`table=${table} has no row with id=${id}`);
   }
-};
-
-/**
- * Updates `record` if it has an id and inserts it otherwise. Sets `createdAt`
- * and `updatedAt` in the tables that have them. Resolves the id.
- */
-export const saveRow = async (transaction, table, record) => {
-  const { id, ...fields } = record;
-  const updatedAt = getTimestamp();
-  if (!id) {
-    return insertRow(transaction, table, {
-      ...fields,
-      createdAt: updatedAt,
-      updatedAt,
-    });
-  }
-  await updateRow(transaction, table, id, { ...fields, updatedAt });
-  return id;
 };
 
 export const deleteRow = (transaction, table, id) =>

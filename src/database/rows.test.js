@@ -3,12 +3,13 @@ import {
   buildAppointment,
   buildGameResult,
   buildPerson,
-  buildTick,
+  buildRoutineTick,
 } from '../../dev/scenarios/records';
 import { createTestStore } from '../../test/createTestServices';
-import { parseRecord } from '../domain/fieldRules';
-import { OBJECT_PLACE_RULES } from '../domain/recordRules';
-import { findRow, generateId, insertRows, saveRow } from './rows';
+import { RECORD_TYPES } from '../domain/records';
+import { parseFormValues } from '../domain/records/formValues';
+import { findRecord, saveRecordRow } from './records';
+import { generateId, insertRows } from './rows';
 
 test('generates a version 4 UUID', async () => {
   const { runQuery } = await createTestStore();
@@ -22,9 +23,11 @@ test('an update changes updatedAt and keeps createdAt', async () => {
   const person = buildPerson();
   const { runQuery } = await createTestStore({ records: { people: [person] } });
 
-  await runQuery(saveRow, 'people', person);
+  await runQuery(saveRecordRow, 'people', person);
 
-  expect(await runQuery(findRow, 'people', person.id)).toEqual({
+  expect(
+    await runQuery(findRecord, { table: 'people', id: person.id }),
+  ).toEqual({
     ...person,
     updatedAt: '2027-01-08T14:41:00.000Z',
   });
@@ -33,9 +36,17 @@ test('an update changes updatedAt and keeps createdAt', async () => {
 test('an update of a missing row fails', async () => {
   const { runQuery } = await createTestStore();
 
-  await expect(runQuery(saveRow, 'people', buildPerson())).rejects.toThrow(
-    'has no row',
-  );
+  await expect(
+    runQuery(saveRecordRow, 'people', buildPerson()),
+  ).rejects.toThrow('has no row');
+});
+
+test('writing a key that is not a column fails', async () => {
+  const { runQuery } = await createTestStore();
+
+  await expect(
+    runQuery(insertRows, 'people', [buildPerson({ nickname: 'Annie' })]),
+  ).rejects.toThrow('key=nickname is not a column of table=people');
 });
 
 test.each([
@@ -47,7 +58,11 @@ test.each([
     'appointments',
     buildAppointment({ startsAt: 'Tuesday' }),
   ],
-  ['a tick without its item', 'routineTicks', buildTick({ itemId: 'missing' })],
+  [
+    'a tick without its item',
+    'routineTicks',
+    buildRoutineTick({ itemId: 'missing' }),
+  ],
 ])('the schema refuses %s', async (_, table, record) => {
   const { runQuery } = await createTestStore();
 
@@ -63,17 +78,17 @@ test('any text that a field rule accepts is stored unchanged', async () => {
     fc.asyncProperty(
       fc.string({ unit: 'binary', maxLength: 45, size: 'max' }),
       async item => {
-        const { record, errors } = parseRecord(OBJECT_PLACE_RULES, {
-          item,
-          location: 'Desk',
-        });
+        const { record, errors } = parseFormValues(
+          RECORD_TYPES.objectPlaces.fields,
+          { photoUri: null, item, location: 'Desk' },
+        );
         fc.pre(!errors.item);
 
-        const id = await runQuery(saveRow, 'objectPlaces', record);
+        const id = await runQuery(saveRecordRow, 'objectPlaces', record);
 
-        expect(await runQuery(findRow, 'objectPlaces', id)).toMatchObject(
-          record,
-        );
+        expect(
+          await runQuery(findRecord, { table: 'objectPlaces', id }),
+        ).toMatchObject(record);
       },
     ),
   );

@@ -1,4 +1,4 @@
-import { insertRow, updateRow } from './rows';
+import { insertRow, selectRow, updateRow } from './rows';
 
 export const insertSession = (transaction, session) =>
   insertRow(transaction, 'sessions', session);
@@ -9,8 +9,15 @@ export const incrementGamesCompleted = (transaction, id) =>
     [id],
   );
 
-export const closeSession = (transaction, id, endedAt) =>
-  updateRow(transaction, 'sessions', id, { endedAt });
+export const closeSession = (transaction, id, { endedAt, completedDate }) =>
+  updateRow(transaction, 'sessions', id, { endedAt, completedDate });
+
+export const hasCompletedSession = async (transaction, { date }) =>
+  (await selectRow(
+    transaction,
+    'SELECT id FROM sessions WHERE completedDate = ? LIMIT 1',
+    [date],
+  )) !== null;
 
 /** Ends each open session at its last result, or at its start if it has none. */
 export const closeOpenSessions = transaction =>

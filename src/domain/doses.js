@@ -14,7 +14,7 @@ const mergeTimes = (times, ticks) =>
  */
 export const listDailyDoses = (medications, ticks) =>
   medications
-    .filter(medication => medication.showOnToday)
+    .filter(medication => medication.frequency === 'daily')
     .flatMap(({ id, name, dose, times }) => {
       const medicationTicks = ticks.filter(tick => tick.medicationId === id);
       return mergeTimes(times, medicationTicks).map(doseTime => ({

@@ -67,8 +67,5 @@ export const parsePhoneNumber = input => {
   return { value: text.length > MAX_LENGTH ? text.replaceAll(' ', '') : text };
 };
 
-export const normalizePhoneNumber = input =>
-  parsePhoneNumber(input).value ?? null;
-
 export const getDialUrl = phoneNumber =>
   `tel:${phoneNumber.replaceAll(' ', '')}`;

@@ -1,9 +1,5 @@
 import fc from 'fast-check';
-import {
-  getDialUrl,
-  normalizePhoneNumber,
-  parsePhoneNumber,
-} from './phoneNumber';
+import { getDialUrl, parsePhoneNumber } from './phoneNumber';
 
 test.each([
   ['202.555.0143', '202 555 0143'],
@@ -15,7 +11,7 @@ test.each([
   ['＋１ ２０２ ５５５', '+1 202 555'],
   ['1-2-3-4-5-6-7-8-9-0-1', '12345678901'],
 ])('stores %j as %j', (input, expectedValue) => {
-  expect(normalizePhoneNumber(input)).toBe(expectedValue);
+  expect(parsePhoneNumber(input).value ?? null).toBe(expectedValue);
 });
 
 test.each([
@@ -47,7 +43,7 @@ test('separators never change the dialed digits', () => {
       parts => {
         const expectedUrl = `tel:${parts.map(([digit]) => digit).join('')}`;
 
-        expect(getDialUrl(normalizePhoneNumber(parts.flat().join('')))).toBe(
+        expect(getDialUrl(parsePhoneNumber(parts.flat().join('')).value)).toBe(
           expectedUrl,
         );
       },
@@ -64,11 +60,11 @@ test('every accepted number has the stored format and is stable', () => {
         size: 'max',
       }),
       input => {
-        const value = normalizePhoneNumber(input);
+        const value = parsePhoneNumber(input).value ?? null;
         fc.pre(value !== null);
 
         expect(value).toMatch(/^(?=.{3,20}$)\+?\d+( \d+)*$/);
-        expect(normalizePhoneNumber(value)).toBe(value);
+        expect(parsePhoneNumber(value).value ?? null).toBe(value);
       },
     ),
   );

@@ -13,9 +13,3 @@ export const listUnusedSuggestions = (items, hasDoses) =>
       !items.some(item => item.category === category) &&
       !(hasDoses && category === 'medication'),
   );
-
-/** Returns the first item that may be a second checkbox for a dose, unless the user kept it. */
-export const findDuplicateDoseItem = (items, hasDoses) =>
-  items.find(
-    item => hasDoses && item.category === 'medication' && !item.keepWithDoses,
-  );

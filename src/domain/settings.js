@@ -5,6 +5,7 @@ import {
 } from '../constants/settings';
 import { isLocalDate } from '../utils/dates';
 import { isLocalTime } from '../utils/times';
+import { TIMESTAMP_FIELD } from './records/fields';
 
 const isBoolean = value => typeof value === 'boolean';
 
@@ -20,6 +21,8 @@ const VALIDATORS = {
   voiceGuidance: isBoolean,
   onboarded: isBoolean,
   lastBackupDate: isLocalDate,
+  restoredAt: TIMESTAMP_FIELD.isStorable,
+  setupHidden: isBoolean,
 };
 
 /** Returns complete settings: each missing or invalid value takes its default. */

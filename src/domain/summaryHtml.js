@@ -8,7 +8,7 @@ import {
 } from '../constants/progress';
 import { SUMMARY_STYLES } from '../constants/summaryStyles';
 import { MEDICAL_STATEMENT, SCORE_NOTE } from '../constants/text';
-import { STANDARD_COLORS } from '../constants/theme';
+import { LIGHT_COLORS } from '../constants/theme';
 import { formatLocalDate } from '../utils/dates';
 import { escapeHtml } from '../utils/html';
 import { formatTime } from '../utils/times';
@@ -46,7 +46,7 @@ const renderDomain = ({ domainId, score }) => {
   return `
     <div class="domain">
       <b class="domain-name">${name}</b>
-      ${score === null ? NOT_PLAYED_LABEL : renderScore(score, STANDARD_COLORS[accent])}
+      ${score === null ? NOT_PLAYED_LABEL : renderScore(score, LIGHT_COLORS[accent])}
     </div>`;
 };
 

@@ -1,4 +1,4 @@
-import { createSampleScenario } from '../../dev/scenarios/sample';
+import { createSampleScenario } from '../../dev/scenarios/areas';
 import { checkGeneratedTurns, LEVELS } from '../../test/gameProperties';
 import { GAME_IDS } from '../constants/games';
 import { calculateAccuracy, sumScores } from '../domain/scoring';

@@ -7,9 +7,9 @@ const SAVE_ERROR_MESSAGE = "Couldn't save that. Please try again.";
 
 /**
  * Returns `[runOperation, isRunning]` for the thunk creator `operation`.
- * `runOperation` resolves `{ isSuccess, value }` and never rejects. It ignores
- * a call while one is running. A failure shows `errorMessage` (`null` for
- * none), and a retry hides that message.
+ * `runOperation` never rejects. It resolves `{ status: 'succeeded', value }`,
+ * the status 'failed', or 'ignored' for a call while one is running. A failure
+ * shows `errorMessage` (`null` for none), and a retry hides that message.
  */
 export const useOperation = (operation, errorMessage = SAVE_ERROR_MESSAGE) => {
   const dispatch = useDispatch();
@@ -21,7 +21,7 @@ export const useOperation = (operation, errorMessage = SAVE_ERROR_MESSAGE) => {
   const runOperation = useCallback(
     async (...parameters) => {
       if (statusRef.current === 'running') {
-        return { isSuccess: false };
+        return { status: 'ignored' };
       }
       if (statusRef.current === 'failed') {
         hideMessage();
@@ -31,14 +31,14 @@ export const useOperation = (operation, errorMessage = SAVE_ERROR_MESSAGE) => {
       try {
         const value = await dispatch(operation(...parameters));
         statusRef.current = 'idle';
-        return { isSuccess: true, value };
+        return { status: 'succeeded', value };
       } catch (error) {
         statusRef.current = 'failed';
         logger.logError(error);
         if (errorMessage) {
           showErrorMessage(errorMessage);
         }
-        return { isSuccess: false };
+        return { status: 'failed' };
       } finally {
         setIsRunning(false);
       }

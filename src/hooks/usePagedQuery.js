@@ -1,18 +1,14 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useQuery } from './useQuery';
 
 const PAGE_SIZE = 60;
 
 /**
- * Like `useQuery`, for `query(transaction, { currentDate, limit })`. The added
- * `loadMore(loadedCount)` raises the limit if the loaded rows have reached it.
+ * Like `useQuery`, and adds `limit` to `parameters`. `loadMore(loadedCount)`
+ * raises the limit if the loaded rows have reached it.
  */
-export const usePagedQuery = query => {
+export const usePagedQuery = (query, parameters) => {
   const [limit, setLimit] = useState(PAGE_SIZE);
-  const limitedQuery = useCallback(
-    (transaction, currentDate) => query(transaction, { currentDate, limit }),
-    [query, limit],
-  );
 
   const loadMore = loadedCount => {
     if (loadedCount >= limit) {
@@ -20,5 +16,5 @@ export const usePagedQuery = query => {
     }
   };
 
-  return { ...useQuery(limitedQuery), loadMore };
+  return { ...useQuery(query, { ...parameters, limit }), loadMore };
 };

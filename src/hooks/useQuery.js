@@ -1,25 +1,25 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { useCurrentDate } from '../context/ClockContext';
 import { useServices } from '../context/ServicesContext';
 import { selectDataVersion } from '../store/dataVersionSlice';
 
 /**
- * Runs `query(transaction, currentDate)` while the screen is focused, and again
- * after each write and each change of date. `query` must keep its identity
- * between renders. A reload keeps the previous `data` until it settles.
+ * Runs `query(transaction, parameters)` while the screen is focused, and again
+ * after each write and each change of `parameters`, which must be JSON values.
+ * A reload keeps the previous `data` until it settles.
  */
-export const useQuery = query => {
+export const useQuery = (query, parameters = {}) => {
   const { database, logger } = useServices();
   const isFocused = useIsFocused();
-  // A write must not render the screens that are out of sight.
+  // A write must not render the unfocused screens.
   const dataVersion = useSelector(storeState =>
     isFocused ? selectDataVersion(storeState) : null,
   );
-  const currentDate = useCurrentDate();
   const [retryCount, setRetryCount] = useState(0);
   const [state, setState] = useState({ isLoading: true });
+  // The effect compares `parameters` by value.
+  const parametersJson = JSON.stringify(parameters);
 
   useEffect(() => {
     if (!isFocused) {
@@ -32,7 +32,9 @@ export const useQuery = query => {
       }
     };
     database
-      .transaction(transaction => query(transaction, currentDate))
+      .transaction(transaction =>
+        query(transaction, JSON.parse(parametersJson)),
+      )
       .then(
         data => handleResult({ data }),
         error => {
@@ -47,9 +49,9 @@ export const useQuery = query => {
     database,
     logger,
     query,
+    parametersJson,
     isFocused,
     dataVersion,
-    currentDate,
     retryCount,
   ]);
 

@@ -1,19 +1,4 @@
-import {
-  deleteContactRow,
-  saveContactOrder,
-  saveContactRow,
-} from '../database/emergencyContacts';
 import { getDialUrl } from '../domain/phoneNumber';
-import { commitWrite } from './commitWrite';
-
-export const saveContact = contact =>
-  commitWrite(transaction => saveContactRow(transaction, contact));
-
-export const deleteContact = id =>
-  commitWrite(transaction => deleteContactRow(transaction, id));
-
-export const reorderContacts = orderedIds =>
-  commitWrite(transaction => saveContactOrder(transaction, orderedIds));
 
 /** Resolves the dialer's status. A failure is 'unavailable', so the number still shows. */
 export const callPhoneNumber =

@@ -1,6 +1,6 @@
-import { listUsedPhotoNames } from '../database/people';
+import { listUsedPhotoNames } from '../database/photos';
 
-/** Deletes the photo files that no person uses. A failed query deletes none. */
+/** Deletes the photo files that no record uses. A failed query deletes none. */
 export const deleteUnusedPhotos =
   () =>
   async (dispatch, getState, { database, fileSystem }) => {

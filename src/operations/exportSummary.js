@@ -1,9 +1,9 @@
 import { displayName } from '../../app.json';
 import { listMedications } from '../database/medications';
 import { createSummaryHtml } from '../domain/summaryHtml';
+import { loadProgress } from '../queries/progress';
 import { getLocalDate } from '../utils/dates';
 import { applyTimeout } from '../utils/promises';
-import { loadProgress } from './progress';
 
 /** Exceeds Android's own 30-second timeout, so that a retry finds it idle. */
 export const PDF_TIMEOUT_MS = 35_000;
@@ -27,7 +27,7 @@ const runExport = async (services, { includesMedications }) => {
   const { database, fileSystem, shareSheet } = services;
   const currentDate = getLocalDate();
   const summary = await database.transaction(async transaction => ({
-    progress: await loadProgress(transaction, currentDate),
+    progress: await loadProgress(transaction, { currentDate }),
     medications: includesMedications
       ? await listMedications(transaction)
       : null,

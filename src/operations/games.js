@@ -1,33 +1,12 @@
 import { findGameLevel, saveGameLevel } from '../database/gameLevels';
-import { insertGameResult, listGameActivity } from '../database/gameResults';
-import {
-  isGameLocked,
-  listRecallRecords,
-  saveRecallOutcomes,
-} from '../database/recallRecords';
+import { insertGameResult } from '../database/gameResults';
+import { saveRecallOutcomes } from '../database/recallRecords';
 import { incrementGamesCompleted } from '../database/sessions';
 import { applyAccuracy } from '../domain/difficulty';
 import { calculateAccuracy } from '../domain/scoring';
 import { addSessionScore } from '../store/sessionSlice';
 import { getLocalDate } from '../utils/dates';
 import { commitWrite } from './commitWrite';
-
-/** Resolves `{ gameId, lastOfferedAt, lastPlayedDate, isLocked }` per game. */
-export const loadGameStatuses = async transaction => {
-  const statuses = [];
-  for (const activity of await listGameActivity(transaction)) {
-    statuses.push({
-      ...activity,
-      isLocked: await isGameLocked(transaction, activity.gameId),
-    });
-  }
-  return statuses;
-};
-
-export const loadGameSetup = async (transaction, gameId) => ({
-  level: (await findGameLevel(transaction, gameId)).level,
-  records: await listRecallRecords(transaction, gameId),
-});
 
 /**
  * Commits a completed game with its next level and its session's count.

@@ -1,15 +1,14 @@
-import {
-  deleteMedicationRow,
-  findMedication,
-  saveMedicationRow,
-} from '../database/medications';
-import { listDoseTicks, moveDoseTick } from '../database/ticks';
+import { listDoseTicks, moveDoseTick } from '../database/doseTicks';
+import { findRecord, saveRecordRow } from '../database/records';
 import { reassignDoseTicks } from '../domain/doses';
 import { getLocalDate } from '../utils/dates';
 import { commitWrite } from './commitWrite';
 
 const moveCurrentTicks = async (transaction, { id, times }) => {
-  const storedMedication = await findMedication(transaction, id);
+  const storedMedication = await findRecord(transaction, {
+    table: 'medications',
+    id,
+  });
   const allTicks = await listDoseTicks(transaction, getLocalDate());
   const ticks = allTicks.filter(tick => tick.medicationId === id);
   for (const tick of reassignDoseTicks(ticks, storedMedication.times, times)) {
@@ -22,8 +21,5 @@ export const saveMedication = medication =>
     if (medication.id) {
       await moveCurrentTicks(transaction, medication);
     }
-    await saveMedicationRow(transaction, medication);
+    return saveRecordRow(transaction, 'medications', medication);
   });
-
-export const deleteMedication = id =>
-  commitWrite(transaction => deleteMedicationRow(transaction, id));

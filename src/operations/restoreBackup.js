@@ -1,5 +1,5 @@
 import { replaceAllTables } from '../database/allTables';
-import { generatePhotoName } from '../database/people';
+import { generatePhotoName } from '../database/photos';
 import { commitWrite } from './commitWrite';
 import { deleteUnusedPhotos } from './deleteUnusedPhotos';
 import { updateSettings } from './settings';

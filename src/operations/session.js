@@ -2,6 +2,7 @@ import { findGameLevel } from '../database/gameLevels';
 import { insertGameResult } from '../database/gameResults';
 import { closeSession, insertSession } from '../database/sessions';
 import { selectSessionGames } from '../domain/sessionSelection';
+import { loadGameStatuses } from '../queries/games';
 import {
   advanceSession,
   initializeSession,
@@ -10,7 +11,6 @@ import {
 import { getLocalDate, getTimestamp } from '../utils/dates';
 import { shuffleItems } from '../utils/random';
 import { commitWrite } from './commitWrite';
-import { loadGameStatuses } from './games';
 
 export const startSession =
   lengthMin =>
@@ -55,8 +55,12 @@ export const skipGame = () => async (dispatch, getState) => {
 };
 
 export const endSession = () => (dispatch, getState) => {
-  const { id } = selectSession(getState());
+  const { id, scoresByGameId } = selectSession(getState());
+  const completedDate =
+    Object.keys(scoresByGameId).length > 0 ? getLocalDate() : null;
   return dispatch(
-    commitWrite(transaction => closeSession(transaction, id, getTimestamp())),
+    commitWrite(transaction =>
+      closeSession(transaction, id, { endedAt: getTimestamp(), completedDate }),
+    ),
   );
 };

@@ -4,25 +4,28 @@ import { dialer } from './dialer';
 import { documentPicker } from './documentPicker';
 import { fileSystem } from './fileSystem';
 import { imagePicker } from './imagePicker';
+import { locale } from './locale';
 import { logger } from './logger';
 import { notifications } from './notifications';
 import { pdfGenerator } from './pdfGenerator';
-import { createSettingsStorage } from './settingsStorage';
 import { shareSheet } from './shareSheet';
 import { splashScreen } from './splashScreen';
+import { createTextStorage } from './textStorage';
 
 export const createNativeServices = () => ({
   accessibility,
   database: createDatabase(),
   dialer,
   documentPicker,
+  draftStorage: createTextStorage('memory-porch-draft', 'draft'),
   fileSystem,
   imagePicker,
+  locale,
   logger,
   notifications,
   pdfGenerator,
   random: Math.random,
-  settingsStorage: createSettingsStorage(),
+  settingsStorage: createTextStorage('memory-porch', 'settings'),
   shareSheet,
   splashScreen,
 });

@@ -1,16 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { ROUTES } from '../constants/routes';
-import Games from '../screens/games/Games';
-import DomainProgress from '../screens/progress/DomainProgress';
-import Progress from '../screens/progress/Progress';
-import Settings from '../screens/settings/Settings';
-import Today from '../screens/today/Today';
-import Tools from '../screens/tools/Tools';
-import Health from '../screens/tools/health/Health';
-import Notes from '../screens/tools/notes/Notes';
-import Objects from '../screens/tools/objects/Objects';
-import People from '../screens/tools/people/People';
-import Safety from '../screens/tools/safety/Safety';
+import { TAB_SCREEN_LOADERS } from './screenLoaders';
 import { TABS } from './tabDefinitions';
 import { useStackOptions } from './useStackOptions';
 
@@ -28,17 +17,9 @@ const TabStack = ({ route }) => {
       initialRouteName={TABS[route.name].firstRoute}
       screenOptions={screenOptions}
     >
-      <Stack.Screen name={ROUTES.TODAY} component={Today} />
-      <Stack.Screen name={ROUTES.GAMES} component={Games} />
-      <Stack.Screen name={ROUTES.TOOLS} component={Tools} />
-      <Stack.Screen name={ROUTES.PEOPLE} component={People} />
-      <Stack.Screen name={ROUTES.OBJECTS} component={Objects} />
-      <Stack.Screen name={ROUTES.HEALTH} component={Health} />
-      <Stack.Screen name={ROUTES.NOTES} component={Notes} />
-      <Stack.Screen name={ROUTES.SAFETY} component={Safety} />
-      <Stack.Screen name={ROUTES.PROGRESS} component={Progress} />
-      <Stack.Screen name={ROUTES.DOMAIN_PROGRESS} component={DomainProgress} />
-      <Stack.Screen name={ROUTES.SETTINGS} component={Settings} />
+      {Object.entries(TAB_SCREEN_LOADERS).map(([name, loadScreen]) => (
+        <Stack.Screen key={name} name={name} getComponent={loadScreen} />
+      ))}
     </Stack.Navigator>
   );
 };

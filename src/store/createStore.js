@@ -1,5 +1,6 @@
 import { configureStore } from '@reduxjs/toolkit';
 import dataVersionReducer from './dataVersionSlice';
+import exclusiveOperationReducer from './exclusiveOperationSlice';
 import sessionReducer from './sessionSlice';
 import settingsReducer from './settingsSlice';
 
@@ -8,6 +9,7 @@ export const createStore = (services, settings) =>
   configureStore({
     reducer: {
       dataVersion: dataVersionReducer,
+      exclusiveOperation: exclusiveOperationReducer,
       session: sessionReducer,
       settings: settingsReducer,
     },

@@ -7,7 +7,7 @@ import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import { createRange } from './arrays';
-import { formatTime, padTwoDigits } from './times';
+import { formatTime, isLocalTime, padTwoDigits } from './times';
 
 /**
  * Hermes's `Date` keeps the time zone it started in. A new
@@ -47,6 +47,15 @@ export const isLocalDate = value =>
   typeof value === 'string' &&
   /^\d{4}-\d{2}-\d{2}$/.test(value) &&
   isValid(parseISO(value));
+
+export const isLocalDateTime = value =>
+  typeof value === 'string' &&
+  value[10] === 'T' &&
+  isLocalDate(getDatePart(value)) &&
+  isLocalTime(getTimePart(value));
+
+/** Returns 0 for Sunday to 6. A date-only string parses as UTC. */
+export const getWeekday = localDate => new Date(localDate).getUTCDay();
 
 export const addLocalDays = (localDate, dayCount) =>
   format(addDays(parseISO(localDate), dayCount), 'yyyy-MM-dd');

@@ -25,3 +25,13 @@ export const sortByText = (records, key) => {
     .sort((first, second) => collator.compare(first.text, second.text))
     .map(({ record }) => record);
 };
+
+/** Returns "A", "A and B" or "A, B and C". */
+export const formatList = items =>
+  items.length > 1
+    ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`
+    : items.join('');
+
+/** Returns the form in which names compare: without case or extra spaces. */
+export const normalizeName = name =>
+  name.trim().replace(/\s+/g, ' ').toLowerCase();

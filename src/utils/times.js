@@ -33,7 +33,7 @@ export const formatTime = localTime => {
 
 export const getDayPeriod = localTime => {
   const { hour } = splitTime(localTime);
-  if (hour < 4 || hour >= 21) {
+  if (hour < 5 || hour >= 21) {
     return 'night';
   }
   if (hour < 12) {

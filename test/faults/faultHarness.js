@@ -53,8 +53,12 @@ const runAttempt = async ({ device, store }, thunk, failingCallIndex) => {
   }
 };
 
-const createContext = async ({ device, prepareContext }) => {
-  const context = await createTestStore({ ...SCENARIO, device });
+const createContext = async ({
+  scenario = SCENARIO,
+  device,
+  prepareContext,
+}) => {
+  const context = await createTestStore({ ...scenario, device });
   await prepareContext?.(context);
   return context;
 };

@@ -2,6 +2,7 @@
 import portraits from '../../dev/scenarios/portraits.json';
 import {
   buildAppointment,
+  buildDoseTick,
   buildEmergencyContact,
   buildGameLevel,
   buildGameResult,
@@ -11,7 +12,7 @@ import {
   buildPerson,
   buildRoutineItem,
   buildSession,
-  buildTick,
+  buildRoutineTick,
 } from '../../dev/scenarios/records';
 
 // The date of the fake clock, which is not installed yet when this module loads.
@@ -21,7 +22,6 @@ export const PERSON = buildPerson({ photoUri: 'anna.jpg' });
 export const OBJECT_PLACE = buildObjectPlace();
 export const MEDICATION = buildMedication({
   times: ['08:00', '18:00'],
-  showOnToday: true,
 });
 export const APPOINTMENT = buildAppointment({ startsAt: '2027-01-12T10:30' });
 export const NOTE = buildNote();
@@ -39,12 +39,14 @@ export const SCENARIO = {
     people: [PERSON],
     objectPlaces: [OBJECT_PLACE],
     medications: [MEDICATION],
-    doseTicks: [buildTick({ ...TICKED_DOSE, date: CURRENT_DATE })],
+    doseTicks: [buildDoseTick(MEDICATION, { date: CURRENT_DATE })],
     appointments: [APPOINTMENT],
     notes: [NOTE],
     emergencyContacts: [FIRST_CONTACT, SECOND_CONTACT],
     routineItems: [TICKED_ITEM, UNTICKED_ITEM],
-    routineTicks: [buildTick({ itemId: TICKED_ITEM.id, date: CURRENT_DATE })],
+    routineTicks: [
+      buildRoutineTick({ itemId: TICKED_ITEM.id, date: CURRENT_DATE }),
+    ],
     gameLevels: [buildGameLevel({ recentAccuracies: [1, 1] })],
     sessions: [buildSession()],
     gameResults: [buildGameResult({ playedDate: '2027-01-07' })],

@@ -1,5 +1,7 @@
 import { useRoute } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
+import { findRecord } from '../../database/records';
+import { RECORD_TYPES } from '../../domain/records';
 import { useQuery } from '../../hooks/useQuery';
 import QueryError from '../QueryError';
 import Screen from '../Screen';
@@ -7,37 +9,25 @@ import ScreenHeader from '../ScreenHeader';
 import RecordForm from './RecordForm';
 
 /**
- * The screen that all record editors share. It edits the record with the route
- * parameter `id`, or a new one that starts as `emptyRecord`.
- *
- * - `findRecord(transaction, id)` loads the record.
- * - `rules` validates the fields, which are the `children`.
- * - `saveOperation(record)` and `deleteOperation(id)` are thunk creators.
- * - `nameField` is the field that names the record in the delete question.
+ * The screen that all record editors share. It edits the record of `table` with
+ * the route parameter `id`, or a new one that starts with the route parameter
+ * `initialValues`. `RecordForm` documents the other props.
  */
-const RecordEditor = ({
-  addTitle,
-  editTitle,
-  emptyRecord,
-  findRecord,
-  ...formProps
-}) => {
-  const id = useRoute().params?.id;
-  const loadRecord = useCallback(
-    async transaction => id && findRecord(transaction, id),
-    [findRecord, id],
-  );
-  const { data, error, retry } = useQuery(loadRecord);
+const RecordEditor = ({ table, title, ...formProps }) => {
+  const { id = null, initialValues = {} } = useRoute().params ?? {};
+  const { data, error, retry } = useQuery(findRecord, { table, id });
   // Keeps the first result: a later reload must not reset or remove the form.
-  const [record, setRecord] = useState(id ? null : emptyRecord);
+  const [record, setRecord] = useState(id ? null : initialValues);
   if (!record && data) {
     setRecord(data);
   }
 
-  const header = <ScreenHeader title={id ? editTitle : addTitle} />;
+  const { singular, article } = RECORD_TYPES[table].nouns;
+  const defaultTitle = id ? `Edit ${singular}` : `Add ${article} ${singular}`;
+  const header = <ScreenHeader title={title ?? defaultTitle} />;
 
   return record ? (
-    <RecordForm header={header} record={record} {...formProps} />
+    <RecordForm table={table} header={header} record={record} {...formProps} />
   ) : (
     <Screen header={header}>{error && <QueryError onRetry={retry} />}</Screen>
   );

@@ -2,8 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { Form } from 'react-final-form';
 import { useServices } from '../../context/ServicesContext';
-import { parseRecord } from '../../domain/fieldRules';
+import { RECORD_TYPES } from '../../domain/records';
+import {
+  createFormValues,
+  parseFormValues,
+} from '../../domain/records/formValues';
 import { useOperation } from '../../hooks/useOperation';
+import { deleteRecord, saveRecord } from '../../operations/records';
 import { hideMessage } from '../../utils/messages';
 import Button from '../Button';
 import Screen from '../Screen';
@@ -13,21 +18,28 @@ import UnsavedChangesGuard from './UnsavedChangesGuard';
 
 const DELETE_ERROR_MESSAGE = "Couldn't delete that. Please try again.";
 
-/** The form of `RecordEditor`, which documents the props. */
+/**
+ * The form of `RecordEditor`. Its controls are the `children`. Optional props:
+ * - `formFields` are field definitions that replace those of `table` or add
+ *   values that are not columns.
+ * - `saveOperation(record)` is a thunk creator that resolves the saved id. It
+ *   must remove the values that are not columns.
+ */
 const RecordForm = ({
+  table,
   header,
   record,
-  rules,
-  nameField,
-  deleteLabel,
-  saveOperation,
-  deleteOperation,
+  formFields,
+  saveOperation = values => saveRecord(table, values),
   children,
 }) => {
+  const { nouns, nameField } = RECORD_TYPES[table];
+  const fields = { ...RECORD_TYPES[table].fields, ...formFields };
+  const [initialValues] = useState(() => createFormValues(fields, record));
   const navigation = useNavigation();
-  const { accessibility } = useServices();
-  const [saveRecord] = useOperation(saveOperation);
-  const [deleteRecord] = useOperation(deleteOperation, DELETE_ERROR_MESSAGE);
+  const { accessibility, locale } = useServices();
+  const [runSave] = useOperation(saveOperation);
+  const [runDelete] = useOperation(deleteRecord, DELETE_ERROR_MESSAGE);
   const [fieldElements] = useState(() => new Map());
   const [isFinished, setIsFinished] = useState(false);
   const [scrollRequest, setScrollRequest] = useState(null);
@@ -47,8 +59,11 @@ const RecordForm = ({
     }
   }, [isFinished, navigation]);
 
-  const finishOnSuccess = ({ isSuccess }, announcement) => {
-    if (isSuccess) {
+  const parseValues = values =>
+    parseFormValues(fields, values, locale.getRegionCode());
+
+  const finishOnSuccess = ({ status }, announcement) => {
+    if (status === 'succeeded') {
       hideMessage();
       accessibility.announce(announcement);
       setIsFinished(true);
@@ -56,12 +71,14 @@ const RecordForm = ({
   };
 
   const handleSubmit = async values => {
-    const { record: fields } = parseRecord(rules, values);
-    finishOnSuccess(await saveRecord({ ...values, ...fields }), 'Saved');
+    finishOnSuccess(
+      await runSave({ ...parseValues(values).record, id: record.id }),
+      'Saved',
+    );
   };
 
   const handleDelete = async () =>
-    finishOnSuccess(await deleteRecord(record.id), 'Deleted');
+    finishOnSuccess(await runDelete(table, record.id), 'Deleted');
 
   const handleSavePress = form => {
     const [firstError] = Object.entries(form.getState().errors);
@@ -77,8 +94,8 @@ const RecordForm = ({
 
   return (
     <Form
-      initialValues={record}
-      validate={values => parseRecord(rules, values).errors}
+      initialValues={initialValues}
+      validate={values => parseValues(values).errors}
       subscription={{ dirty: true }}
       onSubmit={handleSubmit}
     >
@@ -91,9 +108,9 @@ const RecordForm = ({
           <FieldElementsContext value={fieldElements}>
             {children}
           </FieldElementsContext>
-          {record.id && (
+          {record.id && nameField && (
             <DeleteRecordButton
-              label={deleteLabel}
+              label={`Delete this ${nouns.singular}`}
               recordName={record[nameField]}
               onDelete={handleDelete}
             />

@@ -5,7 +5,7 @@ import AppText from '../AppText';
 
 const getAppearance = (isSelected, isToday) => {
   if (isSelected) {
-    return { className: 'border-primary bg-primary', color: 'surface' };
+    return { className: 'border-primary bg-primary', color: 'on-primary' };
   }
   return isToday
     ? { className: 'border-primary bg-primary-tint', color: 'primary' }

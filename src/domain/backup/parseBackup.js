@@ -2,6 +2,7 @@ import { BACKUP_FORMAT, BACKUP_FORMAT_VERSION } from '../../constants/backup';
 import { isLocalDate } from '../../utils/dates';
 import { normalizeSettings } from '../settings';
 import { parseTables } from './parseTables';
+import { upgradeVersion1Records } from './upgrades';
 
 const classifyInvalidJson = text => {
   if (text !== '' && !text.includes(`"${BACKUP_FORMAT}"`)) {
@@ -24,13 +25,17 @@ const parseContent = content => {
     return { status: 'newerVersion' };
   }
   if (
-    formatVersion !== BACKUP_FORMAT_VERSION ||
+    ![1, BACKUP_FORMAT_VERSION].includes(formatVersion) ||
     !isLocalDate(createdDate) ||
     !content.records
   ) {
     return { status: 'damaged' };
   }
-  const { records, damagedTable } = parseTables(content.records);
+  const { records, damagedTable } = parseTables(
+    formatVersion === 1
+      ? upgradeVersion1Records(content.records)
+      : content.records,
+  );
   if (damagedTable) {
     return { status: 'damaged', damagedTable };
   }

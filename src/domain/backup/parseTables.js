@@ -1,20 +1,18 @@
-import { parseRecord } from '../fieldRules';
-import {
-  FOREIGN_KEY_BY_TABLE,
-  RULES_BY_TABLE,
-  UNIQUE_KEYS_BY_TABLE,
-} from './tableRules';
+import { RECORD_TYPES } from '../records';
 
 /** Returns the records of `rows`, or `null` unless it is an array of valid rows. */
-const parseRows = (rules, rows) => {
+const parseRows = (fields, rows) => {
   if (!Array.isArray(rows)) {
     return null;
   }
   const records = [];
   for (const row of rows) {
-    const { record, errors } = parseRecord(rules, row ?? {});
-    if (Object.keys(errors).length > 0) {
-      return null;
+    const record = row?.photo ? { photo: row.photo } : {};
+    for (const [name, field] of Object.entries(fields)) {
+      record[name] = row?.[name] ?? field.defaultValue;
+      if (!field.isStorable(record[name])) {
+        return null;
+      }
     }
     records.push(record);
   }
@@ -22,7 +20,7 @@ const parseRows = (rules, rows) => {
 };
 
 const hasDuplicateKey = (table, records) =>
-  (UNIQUE_KEYS_BY_TABLE[table] ?? [['id']]).some(fields => {
+  (RECORD_TYPES[table].uniqueKeys ?? [['id']]).some(fields => {
     const keys = records[table].map(record =>
       fields.map(field => record[field]).join(' '),
     );
@@ -30,7 +28,7 @@ const hasDuplicateKey = (table, records) =>
   });
 
 const hasDanglingReference = (table, records) => {
-  const foreignKey = FOREIGN_KEY_BY_TABLE[table];
+  const { foreignKey } = RECORD_TYPES[table];
   if (!foreignKey) {
     return false;
   }
@@ -44,12 +42,12 @@ const hasDanglingReference = (table, records) => {
 /**
  * Returns `{ records }`, which maps each table name to its valid records, or
  * `{ damagedTable }`, the name of the first missing or invalid table. Only the
- * tables and fields of `RULES_BY_TABLE` are read from `rowsByTable`.
+ * tables and fields of `RECORD_TYPES` are read from `rowsByTable`.
  */
 export const parseTables = rowsByTable => {
   const records = {};
-  for (const [table, rules] of Object.entries(RULES_BY_TABLE)) {
-    records[table] = parseRows(rules, rowsByTable[table]);
+  for (const [table, { fields }] of Object.entries(RECORD_TYPES)) {
+    records[table] = parseRows(fields, rowsByTable[table]);
     if (
       records[table] === null ||
       hasDuplicateKey(table, records) ||

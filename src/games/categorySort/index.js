@@ -1,4 +1,5 @@
 import Basket from 'fluentui-emoji/icons/flat/basket.svg';
+import Cover from '../../../assets/images/games/category-sort.svg';
 import { SINGLE_CHOICE_ANSWER } from '../common/answers';
 import CategorySortBoard from './CategorySortBoard';
 import CategorySortMiniature from './CategorySortMiniature';
@@ -6,6 +7,8 @@ import { createTurns, scoreTurn } from './rules';
 
 export default {
   name: 'Category Sort',
+  color: '#6B3A1A',
+  Cover,
   picture: Basket,
   accent: 'primary',
   instructions: [

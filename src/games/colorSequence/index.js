@@ -1,4 +1,5 @@
 import ArtistPalette from 'fluentui-emoji/icons/flat/artist-palette.svg';
+import Cover from '../../../assets/images/games/color-sequence.svg';
 import { formatCount } from '../../utils/text';
 import { createFeedbackPrompt } from '../common/prompts';
 import ColorSequenceBoard from './ColorSequenceBoard';
@@ -13,6 +14,8 @@ import {
 
 export default {
   name: 'Color Sequence',
+  color: '#232B4A',
+  Cover,
   picture: ArtistPalette,
   accent: 'rose',
   instructions: [

@@ -9,7 +9,7 @@ const CheckBadge = ({ isOnEdge = false }) => (
     className={`absolute ${isOnEdge ? '-right-1 -top-2' : 'right-1 top-1'}`}
   >
     <FadeIn className="h-6 w-6 items-center justify-center rounded-full border border-surface bg-primary">
-      <Icon icon={faCheck} color="surface" size={14} />
+      <Icon icon={faCheck} color="on-primary" size={14} />
     </FadeIn>
   </View>
 );

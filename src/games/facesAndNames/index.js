@@ -1,4 +1,5 @@
 import OldWoman from 'fluentui-emoji/icons/flat/old-woman-medium-light.svg';
+import Cover from '../../../assets/images/games/faces-and-names.svg';
 import { MIN_RECORD_COUNT } from '../../constants/games';
 import { ROUTES } from '../../constants/routes';
 import { getInitials } from '../../domain/initials';
@@ -10,6 +11,8 @@ import { PERSON_SUBJECT } from './subject';
 
 export default createRecallGame({
   name: 'Faces & Names',
+  color: '#7E1F42',
+  Cover,
   picture: OldWoman,
   accent: 'violet',
   instructions: [

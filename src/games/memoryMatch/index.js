@@ -1,4 +1,5 @@
 import Sunflower from 'fluentui-emoji/icons/flat/sunflower.svg';
+import Cover from '../../../assets/images/games/memory-match.svg';
 import { formatScore } from '../../domain/scoring';
 import MemoryMatchBoard from './MemoryMatchBoard';
 import MemoryMatchMiniature from './MemoryMatchMiniature';
@@ -28,6 +29,8 @@ const describeLastMove = (
 
 export default {
   name: 'Memory Match',
+  color: '#1F5130',
+  Cover,
   picture: Sunflower,
   accent: 'amber',
   instructions: [

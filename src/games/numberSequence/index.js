@@ -1,4 +1,5 @@
 import Abacus from 'fluentui-emoji/icons/flat/abacus.svg';
+import Cover from '../../../assets/images/games/number-sequence.svg';
 import { createFeedbackPrompt } from '../common/prompts';
 import NumberSequenceBoard from './NumberSequenceBoard';
 import NumberSequenceMiniature from './NumberSequenceMiniature';
@@ -6,6 +7,8 @@ import { applyInput, createTurns, getShowingPlan, scoreTurn } from './rules';
 
 export default {
   name: 'Number Sequence',
+  color: '#4A2F85',
+  Cover,
   picture: Abacus,
   accent: 'violet',
   instructions: [

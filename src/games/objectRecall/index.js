@@ -1,4 +1,5 @@
 import Key from 'fluentui-emoji/icons/flat/key.svg';
+import Cover from '../../../assets/images/games/object-recall.svg';
 import { MIN_RECORD_COUNT } from '../../constants/games';
 import { ROUTES } from '../../constants/routes';
 import { createRecallGame } from '../recall/createRecallGame';
@@ -8,6 +9,8 @@ import { OBJECT_SUBJECT } from './subject';
 
 export default createRecallGame({
   name: 'Object Recall',
+  color: '#34465A',
+  Cover,
   picture: Key,
   accent: 'teal',
   instructions: [

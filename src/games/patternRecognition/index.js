@@ -1,4 +1,5 @@
 import PuzzlePiece from 'fluentui-emoji/icons/flat/puzzle-piece.svg';
+import Cover from '../../../assets/images/games/pattern-recognition.svg';
 import { createFeedbackPrompt, createSelectionPrompt } from '../common/prompts';
 import PatternBoard from './PatternBoard';
 import PatternMiniature from './PatternMiniature';
@@ -15,6 +16,8 @@ const describePattern = ({ filledIndexes, gridSize }) =>
 
 export default {
   name: 'Pattern Recognition',
+  color: '#0A5054',
+  Cover,
   picture: PuzzlePiece,
   accent: 'teal',
   instructions: [

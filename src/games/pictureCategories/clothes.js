@@ -1,13 +1,13 @@
-import Blouse from 'fluentui-emoji/icons/flat/womans-clothes.svg';
 import Coat from 'fluentui-emoji/icons/flat/coat.svg';
 import Dress from 'fluentui-emoji/icons/flat/dress.svg';
 import Gloves from 'fluentui-emoji/icons/flat/gloves.svg';
-import Hat from 'fluentui-emoji/icons/flat/womans-hat.svg';
 import Jeans from 'fluentui-emoji/icons/flat/jeans.svg';
 import Necktie from 'fluentui-emoji/icons/flat/necktie.svg';
 import Scarf from 'fluentui-emoji/icons/flat/scarf.svg';
-import Shirt from 'fluentui-emoji/icons/flat/t-shirt.svg';
 import Socks from 'fluentui-emoji/icons/flat/socks.svg';
+import Shirt from 'fluentui-emoji/icons/flat/t-shirt.svg';
+import Blouse from 'fluentui-emoji/icons/flat/womans-clothes.svg';
+import Hat from 'fluentui-emoji/icons/flat/womans-hat.svg';
 
 export default {
   name: 'Clothes',

@@ -1,4 +1,3 @@
-import Apple from 'fluentui-emoji/icons/flat/red-apple.svg';
 import Banana from 'fluentui-emoji/icons/flat/banana.svg';
 import Cherries from 'fluentui-emoji/icons/flat/cherries.svg';
 import Grapes from 'fluentui-emoji/icons/flat/grapes.svg';
@@ -6,6 +5,7 @@ import Lemon from 'fluentui-emoji/icons/flat/lemon.svg';
 import Peach from 'fluentui-emoji/icons/flat/peach.svg';
 import Pear from 'fluentui-emoji/icons/flat/pear.svg';
 import Pineapple from 'fluentui-emoji/icons/flat/pineapple.svg';
+import Apple from 'fluentui-emoji/icons/flat/red-apple.svg';
 import Strawberry from 'fluentui-emoji/icons/flat/strawberry.svg';
 import Watermelon from 'fluentui-emoji/icons/flat/watermelon.svg';
 

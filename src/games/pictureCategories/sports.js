@@ -1,11 +1,11 @@
+import Football from 'fluentui-emoji/icons/flat/american-football.svg';
 import Badminton from 'fluentui-emoji/icons/flat/badminton.svg';
 import Baseball from 'fluentui-emoji/icons/flat/baseball.svg';
 import Basketball from 'fluentui-emoji/icons/flat/basketball.svg';
 import Bowling from 'fluentui-emoji/icons/flat/bowling.svg';
-import Football from 'fluentui-emoji/icons/flat/american-football.svg';
 import Golf from 'fluentui-emoji/icons/flat/flag-in-hole.svg';
-import Soccer from 'fluentui-emoji/icons/flat/soccer-ball.svg';
 import TableTennis from 'fluentui-emoji/icons/flat/ping-pong.svg';
+import Soccer from 'fluentui-emoji/icons/flat/soccer-ball.svg';
 import Tennis from 'fluentui-emoji/icons/flat/tennis.svg';
 import Volleyball from 'fluentui-emoji/icons/flat/volleyball.svg';
 

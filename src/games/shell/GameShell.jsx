@@ -41,8 +41,11 @@ const GameShell = ({
 
   const saveResult = async result => {
     setSaveState({ result, status: 'saving' });
-    const { isSuccess } = await runSave(result);
-    setSaveState({ result, status: isSuccess ? 'saved' : 'failed' });
+    const { status } = await runSave(result);
+    setSaveState({
+      result,
+      status: status === 'succeeded' ? 'saved' : 'failed',
+    });
   };
 
   const handleStart = setup =>

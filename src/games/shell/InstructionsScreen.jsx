@@ -1,5 +1,4 @@
 import { faPlay } from '@fortawesome/free-solid-svg-icons/faPlay';
-import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
@@ -10,7 +9,7 @@ import Screen from '../../components/Screen';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useAccessibilityFocus } from '../../hooks/useAccessibilityFocus';
 import { useQuery } from '../../hooks/useQuery';
-import { loadGameSetup } from '../../operations/games';
+import { loadGameSetup } from '../../queries/games';
 import InstructionList from './InstructionList';
 
 const styles = StyleSheet.create({
@@ -28,11 +27,12 @@ const InstructionsScreen = ({
   onSkip,
 }) => {
   const { colors, isShortScreen } = useAppearance();
-  const loadSetup = useCallback(
-    transaction => loadGameSetup(transaction, gameId),
-    [gameId],
-  );
-  const { data: setup, error, isLoading, retry } = useQuery(loadSetup);
+  const {
+    data: setup,
+    error,
+    isLoading,
+    retry,
+  } = useQuery(loadGameSetup, { gameId });
   const titleRef = useAccessibilityFocus(isLoading);
 
   if (!setup) {

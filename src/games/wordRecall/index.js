@@ -1,4 +1,5 @@
 import OpenBook from 'fluentui-emoji/icons/flat/open-book.svg';
+import Cover from '../../../assets/images/games/word-recall.svg';
 import { createFeedbackPrompt, createSelectionPrompt } from '../common/prompts';
 import { applyInput, createTurns, getShowingPlan, scoreTurn } from './rules';
 import WordRecallBoard from './WordRecallBoard';
@@ -6,6 +7,8 @@ import WordRecallMiniature from './WordRecallMiniature';
 
 export default {
   name: 'Word Recall',
+  color: '#174A85',
+  Cover,
   picture: OpenBook,
   accent: 'blue',
   instructions: [

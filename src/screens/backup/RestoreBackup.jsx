@@ -26,8 +26,8 @@ const RestoreBackup = () => {
     // 'failed' says that nothing has changed.
     const runOperation =
       status === 'settingsFailed' ? runSettingsRestore : runRestore;
-    const { isSuccess, value } = await runOperation(file.backup);
-    setStatus(isSuccess ? value : 'failed');
+    const result = await runOperation(file.backup);
+    setStatus(result.status === 'succeeded' ? result.value : 'failed');
   };
 
   if (file.status !== 'valid') {

@@ -17,8 +17,10 @@ const SaveBackup = () => {
 
   const handleSave = async () => {
     const includesPhotos = status !== 'photosTooLarge';
-    const { isSuccess, value } = await runSave({ includesPhotos });
-    if (!isSuccess) {
+    const { status: operationStatus, value } = await runSave({
+      includesPhotos,
+    });
+    if (operationStatus !== 'succeeded') {
       setStatus('failed');
     } else if (value === 'saved' && !includesPhotos) {
       setStatus('savedWithoutPhotos');

@@ -18,8 +18,8 @@ export const useBackupFile = () => {
     const { value: pickedFile } = await runPick();
     if (pickedFile?.status === 'picked') {
       setFile({ status: 'checking' });
-      const { isSuccess, value } = await runOpen(pickedFile);
-      setFile(isSuccess ? value : { status: 'failed' });
+      const { status, value } = await runOpen(pickedFile);
+      setFile(status === 'succeeded' ? value : { status: 'failed' });
     }
   };
 

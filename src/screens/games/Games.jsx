@@ -1,4 +1,5 @@
 import Card from '../../components/Card';
+import GameRow from '../../components/GameRow';
 import QueryError from '../../components/QueryError';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
@@ -6,9 +7,8 @@ import { NOT_PLAYED_LABEL } from '../../constants/progress';
 import { useCurrentDate } from '../../context/ClockContext';
 import { GAMES } from '../../games/registry';
 import { useQuery } from '../../hooks/useQuery';
-import { loadGameStatuses } from '../../operations/games';
+import { loadGameStatuses } from '../../queries/games';
 import { formatPastDate } from '../../utils/dates';
-import GameRow from './components/GameRow';
 
 const Games = () => {
   const currentDate = useCurrentDate();

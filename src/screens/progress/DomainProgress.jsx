@@ -1,6 +1,6 @@
-import { useCallback } from 'react';
 import AppText from '../../components/AppText';
 import DetailText from '../../components/DetailText';
+import GameRow from '../../components/GameRow';
 import QueryError from '../../components/QueryError';
 import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
@@ -8,9 +8,9 @@ import ScreenHeader from '../../components/ScreenHeader';
 import SectionHeader from '../../components/SectionHeader';
 import { DOMAINS } from '../../constants/progress';
 import { SCORE_NOTE } from '../../constants/text';
+import { useCurrentDate } from '../../context/ClockContext';
 import { useQuery } from '../../hooks/useQuery';
-import { loadDomainProgress } from '../../operations/progress';
-import GameRow from '../games/components/GameRow';
+import { loadDomainProgress } from '../../queries/progress';
 import NoScoreCard from './components/NoScoreCard';
 import ScoreCard from './components/ScoreCard';
 import { describePlayCount } from './labels';
@@ -18,12 +18,12 @@ import { describePlayCount } from './labels';
 const DomainProgress = ({ route }) => {
   const { domainId } = route.params;
   const { name, description, accent } = DOMAINS[domainId];
-  const loadDomain = useCallback(
-    (transaction, currentDate) =>
-      loadDomainProgress(transaction, currentDate, domainId),
-    [domainId],
-  );
-  const { data: progress, error, retry } = useQuery(loadDomain);
+  const currentDate = useCurrentDate();
+  const {
+    data: progress,
+    error,
+    retry,
+  } = useQuery(loadDomainProgress, { currentDate, domainId });
 
   return (
     <Screen header={<ScreenHeader title={name} />}>

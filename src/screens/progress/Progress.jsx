@@ -5,8 +5,9 @@ import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import { WINDOW_DAY_COUNT } from '../../constants/progress';
 import { SCORE_NOTE } from '../../constants/text';
+import { useCurrentDate } from '../../context/ClockContext';
 import { useQuery } from '../../hooks/useQuery';
-import { loadProgress } from '../../operations/progress';
+import { loadProgress } from '../../queries/progress';
 import DomainRow from './components/DomainRow';
 import ExportCard from './components/ExportCard';
 import NoResultsCard from './components/NoResultsCard';
@@ -14,7 +15,12 @@ import PlayedDaysCard from './components/PlayedDaysCard';
 import Statistics from './components/Statistics';
 
 const Progress = () => {
-  const { data: progress, error, retry } = useQuery(loadProgress);
+  const currentDate = useCurrentDate();
+  const {
+    data: progress,
+    error,
+    retry,
+  } = useQuery(loadProgress, { currentDate });
   const hasResults = progress?.playedDates.length > 0;
 
   return (

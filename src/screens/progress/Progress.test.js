@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildGameHistory } from '../../../dev/scenarios/history';
+import { buildGameHistory } from '../../../dev/scenarios/areas/games';
 import {
   buildGameResult,
   getRelativeDate,

@@ -9,13 +9,16 @@ import ReorderCard from '../../components/ReorderCard';
 import ScreenHeader from '../../components/ScreenHeader';
 import Tile from '../../components/Tile';
 import { ROUTES } from '../../constants/routes';
-import { listRoutineItems } from '../../database/routineItems';
+import { CATEGORIES } from '../../constants/routineCategories';
+import { listRecords } from '../../database/records';
 import { useQuery } from '../../hooks/useQuery';
-import { reorderRoutine } from '../../operations/routine';
-import { CATEGORIES } from './categoryDefinitions';
 
 const Routine = ({ navigation }) => {
-  const { data: items, error, retry } = useQuery(listRoutineItems);
+  const {
+    data: items,
+    error,
+    retry,
+  } = useQuery(listRecords, { table: 'routineItems' });
 
   const openEditor = id =>
     navigation.navigate(ROUTES.ROUTINE_ITEM_EDITOR, { id });
@@ -27,7 +30,7 @@ const Routine = ({ navigation }) => {
         name={item.label}
         items={items}
         index={index}
-        reorderOperation={reorderRoutine}
+        table="routineItems"
       >
         <ListRow
           title={item.label}

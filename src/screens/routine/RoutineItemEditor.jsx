@@ -1,42 +1,26 @@
 import RecordEditor from '../../components/form/RecordEditor';
 import TextField from '../../components/form/TextField';
+import RoutineSuggestionList from '../../components/RoutineSuggestionList';
 import SectionHeader from '../../components/SectionHeader';
-import { findRoutineItem } from '../../database/routineItems';
-import { ROUTINE_ITEM_RULES } from '../../domain/recordRules';
+import { useCurrentDate } from '../../context/ClockContext';
 import { useQuery } from '../../hooks/useQuery';
-import {
-  loadChecklist,
-  removeRoutineItem,
-  saveRoutineItem,
-} from '../../operations/routine';
+import { loadRoutine } from '../../queries/routine';
 import CategoryField from './components/CategoryField';
-import SuggestionList from './components/SuggestionList';
-
-const EMPTY_ITEM = { label: '', category: 'other' };
 
 const RoutineItemEditor = ({ navigation, route }) => {
-  const { data: checklist } = useQuery(loadChecklist);
-  const hasSuggestions = !route.params?.id && checklist?.suggestions.length > 0;
+  const currentDate = useCurrentDate();
+  const { data: routine } = useQuery(loadRoutine, { currentDate });
+  const hasSuggestions = !route.params?.id && routine?.suggestions.length > 0;
 
   return (
-    <RecordEditor
-      addTitle="Add an item"
-      editTitle="Edit item"
-      deleteLabel="Delete this item"
-      nameField="label"
-      emptyRecord={EMPTY_ITEM}
-      rules={ROUTINE_ITEM_RULES}
-      findRecord={findRoutineItem}
-      saveOperation={saveRoutineItem}
-      deleteOperation={removeRoutineItem}
-    >
+    <RecordEditor table="routineItems">
       <TextField name="label" label="What to do each day" />
       <CategoryField />
       {hasSuggestions && (
         <>
           <SectionHeader title="Or add a suggestion" />
-          <SuggestionList
-            suggestions={checklist.suggestions}
+          <RoutineSuggestionList
+            suggestions={routine.suggestions}
             onAdded={() => navigation.isFocused() && navigation.goBack()}
           />
         </>

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createSampleScenario } from '../../../dev/scenarios/sample';
+import { createSampleScenario } from '../../../dev/scenarios/areas';
 import {
   listControlNames,
   openTab,

@@ -2,6 +2,7 @@ import { faBookOpen } from '@fortawesome/free-solid-svg-icons/faBookOpen';
 import { faGear } from '@fortawesome/free-solid-svg-icons/faGear';
 import { Fragment } from 'react';
 import { useSelector } from 'react-redux';
+import AppointmentCard from '../../components/AppointmentCard';
 import LinkRow from '../../components/LinkRow';
 import QueryError from '../../components/QueryError';
 import RowGroup from '../../components/RowGroup';
@@ -12,14 +13,13 @@ import { ROUTES } from '../../constants/routes';
 import { useCurrentDateTime } from '../../context/ClockContext';
 import { isPastAppointment } from '../../domain/appointments';
 import { useQuery } from '../../hooks/useQuery';
-import { loadToday } from '../../operations/loadToday';
+import { loadToday } from '../../queries/today';
 import { selectSettings } from '../../store/settingsSlice';
 import { formatFullDate, getDatePart, getTimePart } from '../../utils/dates';
 import { getDayPeriod } from '../../utils/times';
-import AppointmentCard from '../tools/health/AppointmentCard';
-import DoseSection from './components/DoseSection';
 import RoutineSection from './components/RoutineSection';
 import SessionCard from './components/SessionCard';
+import DoseSection from './doses/DoseSection';
 
 const GREETINGS = {
   morning: 'Good morning',
@@ -31,9 +31,11 @@ const GREETINGS = {
 const Today = () => {
   const { simplified, defaultLengthMin } = useSelector(selectSettings);
   const currentDateTime = useCurrentDateTime();
-  const { data, error, isLoading, retry } = useQuery(loadToday);
   const currentDate = getDatePart(currentDateTime);
   const currentTime = getTimePart(currentDateTime);
+  const { data, error, isLoading, retry } = useQuery(loadToday, {
+    currentDate,
+  });
   const nextAppointment = data?.appointments.find(
     appointment => !isPastAppointment(appointment, currentDateTime),
   );
@@ -58,13 +60,8 @@ const Today = () => {
             isSimplified={simplified}
           />
           {nextAppointment && <AppointmentCard appointment={nextAppointment} />}
-          {data.checklist.doses.length > 0 && (
-            <DoseSection
-              doses={data.checklist.doses}
-              currentTime={currentTime}
-            />
-          )}
-          <RoutineSection checklist={data.checklist} />
+          <DoseSection doseRecords={data.doseRecords} />
+          <RoutineSection routine={data.routine} />
         </Fragment>
       )}
       {simplified && !isLoading && (

@@ -191,7 +191,7 @@ describe('editing', () => {
     await openRoutine();
 
     await pressButton('Walk, Movement');
-    await pressButton('Delete this item');
+    await pressButton('Delete this routine item');
     await pressButton('Delete');
     await pressButton('Back');
 

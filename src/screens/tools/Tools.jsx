@@ -4,10 +4,10 @@ import ListRow from '../../components/ListRow';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import Tile from '../../components/Tile';
+import { TOOLS } from '../../constants/tools';
 import { splitIntoWords } from '../../domain/search';
 import SearchField from './search/SearchField';
 import SearchResults from './search/SearchResults';
-import { TOOLS } from './toolDefinitions';
 
 const Tools = ({ navigation }) => {
   const [query, setQuery] = useState('');

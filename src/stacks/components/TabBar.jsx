@@ -40,7 +40,7 @@ const TabBar = ({ state, navigation, insets }) => {
   return (
     <View
       role="tablist"
-      className={`mt-1.5 flex-row self-center rounded-[32px] bg-surface ${isNarrowScreen ? '' : 'px-1'}`}
+      className={`mt-1.5 flex-row self-center rounded-[32px] bg-surface-raised ${isNarrowScreen ? '' : 'px-1'}`}
       style={{
         ...edgeStyle,
         width,

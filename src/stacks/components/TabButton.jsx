@@ -25,7 +25,7 @@ const TabButton = ({
     >
       <Icon
         icon={icon}
-        color={isSelected ? 'surface' : 'foreground-muted'}
+        color={isSelected ? 'on-primary' : 'foreground-muted'}
         size={24}
       />
     </View>

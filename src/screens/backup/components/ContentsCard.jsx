@@ -7,11 +7,11 @@ import AppText from '../../../components/AppText';
 import Heading from '../../../components/Heading';
 import Picture from '../../../components/Picture';
 import RowGroup from '../../../components/RowGroup';
+import { TOOLS } from '../../../constants/tools';
 import { useAppearance } from '../../../context/AppearanceContext';
 import { summarizeRecords } from '../../../domain/backup/summarizeRecords';
 import { useAccessibilityFocus } from '../../../hooks/useAccessibilityFocus';
 import { formatLocalDate } from '../../../utils/dates';
-import { TOOLS } from '../../tools/toolDefinitions';
 
 const PICTURES_BY_KIND = {
   people: TOOLS.people.picture,

@@ -30,9 +30,9 @@ const ExportCard = () => {
   };
 
   const handleExport = async () => {
-    const { isSuccess } = await runExport({ includesMedications });
+    const { status } = await runExport({ includesMedications });
     // A failure keeps the choice, so that a retry exports the same content.
-    if (isSuccess) {
+    if (status === 'succeeded') {
       setIncludesMedications(false);
     }
   };

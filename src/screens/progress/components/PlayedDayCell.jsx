@@ -16,7 +16,7 @@ const PlayedDayCell = ({ isPlayed }) => {
     <View
       className={`aspect-square items-center justify-center rounded-lg ${isPlayed ? 'bg-primary' : unplayedClassName}`}
     >
-      {isPlayed && <Icon icon={faCheck} color="surface" size={checkSize} />}
+      {isPlayed && <Icon icon={faCheck} color="on-primary" size={checkSize} />}
     </View>
   );
 };

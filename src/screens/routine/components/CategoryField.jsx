@@ -2,7 +2,7 @@ import ChoiceGroup from '../../../components/ChoiceGroup';
 import FieldFrame from '../../../components/form/FieldFrame';
 import { useFormField } from '../../../components/form/useFormField';
 import { ROUTINE_CATEGORIES } from '../../../constants/routine';
-import { CATEGORIES } from '../categoryDefinitions';
+import { CATEGORIES } from '../../../constants/routineCategories';
 
 const OPTIONS = ROUTINE_CATEGORIES.map(value => ({
   value,

@@ -9,19 +9,23 @@ import Screen from '../../../components/Screen';
 import StreakChip from '../../../components/StreakChip';
 import Tile from '../../../components/Tile';
 import { useAppearance } from '../../../context/AppearanceContext';
+import { useCurrentDate } from '../../../context/ClockContext';
 import { formatScore } from '../../../domain/scoring';
 import { GAMES } from '../../../games/registry';
 import { useAccessibilityFocus } from '../../../hooks/useAccessibilityFocus';
 import { useQuery } from '../../../hooks/useQuery';
 import { useVoiceGuidance } from '../../../hooks/useVoiceGuidance';
-import { loadStreak } from '../../../operations/streak';
+import { loadPlayHistory } from '../../../queries/playHistory';
 import { formatCount } from '../../../utils/text';
 
 const TITLE = "That's today's session";
 
 const SessionSummary = ({ scoresByGameId, onClose }) => {
   const { isStacked, isShortScreen } = useAppearance();
-  const { data: streak, isLoading } = useQuery(loadStreak);
+  const currentDate = useCurrentDate();
+  const { data: history, isLoading } = useQuery(loadPlayHistory, {
+    currentDate,
+  });
   const titleRef = useAccessibilityFocus(isLoading);
   const gameIds = Object.keys(scoresByGameId);
 
@@ -60,7 +64,7 @@ const SessionSummary = ({ scoresByGameId, onClose }) => {
             <Heading ref={titleRef} variant="title" className="text-center">
               {TITLE}
             </Heading>
-            {streak > 0 && <StreakChip dayCount={streak} />}
+            {history?.streak > 0 && <StreakChip dayCount={history.streak} />}
           </View>
           <RowGroup>{gameIds.map(renderScore)}</RowGroup>
         </FadeIn>

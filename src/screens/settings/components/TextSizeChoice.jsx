@@ -22,7 +22,7 @@ const TextSizeChoice = ({ value, onChange }) => {
 
   const renderOption = ({ textScale, label, sampleVariant }) => {
     const isSelected = textScale === value;
-    const color = isSelected ? 'surface' : 'foreground';
+    const color = isSelected ? 'on-primary' : 'foreground';
     const layoutClasses = isSideBySide
       ? ''
       : 'flex-row-reverse justify-between px-3';

@@ -4,13 +4,12 @@ import { useNavigation } from '@react-navigation/native';
 import Button from '../../../components/Button';
 import DetailText from '../../../components/DetailText';
 import Picture from '../../../components/Picture';
+import RoutineSuggestionList from '../../../components/RoutineSuggestionList';
 import RowGroup from '../../../components/RowGroup';
 import SectionHeader from '../../../components/SectionHeader';
 import { ROUTES } from '../../../constants/routes';
-import { setRoutineTick } from '../../../operations/ticks';
-import { CATEGORIES } from '../../routine/categoryDefinitions';
-import SuggestionList from '../../routine/components/SuggestionList';
-import DuplicateItemNotice from './DuplicateItemNotice';
+import { CATEGORIES } from '../../../constants/routineCategories';
+import { setRoutineTick } from '../../../operations/routine';
 import TickRow from './TickRow';
 
 const SUGGESTIONS_LABEL = 'Some suggestions';
@@ -27,9 +26,7 @@ const renderItem = ({ id, label, category, tickedAt }) => (
   />
 );
 
-const RoutineSection = ({
-  checklist: { items, suggestions, isNewRoutine, duplicateItem },
-}) => {
+const RoutineSection = ({ routine: { items, suggestions, isNewRoutine } }) => {
   const navigation = useNavigation();
   const hasItems = items.length > 0;
   const hasSuggestions = isNewRoutine && suggestions.length > 0;
@@ -49,7 +46,6 @@ const RoutineSection = ({
           />
         }
       />
-      {duplicateItem && <DuplicateItemNotice item={duplicateItem} />}
       {hasItems && (
         <RowGroup>
           {items.map(renderItem)}
@@ -64,7 +60,7 @@ const RoutineSection = ({
       {hasItems && hasSuggestions && (
         <DetailText>{SUGGESTIONS_LABEL}</DetailText>
       )}
-      {hasSuggestions && <SuggestionList suggestions={suggestions} />}
+      {hasSuggestions && <RoutineSuggestionList suggestions={suggestions} />}
     </>
   );
 };

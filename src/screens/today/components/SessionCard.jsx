@@ -35,8 +35,8 @@ const SessionCard = ({
   const gameIds = selectSessionGames(gameStatuses, lengthMin);
 
   const handleStart = async () => {
-    const { isSuccess } = await runStartSession(lengthMin);
-    if (isSuccess) {
+    const { status } = await runStartSession(lengthMin);
+    if (status === 'succeeded') {
       navigation.navigate(ROUTES.SESSION);
       setChosenLengthMin(null);
     }
@@ -51,16 +51,16 @@ const SessionCard = ({
       )}
       {isDone ? (
         <View className="flex-row items-center gap-2.5">
-          <Icon icon={faCircleCheck} color="surface" size={30} />
-          <Heading color="surface" className="shrink">
+          <Icon icon={faCircleCheck} color="on-primary" size={30} />
+          <Heading color="on-primary" className="shrink">
             Done for today
           </Heading>
         </View>
       ) : (
         <View className="flex-row flex-wrap items-center justify-between gap-2.5">
           <View className="max-w-full">
-            <Heading color="surface">Today's session</Heading>
-            <AppText variant="detail" color="surface">
+            <Heading color="on-primary">Today's session</Heading>
+            <AppText variant="detail" color="on-primary">
               {isSimplified
                 ? `About ${lengthMin} minutes`
                 : `${gameIds.length} short games`}

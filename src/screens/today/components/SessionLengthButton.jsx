@@ -24,10 +24,10 @@ const SessionLengthButton = ({ lengthMin, onChange }) => {
         onPress={() => setIsChoosing(true)}
         className="flex-row items-center gap-2 rounded-full border-2 border-surface bg-primary px-4"
       >
-        <AppText weight="bold" color="surface" maxScale={1.7}>
+        <AppText weight="bold" color="on-primary" maxScale={1.7}>
           {`${lengthMin} min`}
         </AppText>
-        <Icon icon={faChevronDown} color="surface" size={18} />
+        <Icon icon={faChevronDown} color="on-primary" size={18} />
       </AppPressable>
       {isChoosing && (
         <Dialog title="How long this time?" onClose={handleClose}>

@@ -18,13 +18,19 @@ import { usePagedQuery } from '../../../hooks/usePagedQuery';
 const RecordList = ({
   tool,
   query,
+  queryParameters,
   editorRoute,
   emptyMessage,
   renderRecord,
   renderActions,
 }) => {
   const navigation = useNavigation();
-  const { data: records, error, retry, loadMore } = usePagedQuery(query);
+  const {
+    data: records,
+    error,
+    retry,
+    loadMore,
+  } = usePagedQuery(query, queryParameters);
   const header = <ScreenHeader title={tool.title} />;
   const addButton = (
     <Button

@@ -1,5 +1,6 @@
 import Pill from 'fluentui-emoji/icons/flat/pill.svg';
 import Calendar from 'fluentui-emoji/icons/flat/spiral-calendar.svg';
+import AppointmentCard from '../../../components/AppointmentCard';
 import DetailText from '../../../components/DetailText';
 import ListScreen from '../../../components/ListScreen';
 import QueryError from '../../../components/QueryError';
@@ -10,9 +11,9 @@ import { listAppointments } from '../../../database/appointments';
 import { listMedications } from '../../../database/medications';
 import { orderAppointments } from '../../../domain/appointments';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
-import AppointmentCard from './AppointmentCard';
+import { getDatePart } from '../../../utils/dates';
+import MedicationCard from '../medications/MedicationCard';
 import HealthSectionHeader from './HealthSectionHeader';
-import MedicationCard from './MedicationCard';
 
 const SECTIONS = {
   medication: {
@@ -52,7 +53,9 @@ const getItemType = item => item.type;
 
 const Health = ({ navigation }) => {
   const currentDateTime = useCurrentDateTime();
-  const { data, error, retry, loadMore } = usePagedQuery(loadHealth);
+  const { data, error, retry, loadMore } = usePagedQuery(loadHealth, {
+    currentDate: getDatePart(currentDateTime),
+  });
   const items = data
     ? [
         ...createSectionItems('medication', data.medications),

@@ -1,10 +1,10 @@
 import ListRow from '../../../components/ListRow';
+import NotePreview from '../../../components/NotePreview';
 import { ROUTES } from '../../../constants/routes';
+import { TOOLS } from '../../../constants/tools';
 import { listNotes } from '../../../database/notes';
 import { joinLabelParts } from '../../../utils/text';
-import NotePreview from '../components/NotePreview';
 import RecordList from '../components/RecordList';
-import { TOOLS } from '../toolDefinitions';
 
 const renderNote = ({ title, preview }, openEditor) => (
   <ListRow

@@ -2,9 +2,9 @@ import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
 import ListRow from '../../../components/ListRow';
 import Tile from '../../../components/Tile';
 import { ROUTES } from '../../../constants/routes';
+import { TOOLS } from '../../../constants/tools';
 import { listObjectPlaces } from '../../../database/objectPlaces';
 import RecordList from '../components/RecordList';
-import { TOOLS } from '../toolDefinitions';
 
 const renderObjectPlace = (objectPlace, openEditor) => (
   <ListRow

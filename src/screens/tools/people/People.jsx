@@ -1,9 +1,9 @@
 import Avatar from '../../../components/Avatar';
 import ListRow from '../../../components/ListRow';
 import { ROUTES } from '../../../constants/routes';
+import { TOOLS } from '../../../constants/tools';
 import { listPeople } from '../../../database/people';
 import RecordList from '../components/RecordList';
-import { TOOLS } from '../toolDefinitions';
 
 const renderPerson = ({ name, relationship, photoUri }, openEditor) => (
   <ListRow

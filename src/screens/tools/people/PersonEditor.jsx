@@ -1,21 +1,10 @@
 import { useEffect } from 'react';
+import PhotoField from '../../../components/form/PhotoField';
 import RecordEditor from '../../../components/form/RecordEditor';
 import SwitchField from '../../../components/form/SwitchField';
 import TextField from '../../../components/form/TextField';
-import { findPerson } from '../../../database/people';
-import { PERSON_RULES } from '../../../domain/recordRules';
 import { useBackgroundOperation } from '../../../hooks/useBackgroundOperation';
 import { deleteUnusedPhotos } from '../../../operations/deleteUnusedPhotos';
-import { deletePerson, savePerson } from '../../../operations/people';
-import PhotoField from './PhotoField';
-
-const EMPTY_PERSON = {
-  name: '',
-  relationship: '',
-  notes: '',
-  photoUri: null,
-  useInGames: true,
-};
 
 const PersonEditor = () => {
   const runPhotoCleanup = useBackgroundOperation(deleteUnusedPhotos);
@@ -24,17 +13,7 @@ const PersonEditor = () => {
   useEffect(() => runPhotoCleanup, [runPhotoCleanup]);
 
   return (
-    <RecordEditor
-      addTitle="Add a person"
-      editTitle="Edit person"
-      deleteLabel="Delete this person"
-      nameField="name"
-      emptyRecord={EMPTY_PERSON}
-      rules={PERSON_RULES}
-      findRecord={findPerson}
-      saveOperation={savePerson}
-      deleteOperation={deletePerson}
-    >
+    <RecordEditor table="people">
       <PhotoField />
       <TextField
         name="name"

@@ -8,11 +8,11 @@ const CallButton = ({ contact: { name, phone } }) => {
   const [runCall] = useOperation(callPhoneNumber);
 
   const handlePress = async () => {
-    const { isSuccess, value: status } = await runCall(phone);
-    if (isSuccess && status !== 'opened') {
+    const { status, value: dialerStatus } = await runCall(phone);
+    if (status === 'succeeded' && dialerStatus !== 'opened') {
       showPhoneNumberMessage({
         reason:
-          status === 'unavailable'
+          dialerStatus === 'unavailable'
             ? "Calling isn't available on this device"
             : undefined,
         contactName: name,

@@ -3,19 +3,22 @@ import QueryError from '../../../components/QueryError';
 import ReorderCard from '../../../components/ReorderCard';
 import RowText from '../../../components/RowText';
 import ScreenHeader from '../../../components/ScreenHeader';
-import { listContacts } from '../../../database/emergencyContacts';
+import { listRecords } from '../../../database/records';
 import { useQuery } from '../../../hooks/useQuery';
-import { reorderContacts } from '../../../operations/contacts';
 
 const ContactOrder = () => {
-  const { data: contacts = [], error, retry } = useQuery(listContacts);
+  const {
+    data: contacts = [],
+    error,
+    retry,
+  } = useQuery(listRecords, { table: 'emergencyContacts' });
 
   const renderContact = ({ name, relationship }, index) => (
     <ReorderCard
       name={name}
       items={contacts}
       index={index}
-      reorderOperation={reorderContacts}
+      table="emergencyContacts"
     >
       <RowText title={name} detail={relationship} isLarge className="p-4" />
     </ReorderCard>

@@ -5,10 +5,10 @@ import Button from '../../../components/Button';
 import DetailText from '../../../components/DetailText';
 import ListRow from '../../../components/ListRow';
 import { ROUTES } from '../../../constants/routes';
-import { listContacts } from '../../../database/emergencyContacts';
+import { TOOLS } from '../../../constants/tools';
+import { listRecords } from '../../../database/records';
 import { joinLabelParts } from '../../../utils/text';
 import RecordList from '../components/RecordList';
-import { TOOLS } from '../toolDefinitions';
 import CallButton from './CallButton';
 
 const renderContact = (contact, openEditor) => (
@@ -56,7 +56,8 @@ const Safety = ({ navigation }) => {
   return (
     <RecordList
       tool={TOOLS.safety}
-      query={listContacts}
+      query={listRecords}
+      queryParameters={{ table: 'emergencyContacts' }}
       editorRoute={ROUTES.CONTACT_EDITOR}
       emptyMessage="No contacts yet. Add someone you'd call for help."
       renderRecord={renderContact}

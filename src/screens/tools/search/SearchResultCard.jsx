@@ -5,14 +5,14 @@ import { memo } from 'react';
 import Avatar from '../../../components/Avatar';
 import Card from '../../../components/Card';
 import ListRow from '../../../components/ListRow';
+import NotePreview from '../../../components/NotePreview';
 import Tile from '../../../components/Tile';
 import { ROUTES } from '../../../constants/routes';
+import { TOOLS } from '../../../constants/tools';
 import { useCurrentDate } from '../../../context/ClockContext';
 import { formatAppointmentTime } from '../../../domain/appointments';
 import { joinLabelParts } from '../../../utils/text';
 import { formatTime } from '../../../utils/times';
-import NotePreview from '../components/NotePreview';
-import { TOOLS } from '../toolDefinitions';
 
 const RECORD_TYPES = {
   person: { ...TOOLS.people, route: ROUTES.PERSON_EDITOR },

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { createSampleScenario } from '../../../../dev/scenarios/areas';
 import { buildNote } from '../../../../dev/scenarios/records';
-import { createSampleScenario } from '../../../../dev/scenarios/sample';
 import {
   advanceTime,
   enterText,

@@ -1,0 +1,46 @@
+import { buildAppointment, getRelativeDate } from '../records';
+import {
+  createText,
+  DECADE_DAY_COUNT,
+  listPastDates,
+  padRecords,
+} from './generators';
+
+const APPOINTMENTS = [
+  ['Eye check', 4, '10:30', 'Riverside Clinic'],
+  ['Haircut', 13, '14:00', 'Maple Street Salon'],
+  ['Dentist', -24, '09:15', 'Oak Dental'],
+];
+
+export const buildSample = () => ({
+  appointments: APPOINTMENTS.map(([title, dayOffset, time, place]) =>
+    buildAppointment({
+      title,
+      startsAt: `${getRelativeDate(dayOffset)}T${time}`,
+      place,
+    }),
+  ),
+});
+
+export const buildLongest = () => ({
+  appointments: [
+    buildAppointment({
+      title: createText(80),
+      place: createText(120),
+      notes: createText(5000),
+    }),
+  ],
+});
+
+export const buildLarge = () => {
+  const dates = listPastDates(DECADE_DAY_COUNT);
+  return {
+    appointments: padRecords(buildSample().appointments, 1000, index =>
+      buildAppointment({
+        title: `Checkup ${index}`,
+        startsAt: `${dates[index * 3]}T11:00`,
+        place: 'Riverside Clinic',
+      }),
+    ),
+  };
+};

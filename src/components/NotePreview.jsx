@@ -1,0 +1,11 @@
+import DetailText from './DetailText';
+
+/** The start of a long note: the only text in the app that is cut short. */
+const NotePreview = ({ text }) =>
+  text !== '' && (
+    <DetailText testID="note-preview" numberOfLines={3}>
+      {text}
+    </DetailText>
+  );
+
+export default NotePreview;

@@ -1,0 +1,16 @@
+import { insertRow, selectRows, updateRow } from './rows';
+
+export const listDoseTicks = (transaction, date) =>
+  selectRows(transaction, 'SELECT * FROM doseTicks WHERE date = ?', [date]);
+
+export const insertDoseTick = (transaction, tick) =>
+  insertRow(transaction, 'doseTicks', tick);
+
+export const moveDoseTick = (transaction, id, doseTime) =>
+  updateRow(transaction, 'doseTicks', id, { doseTime });
+
+export const deleteDoseTick = (transaction, { medicationId, doseTime, date }) =>
+  transaction.execute(
+    'DELETE FROM doseTicks WHERE date = ? AND medicationId = ? AND doseTime = ?',
+    [date, medicationId, doseTime],
+  );

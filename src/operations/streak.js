@@ -1,5 +1,0 @@
-import { listPlayedDates } from '../database/gameResults';
-import { calculateStreak } from '../domain/streak';
-
-export const loadStreak = async (transaction, currentDate) =>
-  calculateStreak(await listPlayedDates(transaction), currentDate);
