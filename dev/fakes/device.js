@@ -8,6 +8,7 @@ export const createDevice = overrides => ({
   settingsText: undefined,
   draftText: undefined,
   files: new Map(),
+  modifiedTimes: new Map(),
   documentsDirectory: '/documents',
 
   // System settings

@@ -1,11 +1,16 @@
 // Fakes of the services through which a file enters or leaves the app.
 import portraits from '../scenarios/portraits.json';
 import { injectAsyncFaults } from './faults';
-import { encodeContent, readFile, TEMPORARY_DIRECTORY } from './fileSystem';
+import {
+  encodeContent,
+  readFile,
+  setFile,
+  TEMPORARY_DIRECTORY,
+} from './fileSystem';
 
 const writeTemporaryFile = (device, fileName, bytes) => {
   const path = `${TEMPORARY_DIRECTORY}/${fileName}`;
-  device.files.set(path, bytes);
+  setFile(device, path, bytes);
   return path;
 };
 

@@ -10,6 +10,12 @@ const getFileBytes = (device, path) => {
   return device.files.get(path);
 };
 
+export const setFile = (device, path, bytes) => {
+  device.files.set(path, bytes);
+  device.modifiedTimes.set(path, Date.now());
+  device.onStorageChange();
+};
+
 /** `encoding` is 'utf8' or 'base64'. Like the phone, this keeps a byte-order mark. */
 export const readFile = (device, path, encoding) => {
   const bytes = getFileBytes(device, path);
@@ -30,19 +36,24 @@ export const createFakeFileSystem = device => {
     `${device.documentsDirectory}/photos/${fileName}`;
   const listPaths = prefix =>
     [...device.files.keys()].filter(path => path.startsWith(prefix));
-  const setFile = (path, bytes) => {
-    device.files.set(path, bytes);
-    device.onStorageChange();
-  };
+  const listNames = directory => [
+    ...new Set(
+      listPaths(`${directory}/`).map(
+        path => path.slice(directory.length + 1).split('/')[0],
+      ),
+    ),
+  ];
   const deleteFile = path => {
-    device.files.delete(path);
+    for (const filePath of [path, ...listPaths(`${path}/`)]) {
+      device.files.delete(filePath);
+    }
     device.onStorageChange();
   };
   const copyFile = (sourcePath, targetPath) => {
     if (device.files.has(targetPath)) {
       throw new Error(`EEXIST: a file exists at targetPath=${targetPath}`);
     }
-    setFile(targetPath, getFileBytes(device, sourcePath));
+    setFile(device, targetPath, getFileBytes(device, sourcePath));
   };
 
   return {
@@ -59,15 +70,22 @@ export const createFakeFileSystem = device => {
       getFileSize: path => getFileBytes(device, path).length,
       readFile: (path, encoding) => readFile(device, path, encoding),
       writeFile: (path, content, encoding) =>
-        setFile(path, encodeContent(content, encoding)),
+        setFile(device, path, encodeContent(content, encoding)),
       copyFile,
       moveFile: (sourcePath, targetPath) => {
         copyFile(sourcePath, targetPath);
         deleteFile(sourcePath);
       },
       deleteFile,
-      clearTemporaryFiles: () =>
-        listPaths(TEMPORARY_DIRECTORY).forEach(deleteFile),
+      listTemporaryEntries: () =>
+        listNames(TEMPORARY_DIRECTORY).map(name => {
+          const path = `${TEMPORARY_DIRECTORY}/${name}`;
+          return {
+            name,
+            path,
+            modifiedTime: device.modifiedTimes.get(path) ?? 0,
+          };
+        }),
     }),
   };
 };

@@ -2,6 +2,7 @@ import { DEFAULT_SETTINGS } from '../constants/settings';
 import { clearAllTables } from '../database/allTables';
 import { setSettings } from '../store/settingsSlice';
 import { commitWrite } from './commitWrite';
+import { deleteTemporaryFiles } from './deleteTemporaryFiles';
 import { deleteUnusedPhotos } from './deleteUnusedPhotos';
 
 /**
@@ -10,14 +11,10 @@ import { deleteUnusedPhotos } from './deleteUnusedPhotos';
  */
 export const deleteAllData =
   () =>
-  async (
-    dispatch,
-    getState,
-    { fileSystem, notifications, settingsStorage },
-  ) => {
+  async (dispatch, getState, { notifications, settingsStorage }) => {
     await dispatch(commitWrite(clearAllTables));
     await dispatch(deleteUnusedPhotos());
-    await fileSystem.clearTemporaryFiles();
+    await dispatch(deleteTemporaryFiles());
     await notifications.cancelReminder();
     settingsStorage.clear();
     dispatch(setSettings(DEFAULT_SETTINGS));

@@ -1,5 +1,6 @@
 import { migrateDatabase, NewerSchemaError } from '../database/migrateDatabase';
 import { closeOpenSessions } from '../database/sessions';
+import { deleteTemporaryFiles } from './deleteTemporaryFiles';
 import { deleteUnusedPhotos } from './deleteUnusedPhotos';
 
 /** Resolves the startup status: 'ready', 'newerSchema' or 'failed'. */
@@ -22,7 +23,7 @@ export const startApp =
     await Promise.all([
       database.transaction(closeOpenSessions).catch(logger.logError),
       dispatch(deleteUnusedPhotos()).catch(logger.logError),
-      fileSystem.clearTemporaryFiles().catch(logger.logError),
+      dispatch(deleteTemporaryFiles()).catch(logger.logError),
     ]);
     return 'ready';
   };

@@ -27,34 +27,14 @@ const TEMPORARY_DIRECTORIES = [
   ...new Set([CachesDirectoryPath, TemporaryDirectoryPath]),
 ];
 
-// The system and other libraries keep files in the same directories, so only
-// entries that match one of these are deleted.
-const TEMPORARY_NAME_PATTERNS = [
-  // Summaries and backups.
-  /\.(pdf|json)$/,
-  // Both pickers name their copies with a UUID.
-  /^(rn_image_picker_lib_temp_)?[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/i,
-  // iOS first copies a picked document to `<bundle id>-Inbox`.
-  /-Inbox$/,
-];
-
-const isTemporaryEntry = ({ name }) =>
-  TEMPORARY_NAME_PATTERNS.some(pattern => pattern.test(name));
-
 const getPhotoPath = fileName => `${PHOTO_DIRECTORY}/${fileName}`;
-
-const deleteFile = async path => {
-  if (await exists(path)) {
-    await unlink(path);
-  }
-};
 
 export const fileSystem = {
   getPhotoPath,
 
   /**
    * Android can share a file only from the cache directory. `fileName` must end
-   * in `.pdf` or `.json` for `clearTemporaryFiles` to delete it.
+   * in `.pdf` for `deleteTemporaryFiles` to delete it.
    */
   getTemporaryPath: fileName => `${CachesDirectoryPath}/${fileName}`,
 
@@ -93,15 +73,22 @@ export const fileSystem = {
 
   moveFile: (sourcePath, targetPath) => moveFile(sourcePath, targetPath),
 
-  /** Succeeds if `path` does not exist. */
-  deleteFile,
+  /** Deletes a file, or a directory with its content. `path` need not exist. */
+  deleteFile: async path => {
+    if (await exists(path)) {
+      await unlink(path);
+    }
+  },
 
-  /** Deletes exported PDFs, backups and the copies that pickers leave. */
-  clearTemporaryFiles: async () => {
+  /** Resolves `{ name, path, modifiedTime }` of each top-level entry. */
+  listTemporaryEntries: async () => {
     const listings = await Promise.all(
       TEMPORARY_DIRECTORIES.map(directory => readDir(directory)),
     );
-    const entries = listings.flat().filter(isTemporaryEntry);
-    await Promise.all(entries.map(entry => deleteFile(entry.path)));
+    return listings.flat().map(({ name, path, mtime }) => ({
+      name,
+      path,
+      modifiedTime: Number(mtime),
+    }));
   },
 };
