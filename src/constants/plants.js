@@ -18,6 +18,9 @@ import Stage6 from '../../assets/images/plants/stage-6.svg';
 import Sunflower from '../../assets/images/plants/sunflower.svg';
 import Tulip from '../../assets/images/plants/tulip.svg';
 
+/** Part of the illustration, so it is the same in every palette. */
+export const SHELF_COLOR = '#D39B5F';
+
 /** The pictures of a plant before it blooms, by stage. */
 export const STAGE_PICTURES = [
   Stage0,

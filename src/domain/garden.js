@@ -1,3 +1,6 @@
+import { createRange } from '../utils/arrays';
+import { formatCount } from '../utils/text';
+
 export const PLANT_KINDS = [
   'tulip',
   'sunflower',
@@ -16,6 +19,8 @@ export const PLANT_KINDS = [
 /** A plant starts at stage 0 and gains a stage on each played date. */
 export const BLOOM_STAGE = 7;
 
+const RECENT_BLOOM_COUNT = 3;
+
 export const getPlantKind = plantIndex =>
   PLANT_KINDS[plantIndex % PLANT_KINDS.length];
 
@@ -29,4 +34,34 @@ export const calculateGarden = playedDayCount => {
       stage: playedDayCount % BLOOM_STAGE,
     },
   };
+};
+
+/** Returns the last three blooms, oldest first, then the growing plant. */
+export const listRecentPlants = playedDayCount => {
+  const { bloomCount, growingPlant } = calculateGarden(playedDayCount);
+  const listedCount = Math.min(bloomCount, RECENT_BLOOM_COUNT);
+  const blooms = createRange(listedCount).map(index => ({
+    kind: getPlantKind(bloomCount - listedCount + index),
+    stage: BLOOM_STAGE,
+  }));
+  return [...blooms, growingPlant];
+};
+
+/** Returns `{ kind, count }` for each kind that has bloomed. */
+export const listBloomCounts = playedDayCount => {
+  const { bloomCount } = calculateGarden(playedDayCount);
+  return PLANT_KINDS.slice(0, bloomCount).map((kind, index) => ({
+    kind,
+    count: Math.ceil((bloomCount - index) / PLANT_KINDS.length),
+  }));
+};
+
+/** Returns "25 days played, 3 in bloom". */
+export const formatGarden = playedDayCount => {
+  if (playedDayCount === 0) {
+    return 'It grows when you play';
+  }
+  const { bloomCount } = calculateGarden(playedDayCount);
+  const playedText = `${formatCount(playedDayCount, 'day')} played`;
+  return bloomCount > 0 ? `${playedText}, ${bloomCount} in bloom` : playedText;
 };

@@ -1,0 +1,45 @@
+import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { ROUTES } from '../constants/routes';
+import { useAppearance } from '../context/AppearanceContext';
+import { formatGarden, listRecentPlants } from '../domain/garden';
+import { joinLabelParts } from '../utils/text';
+import AppPressable from './AppPressable';
+import Card from './Card';
+import Icon from './Icon';
+import PlantShelf from './PlantShelf';
+import RowText from './RowText';
+
+const TITLE = 'Your garden';
+
+/** The latest plants on a shelf. The whole card opens the garden. */
+const GardenCard = ({ playedDayCount }) => {
+  const navigation = useNavigation();
+  const { isCompact } = useAppearance();
+  const detail = formatGarden(playedDayCount);
+
+  return (
+    <Card>
+      <AppPressable
+        label={joinLabelParts(TITLE, detail)}
+        onPress={() => navigation.navigate(ROUTES.GARDEN)}
+      >
+        <View className="rounded-t-[22px] bg-amber-tint px-4 py-3">
+          <PlantShelf
+            plants={listRecentPlants(playedDayCount)}
+            plantWidth={64}
+          />
+        </View>
+        <View className="flex-row items-center gap-3.5 px-4 py-3">
+          <RowText title={TITLE} detail={detail} />
+          {!isCompact && (
+            <Icon icon={faChevronRight} color="foreground-muted" size={22} />
+          )}
+        </View>
+      </AppPressable>
+    </Card>
+  );
+};
+
+export default GardenCard;
