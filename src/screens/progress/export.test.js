@@ -7,7 +7,7 @@ import {
   pressControl,
 } from '../../../test/actions';
 import { renderApp } from '../../../test/renderApp';
-import { PDF_TIMEOUT_MS } from '../../operations/exportSummary';
+import { PDF_TIMEOUT_MS } from '../../operations/sharePdf';
 
 const ERROR_MESSAGE = "Couldn't create the file. Please try again.";
 const CHECKBOX_NAME = 'Include my medications';
