@@ -22,3 +22,11 @@ export const DOMAIN_IDS_BY_GAME_ID = {
 };
 
 export const GAME_IDS = Object.keys(DOMAIN_IDS_BY_GAME_ID);
+
+/** How a span game names one round's `group` of items, and each `item`. */
+export const SPAN_NOUNS_BY_GAME_ID = {
+  wordRecall: { group: 'list', item: 'word' },
+  numberSequence: { group: 'sequence', item: 'number' },
+  patternRecognition: { group: 'pattern', item: 'square' },
+  colorSequence: { group: 'sequence', item: 'color' },
+};
