@@ -28,5 +28,6 @@ export const createLargeScenario = () =>
 
 /** Every text field at its maximum length. */
 export const createLongestScenario = () => ({
+  photos: SAMPLE_PHOTOS,
   records: mergeAreas(area => area.buildLongest()),
 });

@@ -13,26 +13,12 @@ import {
   padRecords,
 } from './generators';
 
-const PEOPLE = [
-  ['Rosa Diaz', 'Daughter', 'Visits on Sundays. Loves tulips.', 'rosa.jpg'],
-  ['Sam Okafor', 'Neighbor', 'Has the spare key.', 'sam.jpg'],
-  [
-    'Lily Diaz',
-    'Granddaughter',
-    'Birthday on May 2. Plays the flute.',
-    'lily.jpg',
-  ],
-  ['Anna Lee', 'Friend from choir', 'Drives me on Thursdays.', null],
-  ["Tom O'Brien", 'Brother', '', null],
-  ['José Rivera', 'Pharmacist', '', null],
-];
-
 const OBJECTS = [
-  ['Reading glasses', 'Bedside table'],
-  ['House keys', 'Hook by the front door'],
-  ['Checkbook', 'Hall drawer'],
-  ['Pill box', 'Kitchen shelf'],
-  ['Passport', 'Blue folder in the desk'],
+  ['Reading glasses', 'Bedside table', 'glasses.jpg'],
+  ['House keys', 'Hook by the front door', 'keys.jpg'],
+  ['Checkbook', 'Hall drawer', null],
+  ['Pill box', 'Kitchen shelf', null],
+  ['Passport', 'Blue folder in the desk', null],
 ];
 
 const NOTES = [
@@ -52,12 +38,41 @@ const NOTES = [
 const FIRST_NAMES = ['Walter', 'Émile', 'Grace', 'Noor', 'Ben', 'Mei', 'Carla'];
 const LAST_NAMES = ['Young', 'Álvarez', 'Patel', 'Kim', 'Dubois'];
 
+const listSamplePeople = () => [
+  {
+    name: 'Rosa Diaz',
+    relationship: 'Daughter',
+    birthday: '03-14',
+    notes: 'Visits on Sundays. Loves tulips.',
+    photoUri: 'rosa.jpg',
+  },
+  {
+    name: 'Sam Okafor',
+    relationship: 'Neighbor',
+    notes: 'Has the spare key.',
+    photoUri: 'sam.jpg',
+  },
+  {
+    name: 'Lily Diaz',
+    relationship: 'Granddaughter',
+    birthday: getRelativeDate(1).slice(5),
+    notes: 'Plays the flute.',
+    photoUri: 'lily.jpg',
+  },
+  {
+    name: 'Anna Lee',
+    relationship: 'Friend from choir',
+    notes: 'Drives me on Thursdays.',
+    photoUri: 'anna.jpg',
+  },
+  { name: "Tom O'Brien", relationship: 'Brother', photoUri: 'tom.jpg' },
+  { name: 'José Rivera', relationship: 'Pharmacist', photoUri: 'jose.jpg' },
+];
+
 export const buildSample = () => ({
-  people: PEOPLE.map(([name, relationship, notes, photoUri]) =>
-    buildPerson({ name, relationship, notes, photoUri }),
-  ),
-  objectPlaces: OBJECTS.map(([item, location]) =>
-    buildObjectPlace({ item, location }),
+  people: listSamplePeople().map(buildPerson),
+  objectPlaces: OBJECTS.map(([item, location, photoUri]) =>
+    buildObjectPlace({ item, location, photoUri }),
   ),
   notes: NOTES.map(([title, body, dayOffset]) =>
     buildNote({
@@ -73,13 +88,16 @@ export const buildLongest = () => ({
     buildPerson({
       name: createText(60, index),
       relationship: createText(40, index),
+      birthday: '09-30',
       notes: createText(1000),
+      photoUri: index === 0 ? 'sam.jpg' : null,
     }),
   ),
   objectPlaces: createRange(3).map(index =>
     buildObjectPlace({
       item: createText(40, index),
       location: createText(80, index),
+      photoUri: index === 0 ? 'glasses.jpg' : null,
     }),
   ),
   notes: [buildNote({ title: createText(80), body: createText(5000) })],

@@ -1,12 +1,15 @@
-import { faCamera } from '@fortawesome/free-solid-svg-icons/faCamera';
-import { faImage } from '@fortawesome/free-solid-svg-icons/faImage';
+import { useState } from 'react';
 import { View } from 'react-native';
+import { useServices } from '../../context/ServicesContext';
 import { useColumnCount } from '../../hooks/useColumnCount';
 import { useOperation } from '../../hooks/useOperation';
+import { useRevealOnAppear } from '../../hooks/useRevealOnAppear';
 import { importPhoto } from '../../operations/importPhoto';
 import { hideMessage, showErrorMessage } from '../../utils/messages';
-import Avatar from '../Avatar';
 import Button from '../Button';
+import Photo from '../Photo';
+import FieldFrame from './FieldFrame';
+import PhotoSourceButtons from './PhotoSourceButtons';
 import { useFormField } from './useFormField';
 
 const DENIAL_MESSAGES = {
@@ -14,20 +17,32 @@ const DENIAL_MESSAGES = {
   library: "Photo access is off in your phone's settings.",
 };
 
-const PhotoField = () => {
+/**
+ * Edits the `photoUri` of any record type. "Change photo" opens its choices in
+ * the form, because iOS cannot present a picker while a modal is dismissing.
+ */
+const PhotoField = ({ hint }) => {
+  const { accessibility } = useServices();
   const isSideBySide = useColumnCount(160, 2) === 2;
-  const { value: name } = useFormField('name');
   const { value: photoUri, setValue: setPhotoUri } = useFormField('photoUri');
+  const [isChanging, setIsChanging] = useState(false);
+  const choicesRef = useRevealOnAppear(isChanging);
   const [runImport] = useOperation(
     importPhoto,
     "Couldn't add that photo. Please try again.",
   );
 
-  const pickPhoto = async source => {
+  const applyPhoto = newPhotoUri => {
+    setPhotoUri(newPhotoUri);
+    setIsChanging(false);
+    accessibility.announce(newPhotoUri ? 'Photo added' : 'Photo removed');
+  };
+
+  const handlePick = async source => {
     hideMessage();
     const { value: result } = await runImport(source);
     if (result?.status === 'picked') {
-      setPhotoUri(result.photoUri);
+      applyPhoto(result.photoUri);
     } else if (result?.status === 'denied') {
       showErrorMessage(DENIAL_MESSAGES[source]);
     } else if (result?.status === 'unavailable') {
@@ -35,32 +50,37 @@ const PhotoField = () => {
     }
   };
 
-  const renderButton = (label, icon, source) => (
-    <Button
-      label={label}
-      icon={isSideBySide ? icon : undefined}
-      variant="tinted"
-      isSmall
-      onPress={() => pickPhoto(source)}
-    />
-  );
-
   return (
-    <View className={`items-center gap-3 ${isSideBySide ? 'flex-row' : ''}`}>
-      <Avatar name={name} photoUri={photoUri} size={116} />
-      <View className={`gap-2 ${isSideBySide ? 'flex-1' : 'self-stretch'}`}>
-        {renderButton('Take photo', faCamera, 'camera')}
-        {renderButton('Choose photo', faImage, 'library')}
-        {photoUri && (
+    <FieldFrame name="photoUri" label="Photo" hint={hint} isOptional>
+      <View className={`items-center gap-3 ${isSideBySide ? 'flex-row' : ''}`}>
+        {(photoUri || isSideBySide) && (
+          <Photo photoUri={photoUri} size={isSideBySide ? 120 : 168} />
+        )}
+        <View className={`gap-2 ${isSideBySide ? 'flex-1' : 'self-stretch'}`}>
+          {photoUri ? (
+            <Button
+              label={isChanging ? 'Keep this photo' : 'Change photo'}
+              variant="secondary"
+              isSmall
+              onPress={() => setIsChanging(!isChanging)}
+            />
+          ) : (
+            <PhotoSourceButtons onPick={handlePick} />
+          )}
+        </View>
+      </View>
+      {isChanging && (
+        <View ref={choicesRef} className="gap-2 pt-1">
+          <PhotoSourceButtons onPick={handlePick} />
           <Button
             label="Remove photo"
-            variant="link"
+            variant="danger"
             isSmall
-            onPress={() => setPhotoUri(null)}
+            onPress={() => applyPhoto(null)}
           />
-        )}
-      </View>
-    </View>
+        </View>
+      )}
+    </FieldFrame>
   );
 };
 

@@ -1,10 +1,9 @@
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
+import EmptyState from '../../../components/EmptyState';
 import ListScreen from '../../../components/ListScreen';
-import NoticeCard from '../../../components/NoticeCard';
 import QueryError from '../../../components/QueryError';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
@@ -48,15 +47,13 @@ const RecordList = ({
   if (records.length === 0) {
     return (
       <Screen header={header}>
-        <View className="grow justify-center">
-          <NoticeCard
-            picture={tool.picture}
-            accent={tool.accent}
-            message={emptyMessage}
-          >
-            {addButton}
-          </NoticeCard>
-        </View>
+        <EmptyState
+          picture={tool.picture}
+          accent={tool.accent}
+          message={emptyMessage}
+        >
+          {addButton}
+        </EmptyState>
       </Screen>
     );
   }
