@@ -14,3 +14,12 @@ export const deleteDoseTick = (transaction, { medicationId, doseTime, date }) =>
     'DELETE FROM doseTicks WHERE date = ? AND medicationId = ? AND doseTime = ?',
     [date, medicationId, doseTime],
   );
+
+/** Resolves the distinct `{ medicationId, name, dose, date }` of an inclusive range, oldest first. */
+export const listTickedDates = (transaction, { startDate, endDate }) =>
+  selectRows(
+    transaction,
+    `SELECT DISTINCT medicationId, name, dose, date FROM doseTicks
+     WHERE date BETWEEN ? AND ? ORDER BY date, name, dose`,
+    [startDate, endDate],
+  );

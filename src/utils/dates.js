@@ -1,13 +1,15 @@
 // Local values are strings without a time zone: a date is `yyyy-MM-dd`, a time
 // is `HH:mm` and a date-time is `yyyy-MM-ddTHH:mm`. They compare as text.
-import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import { createRange } from './arrays';
 import { formatTime, isLocalTime, padTwoDigits } from './times';
+
+export const MS_PER_MINUTE = 60_000;
+export const MS_PER_HOUR = 60 * MS_PER_MINUTE;
+const MS_PER_DAY = 24 * MS_PER_HOUR;
 
 /**
  * Hermes's `Date` keeps the time zone it started in. A new
@@ -58,10 +60,38 @@ export const isLocalDateTime = value =>
 export const getWeekday = localDate => new Date(localDate).getUTCDay();
 
 export const addLocalDays = (localDate, dayCount) =>
-  format(addDays(parseISO(localDate), dayCount), 'yyyy-MM-dd');
+  getDatePart(
+    new Date(Date.parse(localDate) + dayCount * MS_PER_DAY).toISOString(),
+  );
 
 export const countDaysBetween = (startDate, endDate) =>
-  differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+  (Date.parse(endDate) - Date.parse(startDate)) / MS_PER_DAY;
+
+/** Counts wall-clock minutes, so a daylight saving change has no effect. */
+export const countMinutesBetween = (startDateTime, endDateTime) =>
+  (Date.parse(`${endDateTime}:00Z`) - Date.parse(`${startDateTime}:00Z`)) /
+  MS_PER_MINUTE;
+
+/** Returns the local date-time of `timestamp` at `utcOffsetMin`, without `Intl`. */
+export const convertToLocalDateTime = (timestamp, utcOffsetMin) =>
+  new Date(Date.parse(timestamp) + utcOffsetMin * MS_PER_MINUTE)
+    .toISOString()
+    .slice(0, 16);
+
+/** Returns one reading of the device clock: the instant, its local form and their offset. */
+export const readClock = () => {
+  const timestamp = getTimestamp();
+  const dateTime = getLocalDateTime(new Date(timestamp));
+  return {
+    timestamp,
+    dateTime,
+    date: getDatePart(dateTime),
+    utcOffsetMin: countMinutesBetween(
+      convertToLocalDateTime(timestamp, 0),
+      dateTime,
+    ),
+  };
+};
 
 export const listDatesOfMonth = localDate =>
   createRange(getDaysInMonth(parseISO(localDate))).map(

@@ -1,5 +1,10 @@
 import { isLocalTime } from '../../utils/times';
-import { FREQUENCIES, MAX_INTERVAL_DAYS, MIN_INTERVAL_DAYS } from '../schedule';
+import {
+  FREQUENCIES,
+  listMissingScheduleFields,
+  MAX_INTERVAL_DAYS,
+  MIN_INTERVAL_DAYS,
+} from '../schedule';
 import {
   createArrayField,
   createEditableField,
@@ -19,6 +24,8 @@ const MAX_UTC_OFFSET_MIN = 18 * 60;
 
 const DOSE_FIELD = createTextField(40);
 const TIME_FIELD = { isStorable: isLocalTime };
+
+const hasUniqueItems = items => new Set(items).size === items.length;
 
 export const medications = {
   nouns: { singular: 'medication', plural: 'medications', article: 'a' },
@@ -40,8 +47,14 @@ export const medications = {
     endDate: createEditableField(createNullableField(DATE_FIELD)),
     notes: LONG_TEXT_FIELD,
     photoUri: PHOTO_FIELD,
+    // When the current amount and schedule were saved; `null` if unknown.
+    scheduleSavedAt: createNullableField(TIMESTAMP_FIELD),
     updatedAt: TIMESTAMP_FIELD,
   },
+  isStorableRecord: medication =>
+    listMissingScheduleFields(medication).length === 0 &&
+    hasUniqueItems(medication.times) &&
+    hasUniqueItems(medication.weekdays),
   nameField: 'name',
   photoField: 'photoUri',
   getSearchTexts: medication => [medication.dose, medication.notes],

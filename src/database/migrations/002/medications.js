@@ -9,6 +9,7 @@ export default [
      CHECK (startDate IS date(startDate))`,
   'ALTER TABLE medications ADD endDate TEXT CHECK (endDate IS date(endDate))',
   `ALTER TABLE medications ADD photoUri TEXT CHECK (photoUri NOT LIKE '%/%')`,
+  'ALTER TABLE medications ADD scheduleSavedAt TEXT',
   `UPDATE medications SET frequency = 'daily'
    WHERE showOnToday AND json_array_length(times) > 0`,
   'ALTER TABLE medications DROP showOnToday',
@@ -33,4 +34,5 @@ export default [
   'DROP TABLE version1DoseTicks',
   'CREATE INDEX doseTicksByDate ON doseTicks (date)',
   'CREATE INDEX doseTicksByInstant ON doseTicks (tickedAt)',
+  'CREATE INDEX doseTicksByName ON doseTicks (name, tickedAt)',
 ];

@@ -1,42 +1,52 @@
 import { useNavigation } from '@react-navigation/native';
-import Pill from 'fluentui-emoji/icons/flat/pill.svg';
-import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import ListRow from '../../../components/ListRow';
 import NotePreview from '../../../components/NotePreview';
-import Tile from '../../../components/Tile';
+import Photo from '../../../components/Photo';
 import { ROUTES } from '../../../constants/routes';
+import { useCurrentDate } from '../../../context/ClockContext';
+import { formatMedicationName } from '../../../domain/medications';
+import { formatSchedule } from '../../../domain/schedule';
 import { createPreview, joinLabelParts } from '../../../utils/text';
-import { formatTime } from '../../../utils/times';
 
-const MedicationCard = ({ medication: { id, name, dose, times, notes } }) => {
+const getScheduleColor = ({ frequency }, isFinished) => {
+  if (isFinished) {
+    return 'foreground-muted';
+  }
+  return frequency === null ? 'amber' : 'primary';
+};
+
+const MedicationCard = ({ medication, isFinished }) => {
   const navigation = useNavigation();
-  // Notes such as "Sundays only" qualify the times, so they show beside them.
+  const currentDate = useCurrentDate();
+  const { id, photoUri, notes } = medication;
+  const title = formatMedicationName(medication);
+  const scheduleText = formatSchedule(medication, currentDate);
   const preview = createPreview(notes);
 
   return (
-    <Card>
+    <Card isMuted={isFinished}>
       <ListRow
-        title={name}
-        detail={dose}
-        label={joinLabelParts(name, dose, ...times.map(formatTime), preview)}
-        leading={<Tile picture={Pill} accent="rose" size={64} />}
+        title={title}
+        label={joinLabelParts(
+          title,
+          isFinished && 'finished',
+          scheduleText,
+          preview,
+        )}
+        leading={photoUri && <Photo photoUri={photoUri} size={64} />}
+        isLeadingEssential
+        isLarge
         onPress={() => navigation.navigate(ROUTES.MEDICATION_EDITOR, { id })}
       >
+        <AppText
+          weight="semibold"
+          color={getScheduleColor(medication, isFinished)}
+        >
+          {scheduleText}
+        </AppText>
         <NotePreview text={preview} />
-        <View className="flex-row flex-wrap gap-x-1.5">
-          {times.map(time => (
-            <View
-              key={time}
-              className="mt-1.5 rounded-full bg-primary-tint px-2.5 py-1"
-            >
-              <AppText variant="detail" weight="bold" color="primary">
-                {formatTime(time)}
-              </AppText>
-            </View>
-          ))}
-        </View>
       </ListRow>
     </Card>
   );
