@@ -12,6 +12,12 @@ test.each([
   ['🌷 Rosa Diaz', 'RD'],
   ['👩‍⚕️Maria', 'M'],
   ['Sam Okafor (next door)', 'SO'],
+  ['John Smith Jr.', 'JS'],
+  ['john smith sr', 'JS'],
+  ['John Smith, III (cousin)', 'JS'],
+  ['Asha Patel, M.D., PhD', 'AP'],
+  ['Naomi Ii', 'NI'],
+  ['JR', 'J'],
   ['🌷', ''],
 ])('the initials of %s are %j', (name, expectedInitials) => {
   expect(getInitials(name)).toBe(expectedInitials);
