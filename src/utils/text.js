@@ -31,7 +31,7 @@ const PLAIN_LETTERS = {
 
 const foldUnicode = text =>
   text
-    .replace(/[‘’ʼ´]/g, '')
+    .replace(/['‘’ʼ´]/g, '')
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\p{M}\p{Cf}]/gu, '')
