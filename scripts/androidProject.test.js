@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import { DOMParser } from '@xmldom/xmldom';
 import { displayName } from '../app.json';
 import { dependencies } from '../package.json';
-import { FONT_FAMILIES } from '../src/constants/theme';
+import { FONT_FAMILIES, getPalette } from '../src/constants/theme';
 
 const MAIN_DIRECTORY = 'android/app/src/main';
 const MAIN_MANIFEST = `${MAIN_DIRECTORY}/AndroidManifest.xml`;
@@ -18,6 +18,14 @@ const readElements = (filePath, tagName) =>
       'text/xml',
     ),
     tagName,
+  );
+
+/** Returns the texts of the `tagName` elements in a resource file, by name. */
+const readResources = (resourcePath, tagName) =>
+  Object.fromEntries(
+    readElements(`${MAIN_DIRECTORY}/res/${resourcePath}`, tagName).map(
+      element => [element.getAttribute('name'), element.textContent],
+    ),
   );
 
 const getPermissionName = element =>
@@ -86,20 +94,50 @@ test.each(['cloud-backup', 'device-transfer'])(
 );
 
 test('has the display name of app.json', () => {
-  const strings = readElements(
-    `${MAIN_DIRECTORY}/res/values/strings.xml`,
-    'string',
+  expect(readResources('values/strings.xml', 'string').app_name).toBe(
+    displayName,
   );
-
-  const appName = strings.find(
-    element => element.getAttribute('name') === 'app_name',
-  );
-
-  expect(appName.textContent).toBe(displayName);
 });
 
 test.each(Object.values(FONT_FAMILIES))('links the font %s', fontFamily => {
   expect(fs.readdirSync(`${MAIN_DIRECTORY}/assets/fonts`)).toContain(
     `${fontFamily}.ttf`,
   );
+});
+
+test('has a theme that follows dark mode', () => {
+  const [appTheme] = readElements(
+    `${MAIN_DIRECTORY}/res/values/styles.xml`,
+    'style',
+  );
+
+  expect(appTheme.getAttribute('parent')).toContain('DayNight');
+});
+
+test('fixes the style of the system bars in no theme', () => {
+  const items = readResources('values/styles.xml', 'item');
+
+  expect(items['android:windowLightStatusBar']).toBe(
+    '@bool/has_light_system_bars',
+  );
+  expect(items).not.toHaveProperty('darkContentBarsStyle');
+});
+
+describe.each([
+  ['light', 'values', 'true'],
+  ['dark', 'values-night', 'false'],
+])('in %s mode', (colorScheme, directoryName, expectedLightBars) => {
+  test("has the palette's colors in the splash screen and the theme", () => {
+    const { page, primary } = getPalette(colorScheme);
+
+    expect(readResources(`${directoryName}/colors.xml`, 'color')).toMatchObject(
+      { accent: primary, bootsplash_background: page },
+    );
+  });
+
+  test(`has ${colorScheme} system bars`, () => {
+    expect(readResources(`${directoryName}/bools.xml`, 'bool')).toEqual({
+      has_light_system_bars: expectedLightBars,
+    });
+  });
 });

@@ -1,8 +1,8 @@
 import fs from 'node:fs';
 import plist from 'plist';
 import { displayName } from '../app.json';
-import { version } from '../package.json';
-import { FONT_FAMILIES } from '../src/constants/theme';
+import { dependencies, version } from '../package.json';
+import { FONT_FAMILIES, getPalette } from '../src/constants/theme';
 
 const readPlist = fileName =>
   plist.parse(fs.readFileSync(`ios/MemoryPorch/${fileName}`, 'utf8'));
@@ -16,6 +16,24 @@ const readBuildSetting = name => {
   const matches = project.matchAll(new RegExp(`${name} = "?([^";]+)`, 'g'));
   return [...new Set(Array.from(matches, ([, value]) => value))];
 };
+
+/** Returns the iOS versions that the package's podspecs state as literals. */
+const listRequiredIosVersions = packageName => {
+  const directory = `node_modules/${packageName}`;
+  return fs
+    .readdirSync(directory)
+    .filter(fileName => fileName.endsWith('.podspec'))
+    .map(fileName => fs.readFileSync(`${directory}/${fileName}`, 'utf8'))
+    .flatMap(podspec => [
+      ...podspec.matchAll(/\bios(?:\.deployment_target)?[ ,:=>]+["']([\d.]+)/g),
+    ])
+    .map(([, iosVersion]) => Number(iosVersion));
+};
+
+const formatHexColor = ({ red, green, blue }) =>
+  `#${Buffer.from([red, green, blue].map(value => Math.round(value * 255)))
+    .toString('hex')
+    .toUpperCase()}`;
 
 const infoPlist = readPlist('Info.plist');
 
@@ -64,4 +82,48 @@ test('declares no tracking and no collected data', () => {
     NSPrivacyCollectedDataTypes: [],
     NSPrivacyTracking: false,
   });
+});
+
+test('has the deployment target of the Podfile', () => {
+  const podfile = fs.readFileSync('ios/Podfile', 'utf8');
+  const [, deploymentTarget] = podfile.match(/deployment_target = '(.+)'/);
+
+  expect(readBuildSetting('IPHONEOS_DEPLOYMENT_TARGET')).toEqual([
+    deploymentTarget,
+  ]);
+});
+
+test('has a deployment target that every library supports', () => {
+  const [deploymentTarget] = readBuildSetting('IPHONEOS_DEPLOYMENT_TARGET');
+
+  const requiredVersions = Object.keys(dependencies).flatMap(
+    listRequiredIosVersions,
+  );
+
+  expect(requiredVersions).not.toEqual([]);
+  expect(Number(deploymentTarget)).toBeGreaterThanOrEqual(
+    Math.max(...requiredVersions),
+  );
+});
+
+test('follows dark mode', () => {
+  expect(infoPlist).not.toHaveProperty('UIUserInterfaceStyle');
+});
+
+test("has the page color of each mode as the splash screen's background", () => {
+  const catalog = 'ios/MemoryPorch/Colors.xcassets';
+  const [colorSet] = fs.readdirSync(catalog);
+  const { colors } = JSON.parse(
+    fs.readFileSync(`${catalog}/${colorSet}/Contents.json`, 'utf8'),
+  );
+
+  const backgrounds = colors.map(({ appearances, color }) => [
+    appearances?.[0].value ?? 'light',
+    formatHexColor(color.components),
+  ]);
+
+  expect(backgrounds).toEqual([
+    ['light', getPalette('light').page],
+    ['dark', getPalette('dark').page],
+  ]);
 });

@@ -1,16 +1,15 @@
 <resources xmlns:tools="http://schemas.android.com/tools">
-    <style name="AppTheme" parent="Theme.AppCompat.Light.NoActionBar">
+    <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
         <item name="android:forceDarkAllowed" tools:targetApi="29">false</item>
         <item name="android:windowBackground">@color/bootsplash_background</item>
-        <item name="android:windowLightStatusBar">true</item>
-        <item name="colorAccent">@color/primary</item>
+        <item name="android:windowLightStatusBar">@bool/has_light_system_bars</item>
+        <item name="colorAccent">@color/accent</item>
     </style>
 
     <style name="BootTheme" parent="Theme.BootSplash">
         <item name="bootSplashBackground">@color/bootsplash_background</item>
         <item name="bootSplashLogo">@drawable/bootsplash_logo</item>
-        <item name="darkContentBarsStyle">true</item>
         <item name="postBootSplashTheme">@style/AppTheme</item>
     </style>
 </resources>
