@@ -1,6 +1,7 @@
 import { injectAsyncFaults } from './faults';
 
 export const createFakeNotifications = device => ({
+  isDeliveryInexact: true,
   setDeliveryListener: listener => {
     device.deliveryListener = listener;
   },

@@ -32,6 +32,9 @@ export const createDatabase = () => {
       });
       connection.execute('PRAGMA foreign_keys = ON');
       connection.execute('PRAGMA secure_delete = ON');
+      // A statement journal over 64 KiB would need a temporary directory, and
+      // before Android 13 none is writable.
+      connection.execute('PRAGMA temp_store = MEMORY');
     },
 
     /**

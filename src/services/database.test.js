@@ -59,6 +59,16 @@ describe('open', () => {
     expect(await runStatement(`PRAGMA ${pragma}`)).toEqual([{ [pragma]: 1 }]);
   });
 
+  test('keeps temporary storage in memory', async () => {
+    const TEMP_STORE_MEMORY = 2;
+
+    await database.open();
+
+    expect(await runStatement('PRAGMA temp_store')).toEqual([
+      { temp_store: TEMP_STORE_MEMORY },
+    ]);
+  });
+
   test('reuses an open connection', async () => {
     await database.open();
 

@@ -3,8 +3,8 @@ import { convertUriToPath } from './fileUris';
 
 const OPTIONS = {
   mediaType: 'photo',
-  maxWidth: 640,
-  maxHeight: 640,
+  maxWidth: 1024,
+  maxHeight: 1024,
   quality: 0.8,
 };
 

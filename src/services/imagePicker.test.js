@@ -29,6 +29,16 @@ describe.each([
     });
   });
 
+  test('limits the photo to 1,024 pixels a side', async () => {
+    launchPicker.mockResolvedValue({ didCancel: true });
+
+    await imagePicker.pickImage(source);
+
+    expect(launchPicker).toHaveBeenLastCalledWith(
+      expect.objectContaining({ maxWidth: 1024, maxHeight: 1024 }),
+    );
+  });
+
   test('reports a cancellation', async () => {
     launchPicker.mockResolvedValue({ didCancel: true });
 

@@ -10,15 +10,20 @@ import { Linking, Platform } from 'react-native';
 // A trigger replaces the one with the same id, so at most one exists.
 const REMINDER_ID = 'daily-reminder';
 
-const isAuthorized = ({ authorizationStatus }) =>
-  authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+// Android can block the reminder's channel while the app stays authorized.
+const isReminderAllowed = async ({ authorizationStatus }) =>
+  authorizationStatus >= AuthorizationStatus.AUTHORIZED &&
+  !(await notifee.isChannelBlocked(REMINDER_ID));
 
 export const notifications = {
+  /** Android can deliver an inexact alarm up to an hour late. */
+  isDeliveryInexact: Platform.OS === 'android',
+
   requestPermission: async () =>
-    isAuthorized(await notifee.requestPermission()),
+    isReminderAllowed(await notifee.requestPermission()),
 
   hasPermission: async () =>
-    isAuthorized(await notifee.getNotificationSettings()),
+    isReminderAllowed(await notifee.getNotificationSettings()),
 
   /** Repeats daily from `date`, which must be a future `Date`. */
   scheduleReminder: async ({ title, body, date }) => {

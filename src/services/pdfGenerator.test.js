@@ -31,11 +31,14 @@ test('prints the HTML on white US Letter pages with half-inch margins', async ()
   );
 });
 
-test('omits the directory option, whose files Android cannot share', async () => {
+test.each([
+  ['directory', 'whose files Android cannot share'],
+  ['shouldPrintBackgrounds', 'which iOS applies off the main thread'],
+])('omits the %s option, %s', async optionName => {
   await pdfGenerator.generatePdf(HTML);
 
   const [options] = generatePDF.mock.lastCall;
-  expect(options).not.toHaveProperty('directory');
+  expect(options).not.toHaveProperty(optionName);
 });
 
 test('rejects a failed conversion', async () => {
