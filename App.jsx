@@ -21,12 +21,12 @@ import { createStore } from './src/store/createStore';
 
 const App = ({ services }) => {
   const [store] = useState(() => createStore(services, readSettings(services)));
-  const [acceptPress] = useState(createPressFilter);
+  const [pressFilter] = useState(createPressFilter);
 
   return (
     <ServicesContext value={services}>
       <StoreProvider store={store}>
-        <PressFilterContext value={acceptPress}>
+        <PressFilterContext value={pressFilter}>
           <GestureHandlerRootView>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <AppearanceProvider>

@@ -1,32 +1,52 @@
-import { useContext } from 'react';
+import { useContext, useId } from 'react';
 import { Pressable } from 'react-native';
 import { MIN_TARGET_SIZE } from '../constants/theme';
+import { useAppearance } from '../context/AppearanceContext';
+import { InputLockContext } from '../context/InputLockContext';
 import { PressFilterContext } from '../context/PressFilterContext';
 
 /**
  * The base of every control. It requires a screen-reader `label`, keeps the
- * minimum target size, dims while pressed and debounces presses. Only a stepper
- * sets `isRepeatable`, which turns the debounce off.
+ * minimum target size, dims while pressed and ignores a repeated touch.
+ * `debounce` is one of:
+ * - 'standard'
+ * - 'call', for a control that dials
+ * - 'confirm', for a dialog's confirming button
+ * - 'cell', for a key, card or pad that keeps its position on a game board
+ * - 'none', for a stepper, a month arrow or a game's Undo
  */
 const AppPressable = ({
   label,
   role = 'button',
-  isRepeatable = false,
+  debounce = 'standard',
+  isBusy = false,
+  disabled = false,
   minHeight = MIN_TARGET_SIZE,
   className = '',
   style,
   onPress,
   ...pressableProps
 }) => {
-  const acceptPress = useContext(PressFilterContext);
+  const { isScreenReaderEnabled } = useAppearance();
+  const { acceptPress } = useContext(PressFilterContext);
+  const isLocked = useContext(InputLockContext);
+  const controlId = useId();
 
   if (!label) {
     throw new Error(`AppPressable requires a label, but got label=${label}`);
   }
 
   const handlePress = event => {
-    const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
-    if (isRepeatable || acceptPress({ x, y, timeMs: performance.now() })) {
+    // A slow render delays this handler, but not the touch's own `timestamp`.
+    const {
+      pageX: x,
+      pageY: y,
+      timestamp: timeMs = performance.now(),
+    } = event?.nativeEvent ?? {};
+    if (
+      isScreenReaderEnabled ||
+      acceptPress({ x, y, timeMs, debounce, controlId })
+    ) {
       onPress();
     }
   };
@@ -35,8 +55,10 @@ const AppPressable = ({
     <Pressable
       role={role}
       aria-label={label}
+      aria-busy={isBusy}
+      disabled={disabled || isBusy || isLocked}
       onPress={handlePress}
-      className={`active:opacity-70 ${className}`}
+      className={`active:opacity-70 ${isLocked && !isBusy ? 'opacity-60' : ''} ${className}`}
       style={{ minWidth: MIN_TARGET_SIZE, minHeight, ...style }}
       {...pressableProps}
     />

@@ -1,6 +1,8 @@
 import { useContext, useEffect, useRef, useState } from 'react';
 import { Keyboard, TextInput } from 'react-native';
 import { useAppearance } from '../context/AppearanceContext';
+import { InputLockContext } from '../context/InputLockContext';
+import { PressFilterContext } from '../context/PressFilterContext';
 import { ScrollContext } from '../context/ScrollContext';
 import { useTextStyle } from '../hooks/useTextStyle';
 
@@ -19,10 +21,13 @@ const AppTextInput = ({
   isTall = false,
   className = '',
   onFocus,
+  onChangeText,
   ...inputProps
 }) => {
   const { colors, isShortScreen } = useAppearance();
   const { revealElement } = useContext(ScrollContext);
+  const { endInterval } = useContext(PressFilterContext);
+  const isLocked = useContext(InputLockContext);
   const { lineHeight, ...fontStyle } = useTextStyle({
     variant,
     color: 'foreground',
@@ -53,6 +58,14 @@ const AppTextInput = ({
     onFocus?.();
   };
 
+  const handleChangeText = text => {
+    // A keystroke can arrive before the native view receives `editable`.
+    if (!isLocked) {
+      endInterval();
+      onChangeText(text);
+    }
+  };
+
   return (
     <TextInput
       ref={inputRef}
@@ -62,10 +75,12 @@ const AppTextInput = ({
       textAlignVertical={multiline ? 'top' : 'center'}
       placeholderTextColor={colors['foreground-muted']}
       cursorColor={colors.primary}
+      editable={!isLocked}
+      onChangeText={handleChangeText}
       onFocus={handleFocus}
       onBlur={() => setIsFocused(false)}
       onLayout={() => isFocused && revealElement(inputRef.current)}
-      className={`${isTall ? 'min-h-36' : 'min-h-16'} rounded-[18px] border-2 bg-surface px-4 py-4 ${getBorderClass(hasError, isFocused)} ${className}`}
+      className={`${isTall ? 'min-h-36' : 'min-h-16'} rounded-[18px] border-2 bg-surface px-4 py-4 ${getBorderClass(hasError, isFocused)} ${isLocked ? 'opacity-60' : ''} ${className}`}
       // iOS draws single-line text off center when it has a `lineHeight`.
       style={multiline ? multilineStyle : fontStyle}
       {...inputProps}

@@ -32,7 +32,8 @@ const VARIANTS = {
 
 /**
  * A pill button. `accessibilityLabel` replaces `label` for the screen reader.
- * A busy button shows a spinner and ignores presses.
+ * A busy button shows a spinner and ignores presses. `AppPressable` documents
+ * `debounce`.
  */
 const Button = ({
   label,
@@ -41,6 +42,7 @@ const Button = ({
   variant = 'primary',
   isSmall = false,
   isBusy = false,
+  debounce,
   maxScale = MAX_LABEL_SCALE,
   className = '',
   onPress,
@@ -56,8 +58,8 @@ const Button = ({
   return (
     <AppPressable
       label={accessibilityLabel}
-      aria-busy={isBusy}
-      disabled={isBusy}
+      isBusy={isBusy}
+      debounce={debounce}
       onPress={onPress}
       minHeight={isSmall ? 56 : 64}
       className={`flex-row items-center justify-center gap-2 rounded-[36px] px-4 py-2 ${variantClassName} ${className}`}

@@ -2,25 +2,31 @@ import Button from './Button';
 import Dialog from './Dialog';
 
 /**
- * Asks before an action. The safe choice, `cancelLabel`, is the prominent one.
- * `isConfirmFirst` swaps the two buttons, for a second confirmation.
+ * Asks before an action, with `children` above the buttons. The safe choice,
+ * `cancelLabel`, is the prominent one. `isConfirmFirst` swaps the two buttons,
+ * for a second confirmation. `extraConfirmLabel` adds another confirming button.
  */
 const ConfirmDialog = ({
   confirmLabel,
+  extraConfirmLabel,
   cancelLabel,
   isDestructive = true,
   isConfirmFirst = false,
   onConfirm,
+  onExtraConfirm,
   onCancel,
+  children,
   ...dialogProps
 }) => {
-  const confirmButton = (
+  const renderConfirmButton = (label, onPress) => (
     <Button
-      label={confirmLabel}
+      label={label}
       variant={isDestructive ? 'danger' : 'secondary'}
-      onPress={onConfirm}
+      debounce="confirm"
+      onPress={onPress}
     />
   );
+  const confirmButton = renderConfirmButton(confirmLabel, onConfirm);
 
   return (
     <Dialog
@@ -28,9 +34,12 @@ const ConfirmDialog = ({
       onClose={onCancel}
       {...dialogProps}
     >
+      {children}
       {isConfirmFirst && confirmButton}
       <Button label={cancelLabel} onPress={onCancel} />
       {!isConfirmFirst && confirmButton}
+      {extraConfirmLabel &&
+        renderConfirmButton(extraConfirmLabel, onExtraConfirm)}
     </Dialog>
   );
 };

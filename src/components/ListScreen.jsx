@@ -1,13 +1,18 @@
 import { FlashList } from '@shopify/flash-list';
+import { useContext } from 'react';
 import { useAppearance } from '../context/AppearanceContext';
+import { PressFilterContext } from '../context/PressFilterContext';
+import { useSavedRowReveal } from '../hooks/useSavedRowReveal';
 import ContentColumn from './ContentColumn';
+import SavedMarker from './SavedMarker';
 import ScreenFrame from './ScreenFrame';
 
 const getItemId = item => item.id;
 
 /**
  * A `Screen` for many `items`, each with an `id`. `listHeader` and `listFooter`
- * scroll with them. Other props go to `FlashList`.
+ * scroll with them. The item whose record was just saved is marked and scrolled
+ * into view. Other props go to `FlashList`.
  */
 const ListScreen = ({
   header,
@@ -16,19 +21,23 @@ const ListScreen = ({
   listFooter,
   items,
   renderItem,
+  onEndReached,
   ...listProps
 }) => {
   const { isStacked } = useAppearance();
+  const { endInterval } = useContext(PressFilterContext);
+  const revealProps = useSavedRowReveal(items, onEndReached);
   const hasListHeader = isStacked || Boolean(listHeader);
 
   return (
     <ScreenFrame header={!isStacked && header} footer={footer}>
       <FlashList
+        {...revealProps}
         data={items}
         keyExtractor={getItemId}
         renderItem={({ item, index }) => (
           <ContentColumn className="pb-3">
-            {renderItem(item, index)}
+            <SavedMarker id={item.id}>{renderItem(item, index)}</SavedMarker>
           </ContentColumn>
         )}
         ListHeaderComponent={
@@ -50,6 +59,8 @@ const ListScreen = ({
         drawDistance={100}
         keyboardShouldPersistTaps="handled"
         persistentScrollbar
+        onScrollBeginDrag={endInterval}
+        onEndReached={onEndReached}
         {...listProps}
       />
     </ScreenFrame>

@@ -1,22 +1,26 @@
-import { faArrowDown } from '@fortawesome/free-solid-svg-icons/faArrowDown';
 import { useImperativeHandle } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useAppearance } from '../context/AppearanceContext';
 import { ScrollContext } from '../context/ScrollContext';
 import { useScrollController } from '../hooks/useScrollController';
-import Button from './Button';
 import ContentColumn from './ContentColumn';
+import MoreRow from './MoreRow';
 import ScreenFrame from './ScreenFrame';
+import StatusBarBackdrop from './StatusBarBackdrop';
 
 const styles = StyleSheet.create({ content: { flexGrow: 1 } });
 
 /**
- * A scrolling screen. `footer` is pinned. `header` is pinned until text grows
- * large, then scrolls with the content. `hasMoreButton` is for a screen whose
- * choices can be below the visible area. `ref` gets the scroll controller.
+ * A scrolling screen. `ref` gets the scroll controller.
+ * - `header` is pinned until text grows large, then scrolls with the content.
+ * - `banner` replaces it with a full-width element that scrolls. It extends under
+ *   the status bar, so it must add the top inset to its own padding.
+ * - `footer` is pinned.
+ * - `hasMoreButton` is for a page that can look complete when it is not.
  */
 const Screen = ({
   header,
+  banner,
   footer,
   hasMoreButton = false,
   className = '',
@@ -24,38 +28,48 @@ const Screen = ({
   ref,
 }) => {
   const { isStacked } = useAppearance();
-  const { controller, contentRef, scrollViewProps, hasMoreBelow } =
-    useScrollController(hasMoreButton);
+  const {
+    controller,
+    contentRef,
+    containerProps,
+    scrollViewProps,
+    overflowStatus,
+    isScrolled,
+  } = useScrollController({
+    tracksOverflow: hasMoreButton,
+    tracksOffset: Boolean(banner),
+  });
   const hasPinnedHeader = Boolean(header) && !isStacked;
 
   useImperativeHandle(ref, () => controller, [controller]);
 
   return (
-    <ScreenFrame header={hasPinnedHeader && header} footer={footer}>
-      <View className="flex-1">
+    <ScreenFrame
+      header={hasPinnedHeader && header}
+      footer={footer}
+      hasTopInset={!banner}
+    >
+      <View {...containerProps} className="flex-1">
         <ScrollView
           {...scrollViewProps}
           contentContainerStyle={styles.content}
           keyboardShouldPersistTaps="handled"
           persistentScrollbar
         >
-          <ContentColumn
-            ref={contentRef}
-            className={`grow gap-3.5 pb-3 ${hasPinnedHeader ? 'pt-1.5' : 'pt-3'} ${className}`}
-          >
-            {isStacked && header}
-            <ScrollContext value={controller}>{children}</ScrollContext>
-          </ContentColumn>
+          <View ref={contentRef} className="grow">
+            {banner}
+            <ContentColumn
+              className={`grow gap-3.5 pb-3 ${hasPinnedHeader ? 'pt-1.5' : 'pt-3'} ${className}`}
+            >
+              {isStacked && header}
+              <ScrollContext value={controller}>{children}</ScrollContext>
+            </ContentColumn>
+          </View>
         </ScrollView>
-        {hasMoreBelow && (
-          <Button
-            label="More"
-            accessibilityLabel="More below"
-            icon={faArrowDown}
-            variant="floating"
-            isSmall
-            maxScale={1}
-            className="absolute bottom-1 right-2"
+        {isScrolled && <StatusBarBackdrop />}
+        {overflowStatus !== 'fits' && (
+          <MoreRow
+            hasButton={overflowStatus === 'moreBelow'}
             onPress={controller.scrollPageDown}
           />
         )}

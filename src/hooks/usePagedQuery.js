@@ -1,18 +1,18 @@
 import { useState } from 'react';
 import { useQuery } from './useQuery';
 
-const PAGE_SIZE = 60;
+const INITIAL_LIMIT = 60;
 
 /**
  * Like `useQuery`, and adds `limit` to `parameters`. `loadMore(loadedCount)`
- * raises the limit if the loaded rows have reached it.
+ * doubles the limit if the loaded rows have reached it.
  */
 export const usePagedQuery = (query, parameters) => {
-  const [limit, setLimit] = useState(PAGE_SIZE);
+  const [limit, setLimit] = useState(INITIAL_LIMIT);
 
   const loadMore = loadedCount => {
     if (loadedCount >= limit) {
-      setLimit(loadedCount + PAGE_SIZE);
+      setLimit(loadedCount * 2);
     }
   };
 

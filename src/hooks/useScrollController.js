@@ -1,25 +1,32 @@
-import { useMemo, useRef, useState } from 'react';
+import { useContext, useMemo, useRef, useState } from 'react';
 import { useAppearance } from '../context/AppearanceContext';
+import { PressFilterContext } from '../context/PressFilterContext';
+import {
+  calculateRevealOffset,
+  getOverflowStatus,
+} from '../utils/scrollGeometry';
 
-const REVEAL_MARGIN = 12;
-// Less than this is only padding and the edge of a control.
-const MIN_HIDDEN_HEIGHT = 40;
 const PAGE_FRACTION = 0.7;
 
 /**
- * Tracks the `ScrollView` that takes `scrollViewProps` and holds the view at
- * `contentRef`. `hasMoreBelow` stays false unless `tracksOverflow` is set.
+ * Tracks the `ScrollView` that takes `scrollViewProps`, holds the view at
+ * `contentRef` and is inside the view that takes `containerProps`.
+ * `overflowStatus` stays 'fits' unless `tracksOverflow` is set, and `isScrolled`
+ * stays false unless `tracksOffset` is set.
  */
-export const useScrollController = tracksOverflow => {
+export const useScrollController = ({ tracksOverflow, tracksOffset }) => {
   const { isReduceMotionEnabled } = useAppearance();
+  const { endInterval } = useContext(PressFilterContext);
   const scrollViewRef = useRef(null);
   const contentRef = useRef(null);
   const metricsRef = useRef({
     offset: 0,
+    containerHeight: Infinity,
     viewportHeight: Infinity,
     contentHeight: 0,
   });
-  const [hasMoreBelow, setHasMoreBelow] = useState(false);
+  const [overflowStatus, setOverflowStatus] = useState('fits');
+  const [isScrolled, setIsScrolled] = useState(false);
 
   const controller = useMemo(() => {
     const scrollToOffset = y => {
@@ -31,7 +38,7 @@ export const useScrollController = tracksOverflow => {
       }
     };
     const measureElement = (element, onMeasure) =>
-      element.measureLayout(contentRef.current, (left, top, width, height) =>
+      element?.measureLayout(contentRef.current, (left, top, width, height) =>
         onMeasure({ top, bottom: top + height }),
       );
 
@@ -43,31 +50,30 @@ export const useScrollController = tracksOverflow => {
       },
       scrollToElement: element =>
         measureElement(element, ({ top }) => scrollToOffset(top)),
-      /** Scrolls down just enough to show the bottom of `element`. */
+      /** Scrolls just enough to show `element`, or its bottom if it is too tall. */
       revealElement: element =>
-        measureElement(element, ({ bottom }) => {
-          const { offset, viewportHeight } = metricsRef.current;
-          scrollToOffset(
-            Math.max(offset, bottom + REVEAL_MARGIN - viewportHeight),
-          );
-        }),
+        measureElement(element, bounds =>
+          scrollToOffset(calculateRevealOffset(metricsRef.current, bounds)),
+        ),
     };
   }, [isReduceMotionEnabled]);
 
   const updateMetrics = changes => {
-    const { offset, viewportHeight, contentHeight } = Object.assign(
-      metricsRef.current,
-      changes,
-    );
-    setHasMoreBelow(
-      tracksOverflow &&
-        contentHeight - viewportHeight - offset > MIN_HIDDEN_HEIGHT,
-    );
+    const metrics = Object.assign(metricsRef.current, changes);
+    setOverflowStatus(tracksOverflow ? getOverflowStatus(metrics) : 'fits');
+    setIsScrolled(tracksOffset && metrics.offset > 0);
+  };
+
+  const containerProps = {
+    onLayout: event =>
+      updateMetrics({ containerHeight: event.nativeEvent.layout.height }),
   };
 
   const scrollViewProps = {
     ref: scrollViewRef,
     scrollEventThrottle: 50,
+    // Unlike `onScroll`, this event never results from the app's own scrolling.
+    onScrollBeginDrag: endInterval,
     onScroll: event =>
       updateMetrics({ offset: event.nativeEvent.contentOffset.y }),
     onLayout: event =>
@@ -75,5 +81,12 @@ export const useScrollController = tracksOverflow => {
     onContentSizeChange: (_, contentHeight) => updateMetrics({ contentHeight }),
   };
 
-  return { controller, contentRef, scrollViewProps, hasMoreBelow };
+  return {
+    controller,
+    contentRef,
+    containerProps,
+    scrollViewProps,
+    overflowStatus,
+    isScrolled,
+  };
 };

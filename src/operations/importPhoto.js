@@ -1,9 +1,10 @@
 import { generatePhotoName } from '../database/photos';
+import { addImportedPhoto } from '../store/editorSlice';
 
 /**
  * Copies a picked photo into app storage under a new name. Resolves the picker's
- * `status` and, if it is 'picked', that name as `photoUri`. Until a saved record
- * uses the file, `deleteUnusedPhotos` removes it.
+ * `status` and, if it is 'picked', that name as `photoUri`. `endEditing`
+ * deletes the file unless a saved record uses it.
  */
 export const importPhoto =
   source =>
@@ -13,6 +14,7 @@ export const importPhoto =
       return { status };
     }
     const photoUri = await database.transaction(generatePhotoName);
+    dispatch(addImportedPhoto(photoUri));
     await fileSystem.copyFile(path, fileSystem.getPhotoPath(photoUri));
     return { status, photoUri };
   };

@@ -1,5 +1,6 @@
 import { configureStore } from '@reduxjs/toolkit';
 import dataVersionReducer from './dataVersionSlice';
+import editorReducer from './editorSlice';
 import exclusiveOperationReducer from './exclusiveOperationSlice';
 import sessionReducer from './sessionSlice';
 import settingsReducer from './settingsSlice';
@@ -9,6 +10,7 @@ export const createStore = (services, settings) =>
   configureStore({
     reducer: {
       dataVersion: dataVersionReducer,
+      editor: editorReducer,
       exclusiveOperation: exclusiveOperationReducer,
       session: sessionReducer,
       settings: settingsReducer,

@@ -1,35 +1,42 @@
 import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
-import { useState } from 'react';
+import { RECORD_TYPES } from '../../domain/records';
+import { useConfirmDialog } from '../../hooks/useConfirmDialog';
+import { deleteRecord } from '../../operations/records';
 import Button from '../Button';
-import ConfirmDialog from '../ConfirmDialog';
 
-const DeleteRecordButton = ({ label, recordName, onDelete }) => {
-  const [isConfirming, setIsConfirming] = useState(false);
+/** Asks, then calls `onDelete` with the chosen thunk creator, which takes the id. */
+const DeleteRecordButton = ({
+  table,
+  record,
+  message,
+  extraChoice,
+  onDelete,
+}) => {
+  const [dialog, openDialog] = useConfirmDialog();
+  const { nouns, nameField } = RECORD_TYPES[table];
 
-  const handleConfirm = () => {
-    setIsConfirming(false);
-    onDelete();
-  };
+  const handlePress = () =>
+    openDialog({
+      icon: faTrashCan,
+      title: `Delete ${record[nameField]}?\nThis can't be undone.`,
+      message,
+      cancelLabel: 'Keep',
+      confirmLabel: 'Delete',
+      extraConfirmLabel: extraChoice?.label,
+      onConfirm: () => onDelete(id => deleteRecord(table, id)),
+      onExtraConfirm: () => onDelete(extraChoice.operation),
+    });
 
   return (
     <>
       <Button
-        label={label}
+        label={`Delete this ${nouns.singular}`}
         icon={faTrashCan}
         variant="danger"
         className="my-3"
-        onPress={() => setIsConfirming(true)}
+        onPress={handlePress}
       />
-      {isConfirming && (
-        <ConfirmDialog
-          icon={faTrashCan}
-          title={`Delete ${recordName}?\nThis can't be undone.`}
-          cancelLabel="Keep"
-          confirmLabel="Delete"
-          onCancel={() => setIsConfirming(false)}
-          onConfirm={handleConfirm}
-        />
-      )}
+      {dialog}
     </>
   );
 };

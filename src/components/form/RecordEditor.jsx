@@ -11,10 +11,24 @@ import RecordForm from './RecordForm';
 /**
  * The screen that all record editors share. It edits the record of `table` with
  * the route parameter `id`, or a new one that starts with the route parameter
- * `initialValues`. `RecordForm` documents the other props.
+ * `initialValues`. Its fields are the `children`, which can call `useEditor`.
+ * Optional props:
+ * - `formFields` are field definitions that replace those of `table` or add
+ *   values that are not columns.
+ * - `getFormValues(record)` returns JSON values that start the form.
+ * - `findSaveWarnings(transaction, { record, storedRecord, regionCode })` resolves
+ *   a list of `{ title, message, confirmLabel }`, each asked before saving.
+ * - `saveOperation(record)` is a thunk creator that resolves the saved id. It
+ *   must remove the values that are not columns.
+ * - `deleteMessage` follows the question before deleting.
+ * - `extraDeleteChoice`, `{ label, operation(id) }`, is a second way to delete.
  */
 const RecordEditor = ({ table, title, ...formProps }) => {
-  const { id = null, initialValues = {} } = useRoute().params ?? {};
+  const {
+    id = null,
+    initialValues = {},
+    draftValues,
+  } = useRoute().params ?? {};
   const { data, error, retry } = useQuery(findRecord, { table, id });
   // Keeps the first result: a later reload must not reset or remove the form.
   const [record, setRecord] = useState(id ? null : initialValues);
@@ -27,7 +41,13 @@ const RecordEditor = ({ table, title, ...formProps }) => {
   const header = <ScreenHeader title={title ?? defaultTitle} />;
 
   return record ? (
-    <RecordForm table={table} header={header} record={record} {...formProps} />
+    <RecordForm
+      table={table}
+      header={header}
+      record={record}
+      draftValues={draftValues}
+      {...formProps}
+    />
   ) : (
     <Screen header={header}>{error && <QueryError onRetry={retry} />}</Screen>
   );

@@ -57,6 +57,7 @@ const DatePicker = ({ initialDate, onConfirm, onCancel }) => {
           <IconButton
             label="Previous month"
             icon={faChevronLeft}
+            debounce="none"
             onPress={() => showMonthOf(addLocalDays(dates[0], -1))}
           />
           <Heading maxScale={1.25} className="flex-1 text-center">
@@ -65,6 +66,7 @@ const DatePicker = ({ initialDate, onConfirm, onCancel }) => {
           <IconButton
             label="Next month"
             icon={faChevronRight}
+            debounce="none"
             onPress={() => showMonthOf(addLocalDays(dates.at(-1), 1))}
           />
         </View>

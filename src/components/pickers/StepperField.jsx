@@ -25,7 +25,7 @@ const StepperField = ({ label, text, onChangeText, onStep }) => {
         <IconButton
           label={`${label} earlier`}
           icon={faMinus}
-          isRepeatable
+          debounce="none"
           onPress={() => onStep(-1)}
         />
         <AppTextInput
@@ -41,7 +41,7 @@ const StepperField = ({ label, text, onChangeText, onStep }) => {
         <IconButton
           label={`${label} later`}
           icon={faPlus}
-          isRepeatable
+          debounce="none"
           onPress={() => onStep(1)}
         />
       </View>

@@ -30,3 +30,10 @@ export const parseFormValues = (fields, values, regionCode) => {
   }
   return { record, errors };
 };
+
+/** Compares by value, so choosing the same times again is not a change. */
+export const hasChangedValues = (pristineValues, values) =>
+  Object.keys({ ...pristineValues, ...values }).some(
+    name =>
+      JSON.stringify(values[name]) !== JSON.stringify(pristineValues[name]),
+  );
