@@ -1,9 +1,15 @@
+// A current iPhone, with its status bar and home indicator.
+const STANDARD_PHONE = {
+  viewport: { width: 390, height: 844 },
+  insets: { top: 47, bottom: 34 },
+};
+
 /** The phones and settings on which the layout test visits every state. */
 const PHONE_PROFILES = [
-  { name: 'standard', viewport: { width: 390, height: 844 }, query: {} },
+  { name: 'standard', ...STANDARD_PHONE, query: {} },
   {
     name: 'dark',
-    viewport: { width: 390, height: 844 },
+    ...STANDARD_PHONE,
     colorScheme: 'dark',
     query: { textScale: 1.3 },
   },
@@ -23,10 +29,21 @@ const SCREENSHOT_PROFILES = [
   ...PHONE_PROFILES,
   {
     name: 'extraLarge',
-    viewport: { width: 390, height: 844 },
+    ...STANDARD_PHONE,
     query: { textScale: 1.6 },
   },
   { name: 'tablet', viewport: { width: 820, height: 1180 }, query: {} },
 ];
 
-module.exports = { PHONE_PROFILES, SCREENSHOT_PROFILES };
+/** Gives `page` the screen of `profile`. Its `query` is for `openApp`. */
+const applyProfile = async (
+  page,
+  { viewport, insets = {}, colorScheme = 'light' },
+) => {
+  await page.setViewportSize(viewport);
+  await page.emulateMedia({ colorScheme });
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+};
+
+module.exports = { applyProfile, PHONE_PROFILES, SCREENSHOT_PROFILES };

@@ -1,5 +1,6 @@
 const { expect } = require('@playwright/test');
 const { openApp } = require('./openApp');
+const { applyProfile } = require('./profiles');
 
 // Together these cover measuring, which takes a timer, and the longest animation.
 const SETTLE_STEPS_MS = [10, 10, 620];
@@ -15,8 +16,7 @@ const waitForPaint = page =>
  * A flow declares a state with `app.checkState(name, expectedText, options)`.
  */
 const runFlow = async (page, flow, profile, handleState) => {
-  await page.setViewportSize(profile.viewport);
-  await page.emulateMedia({ colorScheme: profile.colorScheme ?? 'light' });
+  await applyProfile(page, profile);
   const app = await openApp(page, {
     scenario: 'empty',
     ...profile.query,

@@ -42,6 +42,7 @@ const installChecks = async page => {
   );
   await page.addScriptTag({ path: require.resolve('./pageHelpers') });
   await page.addScriptTag({ path: require.resolve('./geometryChecks') });
+  await page.addScriptTag({ path: require.resolve('./overlapChecks') });
 };
 
 /** Resolves a line per problem. With `isUnscrolled`, scrolling is one too. */
@@ -60,7 +61,10 @@ const findLayoutProblems = async (page, options = {}) => {
     );
   }, AXE_RULES);
   const geometryProblems = await page.evaluate(
-    checkOptions => window.findGeometryProblems(checkOptions),
+    checkOptions => [
+      ...window.findOverlapProblems(),
+      ...window.findGeometryProblems(checkOptions),
+    ],
     options,
   );
   return [...axeProblems, ...geometryProblems];

@@ -16,6 +16,9 @@ const FAULTY_MARKUP_BY_RULE = {
   'clipped-text': '<div style="height: 10px; overflow: hidden">Note</div>',
   'broken-word':
     '<div style="width: 40px; overflow-wrap: anywhere">Appointments</div>',
+  overlap: `
+    <div>Note</div>
+    <button style="position: fixed; top: 0; ${TARGET_STYLE}">OK</button>`,
   'unreachable-control': `
     <button style="position: fixed; bottom: 0; ${TARGET_STYLE}">OK</button>
     <div role="tablist" style="position: fixed; bottom: 0">Tabs</div>`,

@@ -1,11 +1,14 @@
 // Runs in the page. Measures what axe-core does not cover.
 window.findGeometryProblems = ({ isUnscrolled }) => {
-  const { findActiveElements, findOverflowingScrollView, isScrollView } =
-    window.pageHelpers;
+  const {
+    findActiveControls,
+    findActiveElements,
+    findOverflowingScrollView,
+    isScrollView,
+    measureWords,
+  } = window.pageHelpers;
   const MIN_TARGET_SIZE = 56;
   const TOLERANCE = 1.5;
-  const CONTROL_SELECTOR =
-    'button, input, textarea, [tabindex="0"]:not(:empty)';
   const problems = [];
 
   const reportProblem = (rule, element) =>
@@ -20,19 +23,6 @@ window.findGeometryProblems = ({ isUnscrolled }) => {
   const isTallerThan = (inner, outer) =>
     inner.top < outer.top - TOLERANCE ||
     inner.bottom > outer.bottom + TOLERANCE;
-
-  /** Returns, for each word, one rectangle per line that the word occupies. */
-  const measureWords = element =>
-    [...element.childNodes]
-      .filter(node => node.nodeType === Node.TEXT_NODE)
-      .flatMap(node =>
-        [...node.data.matchAll(/[^ \n-]+/g)].map(({ 0: word, index }) => {
-          const range = new Range();
-          range.setStart(node, index);
-          range.setEnd(node, index + word.length);
-          return [...range.getClientRects()];
-        }),
-      );
 
   const overflowsAncestor = (rectangles, element) => {
     if (element.matches('body, [aria-modal="true"]') || isScrollView(element)) {
@@ -94,8 +84,14 @@ window.findGeometryProblems = ({ isUnscrolled }) => {
     }
   };
 
+  // A backdrop, such as the porch, is drawn wider than any window and clipped.
+  const isBackdrop = element =>
+    element.closest('[aria-hidden="true"]') &&
+    element.getBoundingClientRect().width > window.innerWidth;
+
   const checkWidth = element => {
     if (
+      !isBackdrop(element) &&
       isWiderThan(element.getBoundingClientRect(), {
         left: 0,
         right: window.innerWidth,
@@ -112,7 +108,7 @@ window.findGeometryProblems = ({ isUnscrolled }) => {
   }
   findActiveElements('div, button, input, textarea, svg').forEach(checkWidth);
   findActiveElements(':not(textarea)').forEach(checkText);
-  findActiveElements(CONTROL_SELECTOR).forEach(checkControl);
+  findActiveControls().forEach(checkControl);
   if (scrollView) {
     scrollView.scrollTop = scrollTop;
   }

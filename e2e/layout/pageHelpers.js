@@ -19,6 +19,22 @@ window.pageHelpers = (() => {
     );
   };
 
+  const findActiveControls = () =>
+    findActiveElements('button, input, textarea, [tabindex="0"]:not(:empty)');
+
+  /** Returns, for each word, one rectangle per line that the word occupies. */
+  const measureWords = element =>
+    [...element.childNodes]
+      .filter(node => node.nodeType === Node.TEXT_NODE)
+      .flatMap(node =>
+        [...node.data.matchAll(/[^ \n-]+/g)].map(({ 0: word, index }) => {
+          const range = new Range();
+          range.setStart(node, index);
+          range.setEnd(node, index + word.length);
+          return [...range.getClientRects()];
+        }),
+      );
+
   const isScrollView = element =>
     getComputedStyle(element).overflowY === 'auto';
 
@@ -30,5 +46,11 @@ window.pageHelpers = (() => {
         element.scrollHeight > element.clientHeight + 1,
     );
 
-  return { findActiveElements, findOverflowingScrollView, isScrollView };
+  return {
+    findActiveControls,
+    findActiveElements,
+    findOverflowingScrollView,
+    isScrollView,
+    measureWords,
+  };
 })();

@@ -8,6 +8,9 @@ jest.mock(
 
 fc.configureGlobal({ seed: 20270108, numRuns: 100 });
 
+// React captures a stack for each element. Jest's limit of 100 makes that slow.
+Error.stackTraceLimit = 12;
+
 let consoleMessages;
 
 const recordConsoleMessage = (...parts) =>
