@@ -11,8 +11,8 @@ const CHEVRON = (
 );
 
 /**
- * A pressable row for a `Card` or `RowGroup`. As text grows, `leading` drops
- * out, then `trailing`. With `isLeadingEssential`, `leading` moves above the
+ * A pressable row for a `Card` or `RowGroup`. As text grows, `leading` is
+ * hidden, then `trailing`. With `isLeadingEssential`, `leading` moves above the
  * text instead. A row with `children` passes a `label` that covers them.
  */
 const ListRow = ({

@@ -1,6 +1,6 @@
 import DetailText from './DetailText';
 
-/** The start of a long note: the only text in the app that is cut short. */
+/** The start of a long note: the only text in the app that is truncated. */
 const NotePreview = ({ text }) =>
   text !== '' && (
     <DetailText testID="note-preview" numberOfLines={3}>

@@ -1,4 +1,4 @@
-import { isLocalDate } from '../../utils/dates';
+import { isMonthDay } from '../../utils/monthDays';
 import {
   createBooleanField,
   createEditableField,
@@ -12,10 +12,6 @@ import {
   TIMESTAMP_FIELD,
 } from './fields';
 
-// A birthday is `MM-dd`. The year 2000 has a February 29.
-const isBirthday = value =>
-  typeof value === 'string' && isLocalDate(`2000-${value}`);
-
 export const people = {
   nouns: { singular: 'person', plural: 'people', article: 'a' },
   fields: {
@@ -23,7 +19,7 @@ export const people = {
     name: NAME_FIELD,
     relationship: RELATIONSHIP_FIELD,
     birthday: createEditableField(
-      createNullableField({ isStorable: isBirthday }),
+      createNullableField({ isStorable: isMonthDay }),
       'Please choose a month and a day.',
     ),
     notes: createTextField(1000),

@@ -1,17 +1,18 @@
 import { useEffect, useState } from 'react';
-import Card from '../../components/Card';
-import ListRow from '../../components/ListRow';
+import Grid from '../../components/Grid';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
-import Tile from '../../components/Tile';
 import { TOOLS } from '../../constants/tools';
-import { splitIntoWords } from '../../domain/search';
+import SafetyLink from './components/SafetyLink';
+import ToolCard from './components/ToolCard';
 import SearchField from './search/SearchField';
 import SearchResults from './search/SearchResults';
 
+const GRID_TOOLS = [TOOLS.people, TOOLS.objects, TOOLS.health, TOOLS.notes];
+
 const Tools = ({ navigation }) => {
   const [query, setQuery] = useState('');
-  const hasQuery = splitIntoWords(query).length > 0;
+  const hasQuery = query.trim() !== '';
 
   // A forgotten search would otherwise hide every tool, Safety included.
   useEffect(
@@ -19,25 +20,19 @@ const Tools = ({ navigation }) => {
     [navigation],
   );
 
-  const renderTool = ({ title, detail, picture, accent, route }) => (
-    <Card key={route}>
-      <ListRow
-        title={title}
-        detail={detail}
-        leading={<Tile picture={picture} accent={accent} size={72} />}
-        isLarge
-        onPress={() => navigation.navigate(route)}
-      />
-    </Card>
-  );
-
   return (
     <Screen header={<ScreenHeader title="Memory Tools" />}>
       <SearchField query={query} onChange={setQuery} />
-      {hasQuery ? (
-        <SearchResults query={query} onClear={() => setQuery('')} />
-      ) : (
-        Object.values(TOOLS).map(renderTool)
+      {hasQuery && <SearchResults query={query} onClear={() => setQuery('')} />}
+      {!hasQuery && (
+        <>
+          <SafetyLink />
+          <Grid columnCount={2} gap={14}>
+            {GRID_TOOLS.map(tool => (
+              <ToolCard key={tool.route} tool={tool} />
+            ))}
+          </Grid>
+        </>
       )}
     </Screen>
   );

@@ -13,6 +13,7 @@ import { usePagedQuery } from '../../../hooks/usePagedQuery';
  * A tool's list in its loading, error, empty and filled states.
  * `renderRecord(record, openEditor)` returns a card's content. If there is a
  * `renderActions(records)`, its buttons follow the list in place of a pinned "Add".
+ * `listHeader` precedes the rows of a filled list.
  */
 const RecordList = ({
   tool,
@@ -20,6 +21,7 @@ const RecordList = ({
   queryParameters,
   editorRoute,
   emptyMessage,
+  listHeader,
   renderRecord,
   renderActions,
 }) => {
@@ -61,6 +63,7 @@ const RecordList = ({
     <ListScreen
       header={header}
       footer={!renderActions && addButton}
+      listHeader={listHeader}
       listFooter={renderActions?.(records)}
       items={records}
       onEndReached={() => loadMore(records.length)}

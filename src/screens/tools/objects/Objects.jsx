@@ -1,16 +1,15 @@
-import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
-import ListRow from '../../../components/ListRow';
-import Tile from '../../../components/Tile';
 import { ROUTES } from '../../../constants/routes';
 import { TOOLS } from '../../../constants/tools';
 import { listObjectPlaces } from '../../../database/objectPlaces';
 import RecordList from '../components/RecordList';
+import RecordRow from '../components/RecordRow';
 
 const renderObjectPlace = (objectPlace, openEditor) => (
-  <ListRow
+  <RecordRow
+    table="objectPlaces"
+    record={objectPlace}
     title={objectPlace.item}
     detail={objectPlace.location}
-    leading={<Tile icon={faLocationDot} accent="teal" size={56} />}
     onPress={openEditor}
   />
 );

@@ -1,6 +1,70 @@
+import { faArrowLeft } from '@fortawesome/free-solid-svg-icons/faArrowLeft';
+import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import Button from '../../../components/Button';
+import QueryError from '../../../components/QueryError';
 import Screen from '../../../components/Screen';
-import ScreenHeader from '../../../components/ScreenHeader';
+import { EDITOR_ROUTES_BY_TABLE } from '../../../constants/routes';
+import { useAppearance } from '../../../context/AppearanceContext';
+import { findRecord } from '../../../database/records';
+import { useQuery } from '../../../hooks/useQuery';
+import CallButton from '../safety/CallButton';
+import RecordDetails from './RecordDetails';
 
-const RecordView = () => <Screen header={<ScreenHeader title="Record" />} />;
+/** Shows the record with the route parameters `table` and `id`, read-only. */
+const RecordView = ({ navigation, route }) => {
+  const { table, id } = route.params;
+  const { isCompact } = useAppearance();
+  const { data: record, error, retry } = useQuery(findRecord, { table, id });
+  const isDeleted = record === null || record?.active === false;
+  const hasRecord = record !== undefined && !isDeleted;
+  const hasCallButton = hasRecord && table === 'emergencyContacts';
+
+  useEffect(() => {
+    if (isDeleted) {
+      navigation.goBack();
+    }
+  }, [isDeleted, navigation]);
+
+  const header = (
+    <View className="flex-row justify-between gap-2">
+      <Button
+        label="Back"
+        icon={faArrowLeft}
+        variant="raised"
+        isSmall
+        onPress={navigation.goBack}
+      />
+      {hasRecord && (
+        <Button
+          label="Edit"
+          icon={isCompact ? undefined : faPen}
+          variant="tinted"
+          isSmall
+          onPress={() =>
+            navigation.navigate(EDITOR_ROUTES_BY_TABLE[table], { id })
+          }
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <Screen
+      header={header}
+      footer={hasCallButton && <CallButton contact={record} />}
+    >
+      {error && <QueryError onRetry={retry} />}
+      {hasRecord && (
+        <RecordDetails
+          table={table}
+          record={record}
+          hasFooter={hasCallButton}
+        />
+      )}
+    </Screen>
+  );
+};
 
 export default RecordView;
