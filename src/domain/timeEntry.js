@@ -1,4 +1,4 @@
-// The time picker's state: `{ hourText, minuteText, meridiem }`, as typed.
+// The time picker's state is `{ hourText, minuteText, chosenMeridiem }`.
 import { convertTo12Hour, convertTo24Hour, padTwoDigits } from '../utils/times';
 
 const MINUTE_STEP = 5;
@@ -12,33 +12,41 @@ const parseNumber = (text, maxValue) => {
 
 export const createTimeEntry = localTime => {
   const { hour, minute, meridiem } = convertTo12Hour(localTime);
-  return { hourText: String(hour), minuteText: padTwoDigits(minute), meridiem };
+  return {
+    hourText: String(hour),
+    minuteText: padTwoDigits(minute),
+    chosenMeridiem: meridiem,
+  };
+};
+
+/** An hour that exists only on the 24-hour clock overrides `chosenMeridiem`. */
+export const getMeridiem = ({ hourText, chosenMeridiem }) => {
+  const hour = parseNumber(hourText, 23);
+  if (hour === 0) {
+    return 'AM';
+  }
+  return hour > 12 ? 'PM' : chosenMeridiem;
+};
+
+/** Rewrites the hour for the 12-hour clock, so that it cannot contradict the choice. */
+export const chooseMeridiem = (entry, chosenMeridiem) => {
+  const hour = parseNumber(entry.hourText, 23);
+  const hourText = hour === null ? entry.hourText : String(hour % 12 || 12);
+  return { ...entry, hourText, chosenMeridiem };
 };
 
 /** Returns `{ value }`, a local time, or `{ error }`, the message for the user. */
-export const parseTimeEntry = ({ hourText, minuteText, meridiem }) => {
-  const hour = parseNumber(hourText, 23);
-  const minute = parseNumber(minuteText, 59);
+export const parseTimeEntry = entry => {
+  const hour = parseNumber(entry.hourText, 23);
+  const minute = parseNumber(entry.minuteText, 59);
   if (hour === null) {
     return { error: 'Please enter an hour from 1 to 12.' };
   }
   if (minute === null) {
     return { error: 'Please enter minutes from 0 to 59.' };
   }
-  return { value: convertTo24Hour({ hour, minute, meridiem }) };
-};
-
-/** An hour that exists only on the 24-hour clock also selects AM or PM. */
-export const typeHour = (entry, hourText) => {
-  const hour = parseNumber(hourText, 23);
-  if (hour > 12) {
-    return { ...entry, hourText, meridiem: 'PM' };
-  }
-  // A single "0" can be the start of "09".
   return {
-    ...entry,
-    hourText,
-    meridiem: hourText === '00' ? 'AM' : entry.meridiem,
+    value: convertTo24Hour({ hour, minute, meridiem: getMeridiem(entry) }),
   };
 };
 
@@ -46,7 +54,7 @@ export const typeHour = (entry, hourText) => {
 export const stepHour = (entry, direction) => {
   const hour = (parseNumber(entry.hourText, 23) ?? 0) % 12;
   const hourOfDay =
-    (hour + (entry.meridiem === 'PM' ? 12 : 0) + direction + 24) % 24;
+    (hour + (getMeridiem(entry) === 'PM' ? 12 : 0) + direction + 24) % 24;
   return {
     ...createTimeEntry(`${padTwoDigits(hourOfDay)}:00`),
     minuteText: entry.minuteText,

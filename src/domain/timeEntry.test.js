@@ -1,11 +1,13 @@
 import fc from 'fast-check';
 import {
+  chooseMeridiem,
   createTimeEntry,
   parseTimeEntry,
   stepHour,
   stepMinute,
-  typeHour,
 } from './timeEntry';
+
+const typeHour = (entry, hourText) => ({ ...entry, hourText });
 
 test('every time survives the picker unchanged', () => {
   fc.assert(
@@ -23,6 +25,20 @@ test.each([
   expect(parseTimeEntry(typeHour(createTimeEntry(time), hourText))).toEqual({
     value,
   });
+});
+
+test('choosing AM with the hour "22" gives 10 AM', () => {
+  const entry = typeHour(createTimeEntry('08:00'), '22');
+
+  expect(parseTimeEntry(chooseMeridiem(entry, 'AM'))).toEqual({
+    value: '10:00',
+  });
+});
+
+test('stepping the hour "22" with AM chosen gives 11 PM', () => {
+  const entry = typeHour(createTimeEntry('08:00'), '22');
+
+  expect(parseTimeEntry(stepHour(entry, 1))).toEqual({ value: '23:00' });
 });
 
 test.each(['', '24', '8.5', '-1', 'eight'])(

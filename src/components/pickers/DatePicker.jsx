@@ -49,6 +49,7 @@ const DatePicker = ({ initialDate, onConfirm, onCancel }) => {
         footer={
           <Button
             label={`Use ${formatSelection(selectedDate, currentDate)}`}
+            debounce="confirm"
             onPress={() => onConfirm(selectedDate)}
           />
         }

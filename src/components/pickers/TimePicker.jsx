@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import {
+  chooseMeridiem,
   createTimeEntry,
+  getMeridiem,
   parseTimeEntry,
   stepHour,
   stepMinute,
-  typeHour,
 } from '../../domain/timeEntry';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { formatTime, getDayPeriod } from '../../utils/times';
@@ -57,7 +58,7 @@ const TimePicker = ({ initialTime, onConfirm, onCancel }) => {
       <StepperField
         label="Hour"
         text={entry.hourText}
-        onChangeText={hourText => setEntry(typeHour(entry, hourText))}
+        onChangeText={hourText => setEntry({ ...entry, hourText })}
         onStep={direction => setEntry(stepHour(entry, direction))}
       />
       <StepperField
@@ -70,11 +71,15 @@ const TimePicker = ({ initialTime, onConfirm, onCancel }) => {
       <ChoiceGroup
         label="AM or PM"
         options={MERIDIEM_OPTIONS}
-        value={entry.meridiem}
+        value={getMeridiem(entry)}
         minColumnWidth={70}
-        onChange={meridiem => setEntry({ ...entry, meridiem })}
+        onChange={meridiem => setEntry(chooseMeridiem(entry, meridiem))}
       />
-      <Button label="Use this time" onPress={handleConfirm} />
+      <Button
+        label="Use this time"
+        debounce="confirm"
+        onPress={handleConfirm}
+      />
       <Button label="Cancel" variant="secondary" onPress={onCancel} />
     </Dialog>
   );
