@@ -32,14 +32,15 @@ const App = ({ services }) => {
               <AppearanceProvider>
                 <ThemeRoot className="flex-1 bg-page">
                   <PageStatusBar />
-                  <ErrorBoundary>
-                    <StartupGate>
-                      <ClockProvider>
-                        <Navigation />
-                      </ClockProvider>
-                    </StartupGate>
-                  </ErrorBoundary>
-                  <MessageHost />
+                  <MessageHost>
+                    <ErrorBoundary>
+                      <StartupGate>
+                        <ClockProvider>
+                          <Navigation />
+                        </ClockProvider>
+                      </StartupGate>
+                    </ErrorBoundary>
+                  </MessageHost>
                 </ThemeRoot>
               </AppearanceProvider>
             </SafeAreaProvider>

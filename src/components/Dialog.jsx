@@ -10,9 +10,9 @@ import Screen from './Screen';
 import Tile from './Tile';
 
 /**
- * A scrolling dialog, open while mounted. A press outside it does nothing, so a
- * stray touch cannot dismiss it. For a second step, change the props of the same
- * element: iOS cannot present a modal while it dismisses another.
+ * A scrolling dialog, open while mounted. A press outside it does nothing, so an
+ * unintended touch cannot dismiss it. For a second step, change the props of the
+ * same element: iOS cannot present a modal while it dismisses another.
  */
 const Dialog = ({ title, message, icon, accent, onClose, children }) => {
   const { isStacked } = useAppearance();

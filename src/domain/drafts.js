@@ -2,12 +2,7 @@
 // parameters of its route and the form's values.
 import { EDITOR_ROUTES_BY_TABLE } from '../constants/routes';
 
-const getJsonType = value => {
-  if (value === null) {
-    return 'null';
-  }
-  return Array.isArray(value) ? 'array' : typeof value;
-};
+const isObject = value => typeof value === 'object' && value !== null;
 
 /** Returns the draft in `text`, or `null` if `text` is missing or unreadable. */
 export const parseDraft = text => {
@@ -15,8 +10,8 @@ export const parseDraft = text => {
     const draft = JSON.parse(text);
     const isValid =
       Object.hasOwn(EDITOR_ROUTES_BY_TABLE, draft.table) &&
-      getJsonType(draft.routeParams) === 'object' &&
-      getJsonType(draft.values) === 'object';
+      isObject(draft.routeParams) &&
+      isObject(draft.values);
     return isValid ? draft : null;
   } catch {
     return null;

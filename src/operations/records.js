@@ -24,7 +24,7 @@ export const moveRecord = (table, id, indexOffset) =>
     );
     const index = ids.indexOf(id);
     const targetIndex = index + indexOffset;
-    if (!(targetIndex in ids)) {
+    if (index === -1 || !(targetIndex in ids)) {
       return index;
     }
     [ids[index], ids[targetIndex]] = [ids[targetIndex], ids[index]];

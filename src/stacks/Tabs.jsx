@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import ExclusiveOperationNotice from './components/ExclusiveOperationNotice';
 import TabBar from './components/TabBar';
 import { TABS } from './tabDefinitions';
 import TabStack from './TabStack';
@@ -8,7 +9,12 @@ const Tab = createBottomTabNavigator();
 // A tab always reopens on its first screen, the one that its label names.
 const SCREEN_OPTIONS = { headerShown: false, popToTopOnBlur: true };
 
-const renderTabBar = tabBarProps => <TabBar {...tabBarProps} />;
+const renderTabBar = tabBarProps => (
+  <>
+    <ExclusiveOperationNotice />
+    <TabBar {...tabBarProps} />
+  </>
+);
 
 /**
  * Every tab exists in both layouts, and only the bar differs. Switching the

@@ -1,4 +1,4 @@
-import { deleteUnusedPhotos } from '../../src/operations/deleteUnusedPhotos';
+import { endEditing } from '../../src/operations/editing';
 import { importPhoto } from '../../src/operations/importPhoto';
 import {
   deleteRecord,
@@ -20,7 +20,7 @@ const addPhotoCleanup = thunk => async dispatch => {
   try {
     await dispatch(thunk);
   } finally {
-    await dispatch(deleteUnusedPhotos());
+    await dispatch(endEditing('people'));
   }
 };
 

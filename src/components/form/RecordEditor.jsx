@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { findRecord } from '../../database/records';
 import { RECORD_TYPES } from '../../domain/records';
 import { useQuery } from '../../hooks/useQuery';
+import InlineNotice from '../InlineNotice';
 import QueryError from '../QueryError';
 import Screen from '../Screen';
 import ScreenHeader from '../ScreenHeader';
@@ -49,7 +50,12 @@ const RecordEditor = ({ table, title, ...formProps }) => {
       {...formProps}
     />
   ) : (
-    <Screen header={header}>{error && <QueryError onRetry={retry} />}</Screen>
+    <Screen header={header}>
+      {error && <QueryError onRetry={retry} />}
+      {data === null && (
+        <InlineNotice message={`This ${singular} has been deleted.`} />
+      )}
+    </Screen>
   );
 };
 
