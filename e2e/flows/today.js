@@ -1,10 +1,21 @@
+const MS_PER_HOUR = 3_600_000;
+
+const openAppointments = async app => {
+  await app.openTab('Memory Tools');
+  await app.pressButton(/^Health/);
+  await app.pressControl('radio', 'Appointments');
+};
+
 module.exports = [
   {
     name: 'today empty',
     run: async app => {
       await app.checkState('first day', 'Some suggestions');
-      await app.pressButton('Add Take a short walk');
+      await app.pressButton('Add Eat a good meal');
       await app.checkState('one item', 'Edit routine');
+      await app.pressButton(/^Your garden/);
+      await app.checkState('garden', 'Next to bloom');
+      await app.pressButton('Back');
       await app.pressButton('Add item');
       await app.checkState('new item', 'Or add a suggestion');
     },
@@ -13,13 +24,13 @@ module.exports = [
     name: 'today sample',
     query: { scenario: 'sample' },
     run: async app => {
-      await app.checkState('filled', "Today's medications");
-      await app.pressControl('checkbox', /^6:00\sPM/);
-      await app.checkState('early dose', 'Did you take this already?');
-      await app.pressButton('Not yet');
-      await app.pressControl('checkbox', /^8:00\sAM/);
-      await app.checkState('untick', 'Remove the check mark?');
-      await app.pressButton('Keep it');
+      await app.checkState('morning', 'Coming up');
+      await app.advanceTime(5 * MS_PER_HOUR);
+      await app.checkState('afternoon', /2:41\sPM/);
+      await app.advanceTime(4 * MS_PER_HOUR);
+      await app.checkState('evening', /6:41\sPM/);
+      await app.advanceTime(8 * MS_PER_HOUR);
+      await app.checkState('night', "It's nighttime");
       await app.pressButton('Edit routine');
       await app.checkState('edit routine', 'Move down');
     },
@@ -27,22 +38,23 @@ module.exports = [
   {
     name: 'today longest',
     query: { scenario: 'longest' },
-    run: app => app.checkState('filled', "Today's medications"),
+    run: app => app.checkState('filled', 'Coming up'),
   },
   {
-    name: 'today duplicate item',
+    name: 'today setup',
     query: { scenario: 'single' },
     run: async app => {
-      await app.openTab('Memory Tools');
-      await app.pressButton(/^Health/);
-      await app.pressButton(/^Metformin/);
-      await app.pressControl('switch', /^I take this every day/);
-      await app.pressButton('Save');
-      await app.openTab('Today');
-      await app.checkState('offer', 'their own boxes');
+      await app.pressButton(/^Make it yours/);
+      await app.checkState('steps', 'Save a backup');
+      await app.pressButton('Hide these steps');
+      await app.checkState('hide', 'Hide these steps?');
+      await app.pressButton('Hide');
+      await app.pressControl('checkbox', /^Morning pills/);
+      await app.pressControl('checkbox', /^Morning pills/);
+      await app.checkState('untick', 'Remove the check mark?');
+      await app.pressButton('Keep it');
       await app.pressButton('Edit routine');
       await app.pressButton(/^Morning pills/);
-      await app.checkState('edit item', 'Delete this routine item');
       await app.pressButton('Delete this routine item');
       await app.pressButton('Delete');
       await app.checkState('empty routine', 'No items yet');
@@ -52,9 +64,43 @@ module.exports = [
     name: 'today simplified',
     query: { scenario: 'sample', simplified: true },
     run: async app => {
-      await app.checkState('filled', 'About 7 minutes');
-      await app.openTab('Safety');
-      await app.checkState('safety tab', 'Change order');
+      await app.checkState('filled', 'Coming up');
+      await app.pressButton('Progress');
+      await app.pressButton(/^Your garden/);
+      await app.checkState('garden', 'Next to bloom');
+    },
+  },
+  {
+    name: 'appointments empty',
+    run: async app => {
+      await openAppointments(app);
+      await app.checkState('list', 'No appointments yet');
+      await app.pressButton('Add an appointment');
+      await app.enterText('Title', 'Physical therapy');
+      await app.pressButton('Choose a day');
+      await app.pressControl('radio', /^Thursday, January\s7/);
+      await app.pressButton(/^Use Thursday/);
+      await app.pressButton('Choose a time');
+      await app.pressButton('Use this time');
+      await app.pressControl('radio', 'Every week');
+      await app.pressControl('radio', '12 visits');
+      await app.checkState('series', 'Last visit');
+      await app.pressButton('Save');
+      await app.checkState('past time', 'This time has already passed');
+      await app.pressButton('Save anyway');
+      await app.checkState('saved', /^Week of/);
+    },
+  },
+  {
+    name: 'appointments sample',
+    query: { scenario: 'sample' },
+    run: async app => {
+      await openAppointments(app);
+      await app.pressButton(/^Physical therapy, Today/);
+      await app.pressButton('Delete this appointment');
+      await app.checkState('delete', 'Delete this and 2 later visits');
+      await app.pressButton('Delete');
+      await app.checkState('weeks', 'Next week');
     },
   },
 ];

@@ -1,40 +1,43 @@
-import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { ROUTES } from '../constants/routes';
+import { useAppearance } from '../context/AppearanceContext';
 import { useCurrentDateTime } from '../context/ClockContext';
 import {
-  formatAppointmentTime,
+  formatAppointmentStatus,
   isPastAppointment,
 } from '../domain/appointments';
-import { formatLocalDate, getDatePart } from '../utils/dates';
+import {
+  formatFullDate,
+  formatLocalDate,
+  formatMonthDay,
+  getDatePart,
+} from '../utils/dates';
 import { joinLabelParts } from '../utils/text';
 import AppText from './AppText';
 import Card from './Card';
 import DetailText from './DetailText';
 import ListRow from './ListRow';
+import NotePreview from './NotePreview';
 
-const AppointmentCard = ({ appointment }) => {
-  const navigation = useNavigation();
+const AppointmentCard = ({ appointment, onPress }) => {
+  const { isStacked } = useAppearance();
   const currentDateTime = useCurrentDateTime();
-  const { id, title, startsAt, place } = appointment;
+  const { title, startsAt, place, notes } = appointment;
   const isPast = isPastAppointment(appointment, currentDateTime);
-  const timeText = formatAppointmentTime(
-    startsAt,
-    getDatePart(currentDateTime),
-  );
-  const detail = isPast ? `Past: ${timeText}` : timeText;
   const tileTextProps = {
     weight: 'bold',
     color: isPast ? 'neutral' : 'blue',
     maxScale: 1,
   };
 
+  const formatStart = formatDate =>
+    formatAppointmentStatus(appointment, currentDateTime, formatDate);
+
   const dateTile = (
     <View
-      className={`h-16 w-16 items-center justify-center rounded-[18px] ${isPast ? 'bg-transparent' : 'bg-blue-tint'}`}
+      className={`h-16 w-16 items-center justify-center rounded-[18px] ${isPast ? 'bg-surface' : 'bg-blue-tint'}`}
     >
-      <AppText variant="detail" {...tileTextProps}>
-        {formatLocalDate(getDatePart(startsAt), 'MMM')}
+      <AppText variant="detail" className="-mb-1" {...tileTextProps}>
+        {formatLocalDate(getDatePart(startsAt), 'EEE')}
       </AppText>
       <AppText variant="heading" {...tileTextProps}>
         {formatLocalDate(getDatePart(startsAt), 'd')}
@@ -46,12 +49,14 @@ const AppointmentCard = ({ appointment }) => {
     <Card isMuted={isPast}>
       <ListRow
         title={title}
-        detail={detail}
-        label={joinLabelParts(title, detail, place)}
+        // The tile states the weekday, unless a stacked row hides it.
+        detail={formatStart(isStacked ? formatFullDate : formatMonthDay)}
+        label={joinLabelParts(title, formatStart(formatFullDate), place, notes)}
         leading={dateTile}
-        onPress={() => navigation.navigate(ROUTES.APPOINTMENT_EDITOR, { id })}
+        onPress={onPress}
       >
         {place !== '' && <DetailText>{place}</DetailText>}
+        <NotePreview text={notes} />
       </ListRow>
     </Card>
   );

@@ -12,7 +12,7 @@ const SessionLengthChoice = ({ value, onChange }) => (
     label="Session length"
     options={OPTIONS}
     value={value}
-    minColumnWidth={114}
+    minColumnWidth={80}
     onChange={onChange}
   />
 );

@@ -1,24 +1,49 @@
+import { PREVIEW_LENGTH } from '../utils/text';
 import { selectRows } from './rows';
 
-/** Resolves, in order, the last `limit` appointments before `currentDate` and all later ones. */
-export const listAppointments = (transaction, { currentDate, limit }) =>
-  selectRows(
-    transaction,
-    `SELECT * FROM (
-       SELECT id, title, startsAt, place FROM appointments
-       ORDER BY startsAt DESC
-       LIMIT ? + (SELECT count(*) FROM appointments WHERE startsAt >= ?))
-     ORDER BY startsAt`,
-    [limit, currentDate],
-  );
+const CARD_COLUMNS = `id, title, startsAt, place,
+  substr(notes, 1, ${PREVIEW_LENGTH}) AS notes`;
 
-/** Resolves the appointments on `date` and the first one after it, in order. */
-export const listNearestAppointments = (transaction, date) =>
+// Matches the visits that follow the appointment with the id ?1 in its series.
+const IS_LATER_VISIT = `seriesId = (SELECT seriesId FROM appointments WHERE id = ?1)
+  AND startsAt > (SELECT startsAt FROM appointments WHERE id = ?1)`;
+
+/** Resolves the appointments on or after `date`, earliest first. */
+export const listAppointmentsFrom = (transaction, { date }) =>
   selectRows(
     transaction,
-    `SELECT id, title, startsAt, place FROM appointments
-     WHERE startsAt >= ?1 ORDER BY startsAt
-     LIMIT 1 + (SELECT count(*) FROM appointments
-                WHERE startsAt BETWEEN ?1 AND ?1 || 'T23:59')`,
+    `SELECT ${CARD_COLUMNS} FROM appointments
+     WHERE startsAt >= ? ORDER BY startsAt`,
     [date],
   );
+
+/** Resolves the last `limit` appointments before `date`, latest first. */
+export const listAppointmentsBefore = (transaction, { date, limit }) =>
+  selectRows(
+    transaction,
+    `SELECT ${CARD_COLUMNS} FROM appointments
+     WHERE startsAt < ? ORDER BY startsAt DESC LIMIT ?`,
+    [date, limit],
+  );
+
+/** Resolves the appointments from `startDate` to `endDate` and the next one, in order. */
+export const listNearestAppointments = (transaction, { startDate, endDate }) =>
+  selectRows(
+    transaction,
+    `SELECT ${CARD_COLUMNS} FROM appointments
+     WHERE startsAt >= ?1 ORDER BY startsAt
+     LIMIT 1 + (SELECT count(*) FROM appointments
+                WHERE startsAt BETWEEN ?1 AND ?2 || 'T23:59')`,
+    [startDate, endDate],
+  );
+
+export const countLaterVisits = async (transaction, { id }) => {
+  const [{ visitCount }] = await transaction.execute(
+    `SELECT count(*) AS visitCount FROM appointments WHERE ${IS_LATER_VISIT}`,
+    [id],
+  );
+  return visitCount;
+};
+
+export const deleteLaterVisits = (transaction, { id }) =>
+  transaction.execute(`DELETE FROM appointments WHERE ${IS_LATER_VISIT}`, [id]);

@@ -1,20 +1,18 @@
 import { selectRows } from './rows';
 
-/** Resolves the active items in order, each with its `tickedAt` on `date` or `null`. */
+/**
+ * Resolves the active items in order. Each has its `tickedAt` on `date` and its
+ * `previousTickedAt` on the day before, or `null`.
+ */
 export const listRoutineItems = (transaction, { date }) =>
   selectRows(
     transaction,
-    `SELECT item.*, tick.tickedAt
+    `SELECT item.*,
+       (SELECT tickedAt FROM routineTicks
+        WHERE date = ?1 AND itemId = item.id) AS tickedAt,
+       (SELECT tickedAt FROM routineTicks
+        WHERE date = date(?1, '-1 day') AND itemId = item.id) AS previousTickedAt
      FROM routineItems AS item
-     LEFT JOIN routineTicks AS tick ON tick.itemId = item.id AND tick.date = ?
      WHERE item.active ORDER BY item."order"`,
     [date],
   );
-
-/** Resolves the date on which the first item was added, or `null`. */
-export const findRoutineStartDate = async transaction => {
-  const [{ startDate }] = await transaction.execute(
-    'SELECT min(createdDate) AS startDate FROM routineItems',
-  );
-  return startDate;
-};

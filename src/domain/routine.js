@@ -1,3 +1,6 @@
+import { formatTimestampTime } from '../utils/dates';
+import { LIST_START_TIME } from './schedule';
+
 const SUGGESTIONS = [
   { label: 'Take a short walk', category: 'movement' },
   { label: 'Take my medication', category: 'medication' },
@@ -13,3 +16,53 @@ export const listUnusedSuggestions = (items, hasDoses) =>
       !items.some(item => item.category === category) &&
       !(hasDoses && category === 'medication'),
   );
+
+/**
+ * Splits the result of `loadRoutine` into `listedItems` and `suggestionRows`,
+ * each `{ suggestion }` or `{ item }`. An item of `addedItemIds` takes the row
+ * of the suggestion that added it, so that no row moves during a visit.
+ */
+export const arrangeRoutine = (
+  { items, suggestions, isNewRoutine },
+  addedItemIds,
+) => {
+  const addedItems = items.filter(item => addedItemIds.includes(item.id));
+  const suggestionRows = SUGGESTIONS.flatMap(suggestion => {
+    const item = addedItems.find(
+      ({ category }) => category === suggestion.category,
+    );
+    if (item) {
+      return [{ item }];
+    }
+    return isNewRoutine && suggestions.includes(suggestion)
+      ? [{ suggestion }]
+      : [];
+  });
+
+  return {
+    listedItems: items.filter(item => !addedItems.includes(item)),
+    suggestionRows,
+  };
+};
+
+/**
+ * Returns "Done at 8:05 AM", or '' without a tick. Until 4 AM a medication item
+ * also states yesterday's tick, because an empty box invites a second dose.
+ */
+export const formatRoutineTicks = (
+  { category, tickedAt, previousTickedAt },
+  currentTime,
+) => {
+  const showsPreviousTick =
+    previousTickedAt &&
+    category === 'medication' &&
+    currentTime < LIST_START_TIME;
+
+  return [
+    tickedAt && `Done at ${formatTimestampTime(tickedAt)}`,
+    showsPreviousTick &&
+      `Done yesterday at ${formatTimestampTime(previousTickedAt)}`,
+  ]
+    .filter(Boolean)
+    .join('. ');
+};

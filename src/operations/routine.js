@@ -1,22 +1,26 @@
 import { listRecords, saveRecordRow } from '../database/records';
 import { deleteRoutineTick, insertRoutineTick } from '../database/routineTicks';
-import { getLocalDate, getTimestamp } from '../utils/dates';
+import { getTimestamp } from '../utils/dates';
 import { commitWrite } from './commitWrite';
 
-/** Adds nothing if a repeated press has already filled the suggestion's category. */
+/** Resolves the item's id. A repeated press finds the item and adds no second one. */
 export const addRoutineSuggestion = suggestion =>
   commitWrite(async transaction => {
     const items = await listRecords(transaction, { table: 'routineItems' });
-    if (!items.some(item => item.category === suggestion.category)) {
-      await saveRecordRow(transaction, 'routineItems', suggestion);
-    }
+    return (
+      items.find(item => item.category === suggestion.category)?.id ??
+      saveRecordRow(transaction, 'routineItems', suggestion)
+    );
   });
 
-export const setRoutineTick = ({ itemId }, isTicked) =>
+export const setRoutineTick = ({ itemId, date }, isTicked) =>
   commitWrite(async transaction => {
-    const tick = { itemId, date: getLocalDate(), tickedAt: getTimestamp() };
-    await deleteRoutineTick(transaction, tick);
+    await deleteRoutineTick(transaction, { itemId, date });
     if (isTicked) {
-      await insertRoutineTick(transaction, tick);
+      await insertRoutineTick(transaction, {
+        itemId,
+        date,
+        tickedAt: getTimestamp(),
+      });
     }
   });

@@ -1,20 +1,15 @@
-import { listMedications } from '../database/medications';
-import {
-  findRoutineStartDate,
-  listRoutineItems,
-} from '../database/routineItems';
+import { listRoutineItems } from '../database/routineItems';
+import { hasScheduledMedication } from '../database/routineSuggestions';
 import { listUnusedSuggestions } from '../domain/routine';
 
+/** `isNewRoutine` holds through the day on which the first of `items` was added. */
 export const loadRoutine = async (transaction, { currentDate }) => {
-  const medications = await listMedications(transaction);
   const items = await listRoutineItems(transaction, { date: currentDate });
-  const startDate = await findRoutineStartDate(transaction);
-  const hasDoses = medications.some(
-    medication => medication.frequency !== null,
-  );
+  const hasDoses = await hasScheduledMedication(transaction);
   return {
+    date: currentDate,
     items,
     suggestions: listUnusedSuggestions(items, hasDoses),
-    isNewRoutine: items.length === 0 || startDate >= currentDate,
+    isNewRoutine: items.every(item => item.createdDate >= currentDate),
   };
 };

@@ -12,14 +12,27 @@ const APPOINTMENTS = [
   ['Dentist', -24, '09:15', 'Oak Dental'],
 ];
 
-export const buildSample = () => ({
-  appointments: APPOINTMENTS.map(([title, dayOffset, time, place]) =>
+const buildWeeklyVisits = () =>
+  [-7, 0, 7, 14].map(dayOffset =>
     buildAppointment({
-      title,
-      startsAt: `${getRelativeDate(dayOffset)}T${time}`,
-      place,
+      title: 'Physical therapy',
+      startsAt: `${getRelativeDate(dayOffset)}T15:30`,
+      notes: dayOffset === 0 ? 'Rosa picks you up at 3:00.' : '',
+      seriesId: 'physical-therapy',
     }),
-  ),
+  );
+
+export const buildSample = () => ({
+  appointments: [
+    ...APPOINTMENTS.map(([title, dayOffset, time, place]) =>
+      buildAppointment({
+        title,
+        startsAt: `${getRelativeDate(dayOffset)}T${time}`,
+        place,
+      }),
+    ),
+    ...buildWeeklyVisits(),
+  ],
 });
 
 export const buildLongest = () => ({

@@ -1,79 +1,76 @@
-import { faBookOpen } from '@fortawesome/free-solid-svg-icons/faBookOpen';
-import { faGear } from '@fortawesome/free-solid-svg-icons/faGear';
-import { Fragment } from 'react';
+import { useEffect, useRef } from 'react';
 import { useSelector } from 'react-redux';
-import AppointmentCard from '../../components/AppointmentCard';
-import LinkRow from '../../components/LinkRow';
+import Button from '../../components/Button';
 import QueryError from '../../components/QueryError';
-import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
-import ScreenHeader from '../../components/ScreenHeader';
-import StreakChip from '../../components/StreakChip';
 import { ROUTES } from '../../constants/routes';
-import { useCurrentDateTime } from '../../context/ClockContext';
-import { isPastAppointment } from '../../domain/appointments';
+import { useAppearance } from '../../context/AppearanceContext';
+import { useCurrentDate } from '../../context/ClockContext';
+import { isPorchVisible } from '../../domain/porch';
 import { useQuery } from '../../hooks/useQuery';
 import { loadToday } from '../../queries/today';
 import { selectSettings } from '../../store/settingsSlice';
-import { formatFullDate, getDatePart, getTimePart } from '../../utils/dates';
-import { getDayPeriod } from '../../utils/times';
-import RoutineSection from './components/RoutineSection';
+import DayClock from './components/DayClock';
 import SessionCard from './components/SessionCard';
+import SetupCard from './components/SetupCard';
+import SimplifiedLinks from './components/SimplifiedLinks';
+import TodayPorch from './components/TodayPorch';
+import UpcomingSection from './components/UpcomingSection';
 import DoseSection from './doses/DoseSection';
+import RoutineSection from './routine/RoutineSection';
 
-const GREETINGS = {
-  morning: 'Good morning',
-  afternoon: 'Good afternoon',
-  evening: 'Good evening',
-  night: 'Good evening',
-};
-
-const Today = () => {
+const Today = ({ navigation }) => {
   const { simplified, defaultLengthMin } = useSelector(selectSettings);
-  const currentDateTime = useCurrentDateTime();
-  const currentDate = getDatePart(currentDateTime);
-  const currentTime = getTimePart(currentDateTime);
+  const hasPorch = isPorchVisible(useAppearance());
+  const currentDate = useCurrentDate();
   const { data, error, isLoading, retry } = useQuery(loadToday, {
     currentDate,
   });
-  const nextAppointment = data?.appointments.find(
-    appointment => !isPastAppointment(appointment, currentDateTime),
+  const screenRef = useRef(null);
+  // They remain after a failed query, because they replace three tabs.
+  const hasLinks = simplified && !isLoading;
+
+  useEffect(() => screenRef.current.scrollToTop(), [currentDate]);
+
+  const dayClock = (
+    <DayClock isCondensed={!hasPorch} hasSafetyButton={!simplified} />
+  );
+  const porch = hasPorch && (
+    <TodayPorch playedDayCount={data?.playedDayCount}>{dayClock}</TodayPorch>
   );
 
   return (
-    <Screen>
-      <ScreenHeader
-        title={GREETINGS[getDayPeriod(currentTime)]}
-        subtitle={formatFullDate(currentDate, currentDate)}
-      />
+    <Screen ref={screenRef} banner={porch}>
+      {!hasPorch && dayClock}
       {error && <QueryError onRetry={retry} />}
       {data && (
-        // The key closes a question about a tick when its day ends.
-        <Fragment key={currentDate}>
-          <StreakChip dayCount={data.streak} className="self-start" />
-          <SessionCard
-            // A change in Settings replaces a length that was chosen here.
-            key={`${defaultLengthMin} ${simplified}`}
-            gameStatuses={data.gameStatuses}
-            defaultLengthMin={defaultLengthMin}
-            isDone={data.isSessionDone}
-            isSimplified={simplified}
-          />
-          {nextAppointment && <AppointmentCard appointment={nextAppointment} />}
+        <SessionCard
+          // A new day or a change in Settings replaces a length chosen here.
+          key={`${currentDate} ${defaultLengthMin} ${simplified}`}
+          gameStatuses={data.gameStatuses}
+          streak={data.streak}
+          defaultLengthMin={defaultLengthMin}
+          isDone={data.isSessionDone}
+          isSimplified={simplified}
+          isFrameless={simplified && !hasPorch}
+        />
+      )}
+      {hasLinks && (
+        <Button
+          label="Memory Tools"
+          variant="secondary"
+          onPress={() => navigation.navigate(ROUTES.TOOLS)}
+        />
+      )}
+      {data && (
+        <>
           <DoseSection doseRecords={data.doseRecords} />
+          <UpcomingSection upcomingRecords={data.upcomingRecords} />
           <RoutineSection routine={data.routine} />
-        </Fragment>
+          <SetupCard setupCounts={data.setupCounts} />
+        </>
       )}
-      {simplified && !isLoading && (
-        <RowGroup>
-          <LinkRow
-            title="Memory Tools"
-            icon={faBookOpen}
-            route={ROUTES.TOOLS}
-          />
-          <LinkRow title="Settings" icon={faGear} route={ROUTES.SETTINGS} />
-        </RowGroup>
-      )}
+      {hasLinks && <SimplifiedLinks />}
     </Screen>
   );
 };

@@ -1,49 +1,62 @@
-import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import Logo from '../../../assets/images/logo.svg';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
+import Card from '../../components/Card';
 import DetailText from '../../components/DetailText';
-import Heading from '../../components/Heading';
-import Picture from '../../components/Picture';
-import RowGroup from '../../components/RowGroup';
+import Porch from '../../components/Porch';
+import PorchPlants from '../../components/PorchPlants';
 import Screen from '../../components/Screen';
 import SessionLengthChoice from '../../components/SessionLengthChoice';
-import SwitchRow from '../../components/SwitchRow';
 import { ROUTES } from '../../constants/routes';
 import { TEXT_SCALES } from '../../constants/settings';
 import { MEDICAL_STATEMENT } from '../../constants/text';
+import { useAppearance } from '../../context/AppearanceContext';
+import { useServices } from '../../context/ServicesContext';
+import { isPorchVisible } from '../../domain/porch';
 import { useOperation } from '../../hooks/useOperation';
 import { updateSettings } from '../../operations/settings';
 import { selectSettings } from '../../store/settingsSlice';
+import LargerTextSwitch from './LargerTextSwitch';
+import WelcomeTitle from './WelcomeTitle';
 
-const Welcome = () => {
-  const navigation = useNavigation();
-  const { defaultLengthMin, textScale } = useSelector(selectSettings);
+const BLOOMS = ['rose', 'daisy', 'hydrangea', 'daffodil'].map(kind => ({
+  kind,
+}));
+
+const Welcome = ({ navigation }) => {
+  const appearance = useAppearance();
+  const { accessibility } = useServices();
+  const { defaultLengthMin } = useSelector(selectSettings);
   const [saveSettings] = useOperation(updateSettings);
+  // What is above "Larger text" ignores that setting, so the switch never moves.
+  const systemScale = Math.max(accessibility.getFontScale(), 1);
+  const hasPorch = isPorchVisible({ ...appearance, textScale: systemScale });
+
+  const title = (
+    <WelcomeTitle maxScale={Math.min(systemScale, TEXT_SCALES.large)} />
+  );
+  const porch = hasPorch && (
+    <Porch plants={<PorchPlants plants={BLOOMS} />} isTextWide>
+      <View className="pb-3">{title}</View>
+    </Porch>
+  );
 
   return (
     <Screen
-      className="justify-center"
+      banner={porch}
       footer={
         <Button
           label="Start"
           onPress={() => saveSettings({ onboarded: true })}
         />
       }
+      hasMoreButton
     >
-      <View className="items-center gap-2">
-        <Picture source={Logo} size={96} />
-        <Heading variant="title" className="text-center">
-          {'Welcome to\nMemory Porch'}
-        </Heading>
-        <AppText color="foreground-muted" className="text-center">
-          {'Gentle games and memory aids.\nEverything stays on this phone.'}
-        </AppText>
-      </View>
-      <RowGroup>
-        <View className="gap-3 p-4">
+      {!hasPorch && title}
+      <Card>
+        <LargerTextSwitch />
+        <View className="gap-2.5 px-4 pb-4">
           <AppText weight="bold">How long each day?</AppText>
           <SessionLengthChoice
             value={defaultLengthMin}
@@ -51,18 +64,9 @@ const Welcome = () => {
               saveSettings({ defaultLengthMin: lengthMin })
             }
           />
+          <DetailText className="pt-1">{MEDICAL_STATEMENT}</DetailText>
         </View>
-        <SwitchRow
-          title="Larger text"
-          value={textScale > TEXT_SCALES.standard}
-          onChange={isLarge =>
-            saveSettings({
-              textScale: isLarge ? TEXT_SCALES.large : TEXT_SCALES.standard,
-            })
-          }
-        />
-        <DetailText className="p-4">{MEDICAL_STATEMENT}</DetailText>
-      </RowGroup>
+      </Card>
       <Button
         label="Restore a backup"
         variant="link"

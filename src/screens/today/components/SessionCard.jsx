@@ -3,36 +3,40 @@ import { faPlay } from '@fortawesome/free-solid-svg-icons/faPlay';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
-import Sprig from '../../../../assets/images/sprig.svg';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
-import Heading from '../../../components/Heading';
+import Card from '../../../components/Card';
+import DetailText from '../../../components/DetailText';
 import Icon from '../../../components/Icon';
-import Picture from '../../../components/Picture';
-import Tile from '../../../components/Tile';
 import { ROUTES } from '../../../constants/routes';
-import { useAppearance } from '../../../context/AppearanceContext';
+import { useCurrentDateTime } from '../../../context/ClockContext';
+import { isAfterMidnight } from '../../../domain/dayClock';
 import { selectSessionGames } from '../../../domain/sessionSelection';
-import { GAMES } from '../../../games/registry';
+import { formatStreak } from '../../../domain/streak';
 import { useOperation } from '../../../hooks/useOperation';
 import { startSession } from '../../../operations/session';
+import { getTimePart } from '../../../utils/dates';
+import SessionGameTiles from './SessionGameTiles';
 import SessionLengthButton from './SessionLengthButton';
 
+/** `isFrameless` omits the card and the session's length. */
 const SessionCard = ({
   gameStatuses,
+  streak,
   defaultLengthMin,
   isDone,
   isSimplified,
+  isFrameless,
 }) => {
   const navigation = useNavigation();
-  const { colors, isStacked, isHighContrast } = useAppearance();
+  const currentTime = getTimePart(useCurrentDateTime());
   const [runStartSession] = useOperation(
     startSession,
     "Couldn't start the session. Please try again.",
   );
   const [chosenLengthMin, setChosenLengthMin] = useState(null);
   const lengthMin = chosenLengthMin ?? defaultLengthMin;
-  const gameIds = selectSessionGames(gameStatuses, lengthMin);
+  const Frame = isFrameless ? View : Card;
 
   const handleStart = async () => {
     const { status } = await runStartSession(lengthMin);
@@ -42,57 +46,46 @@ const SessionCard = ({
     }
   };
 
+  const title = (isDone || !isFrameless) && (
+    <AppText weight="bold" maxScale={1.5} className="shrink">
+      {isDone ? 'Done for today' : `${lengthMin}-minute session`}
+    </AppText>
+  );
+
   return (
-    <View className="gap-3.5 overflow-hidden rounded-3xl bg-primary p-[18px]">
-      {!isStacked && !isHighContrast && (
-        <View className="absolute -right-4 bottom-6 opacity-20">
-          <Picture source={Sprig} size={130} color={colors['primary-light']} />
-        </View>
-      )}
-      {isDone ? (
-        <View className="flex-row items-center gap-2.5">
-          <Icon icon={faCircleCheck} color="on-primary" size={30} />
-          <Heading color="on-primary" className="shrink">
-            Done for today
-          </Heading>
-        </View>
-      ) : (
-        <View className="flex-row flex-wrap items-center justify-between gap-2.5">
-          <View className="max-w-full">
-            <Heading color="on-primary">Today's session</Heading>
-            <AppText variant="detail" color="on-primary">
-              {isSimplified
-                ? `About ${lengthMin} minutes`
-                : `${gameIds.length} short games`}
-            </AppText>
+    <Frame className={isFrameless ? '-mt-3 gap-3' : 'gap-2.5 p-3.5'}>
+      <View className="flex-row items-center">
+        {isDone && (
+          <View className="pr-3">
+            <Icon icon={faCircleCheck} color="primary" size={32} />
           </View>
-          {!isSimplified && (
+        )}
+        <View className="flex-1">
+          {isDone || isSimplified ? (
+            title
+          ) : (
             <SessionLengthButton
               lengthMin={lengthMin}
               onChange={setChosenLengthMin}
-            />
+            >
+              {title}
+            </SessionLengthButton>
           )}
+          <DetailText maxScale={1.6}>{formatStreak(streak)}</DetailText>
         </View>
-      )}
-      {!isDone && !isStacked && (
-        <View className="flex-row gap-2.5">
-          {gameIds.map(gameId => (
-            <Tile
-              key={gameId}
-              picture={GAMES[gameId].picture}
-              accent={GAMES[gameId].accent}
-              size={56}
-            />
-          ))}
-        </View>
-      )}
+        {!isDone && !isFrameless && (
+          <SessionGameTiles
+            gameIds={selectSessionGames(gameStatuses, lengthMin)}
+          />
+        )}
+      </View>
       <Button
-        label={isDone ? 'Play another session' : 'Start daily session'}
-        icon={isDone ? undefined : faPlay}
-        variant="inverse"
+        label="Start daily session"
+        icon={faPlay}
+        variant={isDone || isAfterMidnight(currentTime) ? 'tinted' : 'primary'}
         onPress={handleStart}
       />
-    </View>
+    </Frame>
   );
 };
 

@@ -1,13 +1,13 @@
 import { faChevronDown } from '@fortawesome/free-solid-svg-icons/faChevronDown';
 import { useState } from 'react';
 import AppPressable from '../../../components/AppPressable';
-import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Dialog from '../../../components/Dialog';
 import Icon from '../../../components/Icon';
 import SessionLengthChoice from '../../../components/SessionLengthChoice';
 
-const SessionLengthButton = ({ lengthMin, onChange }) => {
+/** Makes `children`, the session card's title, open the choice of a length. */
+const SessionLengthButton = ({ lengthMin, onChange, children }) => {
   const [isChoosing, setIsChoosing] = useState(false);
 
   const handleClose = () => setIsChoosing(false);
@@ -22,12 +22,11 @@ const SessionLengthButton = ({ lengthMin, onChange }) => {
       <AppPressable
         label={`Session length, ${lengthMin} minutes`}
         onPress={() => setIsChoosing(true)}
-        className="flex-row items-center gap-2 rounded-full border-2 border-surface bg-primary px-4"
+        // The target extends over the line below, and occupies only the title's.
+        className="z-10 -mb-[30px] flex-row items-center gap-1.5 pb-[30px]"
       >
-        <AppText weight="bold" color="on-primary" maxScale={1.7}>
-          {`${lengthMin} min`}
-        </AppText>
-        <Icon icon={faChevronDown} color="on-primary" size={18} />
+        {children}
+        <Icon icon={faChevronDown} size={16} />
       </AppPressable>
       {isChoosing && (
         <Dialog title="How long this time?" onClose={handleClose}>

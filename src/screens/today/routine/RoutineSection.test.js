@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildRoutineItem } from '../../../dev/scenarios/records';
+import { buildRoutineItem } from '../../../../dev/scenarios/records';
 import {
   advanceTime,
   enterText,
@@ -9,8 +9,8 @@ import {
   pressElement,
   resumeAppAt,
   touchElement,
-} from '../../../test/actions';
-import { renderApp } from '../../../test/renderApp';
+} from '../../../../test/actions';
+import { renderApp } from '../../../../test/renderApp';
 
 const renderWithItem = fields =>
   renderApp({ records: { routineItems: [buildRoutineItem(fields)] } });

@@ -1,0 +1,57 @@
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PORCH_SCENES } from '../constants/porchScenes';
+import { useCurrentDateTime } from '../context/ClockContext';
+import { getTimePart } from '../utils/dates';
+import { getDayPeriod } from '../utils/times';
+import ContentColumn from './ContentColumn';
+import FocusedStatusBar from './FocusedStatusBar';
+import ThemeRoot from './ThemeRoot';
+
+const PICTURE_HEIGHT = 480;
+// Heights above the picture's bottom edge.
+const RAIL_TOP = 46;
+const PLANTS_TOP = 132;
+const SUN_TOP = 150;
+
+/**
+ * A `Screen` banner with the scene of the current day period. `children` are
+ * text in the sky and `plants` stand on the rail. With `isTextWide`, the text
+ * ends above the sun or moon instead of beside it. The first card overlaps it.
+ */
+const Porch = ({ plants, isTextWide, children }) => {
+  const { width } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const dayPeriod = getDayPeriod(getTimePart(useCurrentDateTime()));
+  const { Picture, colors, isSkyDark } = PORCH_SCENES[dayPeriod];
+  const plantsHeight = (isTextWide ? SUN_TOP : PLANTS_TOP) - RAIL_TOP;
+
+  return (
+    <ThemeRoot
+      colorOverrides={colors}
+      className="-mb-8 overflow-hidden bg-page"
+    >
+      <FocusedStatusBar isBackgroundDark={isSkyDark} />
+      <View aria-hidden className="absolute bottom-0">
+        <Picture
+          width={width}
+          height={PICTURE_HEIGHT}
+          preserveAspectRatio="xMidYMax slice"
+        />
+      </View>
+      <View style={{ paddingTop: Math.max(insets.top, 16) }}>
+        <ContentColumn>
+          {children}
+          <View
+            className="items-start justify-end"
+            style={{ height: plantsHeight, marginBottom: RAIL_TOP }}
+          >
+            {plants}
+          </View>
+        </ContentColumn>
+      </View>
+    </ThemeRoot>
+  );
+};
+
+export default Porch;

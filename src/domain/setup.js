@@ -1,0 +1,24 @@
+const REQUIRED_COUNTS = {
+  emergencyContacts: 1,
+  emergencyCards: 1,
+  people: 3,
+  objectPlaces: 3,
+  backups: 1,
+};
+
+/** Returns `{ id, count, requiredCount, isDone }` for each of the five steps. */
+export const listSetupSteps = (recordCounts, lastBackupDate) => {
+  const counts = { ...recordCounts, backups: lastBackupDate ? 1 : 0 };
+
+  return Object.entries(REQUIRED_COUNTS).map(([id, requiredCount]) => ({
+    id,
+    count: counts[id],
+    requiredCount,
+    isDone: counts[id] >= requiredCount,
+  }));
+};
+
+export const countDoneSteps = steps => steps.filter(step => step.isDone).length;
+
+export const formatSetupProgress = steps =>
+  `${countDoneSteps(steps)} of ${steps.length} steps done`;

@@ -1,0 +1,38 @@
+import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
+import { useNavigation } from '@react-navigation/native';
+import Button from '../../../components/Button';
+import SectionHeader from '../../../components/SectionHeader';
+import { ROUTES } from '../../../constants/routes';
+import { useConfirmDialog } from '../../../hooks/useConfirmDialog';
+import RoutineList from './RoutineList';
+
+const RoutineSection = ({ routine }) => {
+  const navigation = useNavigation();
+  // The dialog is outside the list, which remounts at midnight.
+  const [dialog, openDialog] = useConfirmDialog();
+
+  return (
+    <>
+      <SectionHeader
+        title="Daily routine"
+        action={
+          <Button
+            label="Add item"
+            icon={faPlus}
+            variant="tinted"
+            isSmall
+            onPress={() => navigation.navigate(ROUTES.ROUTINE_ITEM_EDITOR)}
+          />
+        }
+      />
+      <RoutineList
+        key={routine.date}
+        routine={routine}
+        openDialog={openDialog}
+      />
+      {dialog}
+    </>
+  );
+};
+
+export default RoutineSection;
