@@ -1,5 +1,100 @@
-import { joinLabelParts } from '../utils/text';
+import { createRange } from '../utils/arrays';
+import { addLocalDays } from '../utils/dates';
+import { joinLabelParts, normalizeName } from '../utils/text';
+import {
+  hasScheduledDates,
+  isFieldRequired,
+  isFinishedMedication,
+  isScheduledOn,
+  listNextDates,
+} from './schedule';
+
+const OVERLAP_DAY_COUNT = 366;
+
+// An end date is not among these: it changes none of the doses before it.
+const SCHEDULE_FIELD_NAMES = [
+  'dose',
+  'frequency',
+  'weekdays',
+  'intervalDays',
+  'times',
+  'startDate',
+];
 
 /** Returns "Warfarin, 5 mg" for a medication or a tick. */
 export const formatMedicationName = ({ name, dose }) =>
   joinLabelParts(name, dose);
+
+/** Returns an instant since which the amount and the schedule are unchanged. */
+export const getScheduleSavedAt = ({ scheduleSavedAt, updatedAt }) =>
+  scheduleSavedAt ?? updatedAt;
+
+export const hasSameSchedule = (first, second) =>
+  SCHEDULE_FIELD_NAMES.every(
+    fieldName => String(first[fieldName]) === String(second[fieldName]),
+  );
+
+const getLatestDate = (...dates) => dates.filter(Boolean).sort().at(-1);
+
+/** Tells whether two records of one name could both list a dose, on or after `currentDate`. */
+export const areMedicationsOverlapping = (first, second, currentDate) => {
+  const startDate = getLatestDate(
+    currentDate,
+    first.startDate,
+    second.startDate,
+  );
+  const hasEnded = ({ endDate }) => endDate !== null && endDate < startDate;
+  if (
+    normalizeName(first.name) !== normalizeName(second.name) ||
+    hasEnded(first) ||
+    hasEnded(second)
+  ) {
+    return false;
+  }
+  if (hasScheduledDates(first) && hasScheduledDates(second)) {
+    return (
+      first.times.some(time => second.times.includes(time)) &&
+      createRange(OVERLAP_DAY_COUNT)
+        .map(dayCount => addLocalDays(startDate, dayCount))
+        .some(date => isScheduledOn(first, date) && isScheduledOn(second, date))
+    );
+  }
+  // An as-needed record beside a scheduled one is an ordinary prescription.
+  return (
+    first.frequency === second.frequency ||
+    first.frequency === null ||
+    second.frequency === null
+  );
+};
+
+/** Counts the current medications that no dose list can show. */
+export const countUnscheduledMedications = (medications, currentDateTime) =>
+  medications.filter(
+    medication =>
+      medication.frequency === null &&
+      !isFinishedMedication(medication, currentDateTime),
+  ).length;
+
+/**
+ * Returns the default schedule of a dose that replaces `medication`. It starts
+ * tomorrow, or on the next date of a schedule that counts from its start, so
+ * that a patch or an injection is not listed again on the day after the last.
+ */
+export const createReplacementSchedule = (medication, currentDate) => {
+  const { frequency, weekdays, intervalDays, times, endDate } = medication;
+  const earliestDate = addLocalDays(
+    getLatestDate(currentDate, medication.startDate),
+    1,
+  );
+  const [startDate] = isFieldRequired(frequency, 'startDate')
+    ? listNextDates({ ...medication, endDate: null }, earliestDate, 1)
+    : [earliestDate];
+  return {
+    frequency,
+    weekdays,
+    intervalDays,
+    times,
+    startDate,
+    endDate: endDate && endDate >= startDate ? endDate : null,
+  };
+};

@@ -1,24 +1,18 @@
-import { deleteDoseTick, insertDoseTick } from '../database/doseTicks';
-import { findRecord } from '../database/records';
-import { getLocalDate, getTimestamp } from '../utils/dates';
+import { listTicksByDoseDate } from '../database/doseTicks';
+import { deleteRow, insertRow } from '../database/rows';
+import { getDoseKey } from '../domain/doses/ticks';
 import { commitWrite } from './commitWrite';
 
-export const setDoseTick = ({ medicationId, doseTime }, isTicked) =>
+/** Stores `tick`, a value of `createTick`, unless its dose already has one. */
+export const addDoseTick = tick =>
   commitWrite(async transaction => {
-    const { name, dose } = await findRecord(transaction, {
-      table: 'medications',
-      id: medicationId,
+    const storedTicks = await listTicksByDoseDate(transaction, {
+      date: tick.date,
     });
-    const tick = {
-      medicationId,
-      name,
-      dose,
-      doseTime,
-      date: getLocalDate(),
-      tickedAt: getTimestamp(),
-    };
-    await deleteDoseTick(transaction, tick);
-    if (isTicked) {
-      await insertDoseTick(transaction, tick);
+    if (!storedTicks.map(getDoseKey).includes(getDoseKey(tick))) {
+      await insertRow(transaction, 'doseTicks', tick);
     }
   });
+
+export const removeDoseTick = id =>
+  commitWrite(transaction => deleteRow(transaction, 'doseTicks', id));

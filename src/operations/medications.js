@@ -1,25 +1,71 @@
-import { listDoseTicks, moveDoseTick } from '../database/doseTicks';
+import { listLatestSlotTicks } from '../database/doseTicks';
 import { findRecord, saveRecordRow } from '../database/records';
-import { reassignDoseTicks } from '../domain/doses';
-import { getLocalDate } from '../utils/dates';
+import { updateRow } from '../database/rows';
+import { LATE_DOSE_DAY_COUNT } from '../domain/doses/history';
+import { moveSlot } from '../domain/doses/slots';
+import { getScheduleSavedAt, hasSameSchedule } from '../domain/medications';
+import { addLocalDays, getLocalDate, getTimestamp } from '../utils/dates';
 import { commitWrite } from './commitWrite';
 
-const moveCurrentTicks = async (transaction, { id, times }) => {
-  const storedMedication = await findRecord(transaction, {
-    table: 'medications',
-    id,
+const findMedication = (transaction, id) =>
+  findRecord(transaction, { table: 'medications', id });
+
+const saveMedicationRow = async (transaction, medication) => {
+  const storedMedication =
+    medication.id && (await findMedication(transaction, medication.id));
+  const scheduleSavedAt =
+    storedMedication && hasSameSchedule(storedMedication, medication)
+      ? getScheduleSavedAt(storedMedication)
+      : getTimestamp();
+  return saveRecordRow(transaction, 'medications', {
+    ...medication,
+    scheduleSavedAt,
   });
-  const allTicks = await listDoseTicks(transaction, getLocalDate());
-  const ticks = allTicks.filter(tick => tick.medicationId === id);
-  for (const tick of reassignDoseTicks(ticks, storedMedication.times, times)) {
-    await moveDoseTick(transaction, tick.id, tick.doseTime);
+};
+
+/** A tick older than every dose list stays as it is, since no row could show it. */
+const moveLatestTicks = async (transaction, medicationId, timeChanges) => {
+  const startDate = addLocalDays(getLocalDate(), -LATE_DOSE_DAY_COUNT - 1);
+  // All reads come first: one change's `time` can be another's `storedTime`.
+  const moves = [];
+  for (const { storedTime, time } of timeChanges) {
+    const ticks = await listLatestSlotTicks(transaction, {
+      medicationId,
+      doseTime: storedTime,
+      startDate,
+    });
+    moves.push(...ticks.map(tick => [tick.id, moveSlot(tick, time)]));
+  }
+  for (const [id, slot] of moves) {
+    await updateRow(transaction, 'doseTicks', id, slot);
   }
 };
 
-export const saveMedication = medication =>
+/** Never extends a medication that already ends earlier. */
+const endMedicationBefore = async (transaction, id, date) => {
+  const medication = await findMedication(transaction, id);
+  if (medication.endDate === null || medication.endDate >= date) {
+    await saveMedicationRow(transaction, {
+      ...medication,
+      endDate: addLocalDays(date, -1),
+    });
+  }
+};
+
+/**
+ * Saves a medication and resolves its id. Each of `timeChanges` is a
+ * `{ storedTime, time }` whose latest tick follows it. The medication with
+ * `replacedId` ends the day before this one starts.
+ */
+export const saveMedication = ({
+  timeChanges = [],
+  replacedId = null,
+  ...medication
+}) =>
   commitWrite(async transaction => {
-    if (medication.id) {
-      await moveCurrentTicks(transaction, medication);
+    await moveLatestTicks(transaction, medication.id, timeChanges);
+    if (replacedId) {
+      await endMedicationBefore(transaction, replacedId, medication.startDate);
     }
-    return saveRecordRow(transaction, 'medications', medication);
+    return saveMedicationRow(transaction, medication);
   });

@@ -1,6 +1,32 @@
-import Screen from '../../components/Screen';
+import { useState } from 'react';
+import ChoiceGroup from '../../components/ChoiceGroup';
 import ScreenHeader from '../../components/ScreenHeader';
+import LateDoseList from './components/LateDoseList';
+import TickList from './components/TickList';
 
-const DoseHistory = () => <Screen header={<ScreenHeader title="History" />} />;
+const SECTION_OPTIONS = [
+  { value: 'ticks', label: 'Checked off' },
+  { value: 'lateDoses', label: 'Not checked' },
+];
+
+const DoseHistory = () => {
+  const [section, setSection] = useState('ticks');
+  const SectionList = section === 'ticks' ? TickList : LateDoseList;
+
+  return (
+    <SectionList
+      header={<ScreenHeader title="History" />}
+      listHeader={
+        <ChoiceGroup
+          label="Doses to show"
+          options={SECTION_OPTIONS}
+          value={section}
+          minColumnWidth={130}
+          onChange={setSection}
+        />
+      }
+    />
+  );
+};
 
 export default DoseHistory;

@@ -1,44 +1,88 @@
+import { faPills } from '@fortawesome/free-solid-svg-icons/faPills';
+import AppText from '../../../components/AppText';
 import RowGroup from '../../../components/RowGroup';
-import SectionHeader from '../../../components/SectionHeader';
-import { useCurrentDateTime } from '../../../context/ClockContext';
-import { isDoseEarly, listDailyDoses } from '../../../domain/doses';
-import { setDoseTick } from '../../../operations/doseTicks';
-import { getTimePart } from '../../../utils/dates';
-import { formatTime } from '../../../utils/times';
-import TickRow from '../components/TickRow';
+import { listAsNeededRows } from '../../../domain/doses/asNeeded';
+import {
+  getAsNeededConfirmation,
+  getTickConfirmation,
+} from '../../../domain/doses/confirmations';
+import { listDoseGroups } from '../../../domain/doses/doseGroups';
+import { findNextDoseDateTime } from '../../../domain/doses/nextDose';
+import { countUnscheduledMedications } from '../../../domain/medications';
+import { useClock } from '../../../hooks/useClock';
+import { useDoseTicks } from '../../../hooks/useDoseTicks';
+import AsNeededRow from './AsNeededRow';
+import DoseGroup from './DoseGroup';
+import DoseRow from './DoseRow';
+import DoseSectionFrame from './DoseSectionFrame';
+import GroupHeader from './GroupHeader';
+import { formatNextDose, isAfterMidnight } from './labels';
+import UnscheduledNotice from './UnscheduledNotice';
 
-const DoseSection = ({ doseRecords: { medications, ticks } }) => {
-  const currentTime = getTimePart(useCurrentDateTime());
-  const doses = listDailyDoses(medications, ticks);
+const DoseSection = ({ doseRecords: { medications, ticks: storedTicks } }) => {
+  const clock = useClock();
+  const { ticks, dialog, toggleRow } = useDoseTicks(storedTicks);
+  const groups = listDoseGroups(medications, ticks, clock);
+  const asNeeded = listAsNeededRows(medications, ticks, clock);
+  const hasAsNeeded = asNeeded.rows.length + asNeeded.tickRows.length > 0;
+  const unscheduledCount = countUnscheduledMedications(
+    medications,
+    clock.dateTime,
+  );
+  const nextDoseDateTime =
+    isAfterMidnight(clock.dateTime) &&
+    findNextDoseDateTime(medications, ticks, clock);
 
-  const renderDose = ({ medicationId, name, dose, doseTime, tickedAt }) => {
-    const earlyQuestion = isDoseEarly(doseTime, currentTime) && {
-      title: 'Did you take this already?',
-      message: `This ${name} is for later today, at ${formatTime(doseTime)}. It is not yesterday's dose.`,
-      cancelLabel: 'Not yet',
-      confirmLabel: 'Yes, I took it',
-    };
-    return (
-      <TickRow
-        key={`${medicationId} ${doseTime}`}
-        title={`${formatTime(doseTime)}, ${name}`}
-        detail={dose}
-        tickedAt={tickedAt}
-        isMedication
-        tickQuestion={earlyQuestion}
-        tickOperation={setDoseTick}
-        target={{ medicationId, doseTime }}
-      />
-    );
-  };
+  const handlePressRow = row => toggleRow(row, getTickConfirmation);
+
+  const handlePressAsNeeded = row => toggleRow(row, getAsNeededConfirmation);
 
   return (
-    doses.length > 0 && (
-      <>
-        <SectionHeader title="Today's medications" />
-        <RowGroup>{doses.map(renderDose)}</RowGroup>
-      </>
-    )
+    <>
+      {(groups.length > 0 || hasAsNeeded || unscheduledCount > 0) && (
+        <DoseSectionFrame clock={clock}>
+          {groups.map(group => (
+            <DoseGroup
+              key={group.dateTime}
+              group={group}
+              clock={clock}
+              isLast={group === groups.at(-1)}
+              onPressRow={handlePressRow}
+            />
+          ))}
+          {nextDoseDateTime && (
+            <AppText color="foreground-muted" className="text-center">
+              {formatNextDose(nextDoseDateTime, clock)}
+            </AppText>
+          )}
+          {hasAsNeeded && (
+            <RowGroup>
+              <GroupHeader icon={faPills} title="As needed" />
+              {asNeeded.rows.map(row => (
+                <AsNeededRow
+                  key={row.medicationId}
+                  row={row}
+                  clock={clock}
+                  onPress={handlePressAsNeeded}
+                />
+              ))}
+              {asNeeded.tickRows.map(row => (
+                <DoseRow
+                  key={row.key}
+                  row={row}
+                  clock={clock}
+                  onPress={handlePressRow}
+                />
+              ))}
+            </RowGroup>
+          )}
+          {unscheduledCount > 0 && (
+            <UnscheduledNotice medicationCount={unscheduledCount} />
+          )}
+        </DoseSectionFrame>
+      )}
+      {dialog}
+    </>
   );
 };
 

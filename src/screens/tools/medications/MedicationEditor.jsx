@@ -1,22 +1,45 @@
+import PhotoField from '../../../components/form/PhotoField';
 import RecordEditor from '../../../components/form/RecordEditor';
 import TextField from '../../../components/form/TextField';
 import { saveMedication } from '../../../operations/medications';
-import TimesField from './TimesField';
+import DifferentDoseButton from './DifferentDoseButton';
+import { findOverlapWarnings } from './findOverlapWarnings';
+import {
+  getMedicationFormValues,
+  MEDICATION_FORM_FIELDS,
+} from './medicationForm';
+import ReplacementField from './ReplacementField';
+import ScheduleFields from './ScheduleFields';
 
-const MedicationEditor = () => (
-  <RecordEditor table="medications" saveOperation={saveMedication}>
-    <TextField name="name" label="Name" autoCorrect={false} />
-    <TextField
-      name="dose"
-      label="Dose"
-      isOptional
-      autoCapitalize="none"
-      autoCorrect={false}
-    />
-    <TimesField />
+const MedicationEditor = ({ route }) => {
+  const otherDose = route.params?.initialValues?.otherDose;
 
-    <TextField name="notes" label="Notes" isOptional multiline />
-  </RecordEditor>
-);
+  return (
+    <RecordEditor
+      table="medications"
+      title={otherDose && 'A different dose'}
+      formFields={MEDICATION_FORM_FIELDS}
+      getFormValues={getMedicationFormValues}
+      findSaveWarnings={findOverlapWarnings}
+      saveOperation={saveMedication}
+      deleteMessage="What you checked off stays in History."
+    >
+      <TextField name="name" label="Name" autoCorrect={false} />
+      <TextField
+        name="dose"
+        label="Dose"
+        hint="Such as 500 mg or 2 tablets"
+        isOptional
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      {otherDose && <ReplacementField otherDose={otherDose} />}
+      <ScheduleFields />
+      <TextField name="notes" label="Notes" isOptional multiline />
+      <PhotoField hint="The pill or its box" />
+      <DifferentDoseButton />
+    </RecordEditor>
+  );
+};
 
 export default MedicationEditor;

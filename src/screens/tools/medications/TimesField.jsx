@@ -1,71 +1,83 @@
 import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { useState } from 'react';
-import { View } from 'react-native';
 import Button from '../../../components/Button';
 import FieldFrame from '../../../components/form/FieldFrame';
+import { useEditor } from '../../../components/form/useEditor';
 import { useFormField } from '../../../components/form/useFormField';
-import PickerButton from '../../../components/pickers/PickerButton';
 import TimePicker from '../../../components/pickers/TimePicker';
 import { formatTime } from '../../../utils/times';
+import { setRowTime } from './medicationForm';
+import RemovableValue from './RemovableValue';
+import UsualTimes, { USUAL_TIMES } from './UsualTimes';
 
-const SUGGESTED_TIMES = ['08:00', '18:00', '12:00', '21:00'];
+const formatRow = ({ time, storedTime }) =>
+  storedTime === null || storedTime === time
+    ? formatTime(time)
+    : `${formatTime(time)}\n(was ${formatTime(storedTime)})`;
 
+/**
+ * A medication without stored times offers the usual ones as checkboxes. Every
+ * other time has a row, so that changing it differs from removing and adding.
+ */
 const TimesField = () => {
-  const { value: times, setValue: setTimes, error } = useFormField('times');
-  // While the picker is open: `{ initialTime }`, plus `replacedTime` for an edit.
-  const [picker, setPicker] = useState(null);
+  const { storedRecord } = useEditor();
+  const { value: rows, setValue: setRows, error } = useFormField('times');
+  // The row that the picker changes, or a new one that it adds.
+  const [pickerRow, setPickerRow] = useState(null);
+  const hasUsualTimes = !storedRecord?.times.length;
+  const times = rows.map(row => row.time);
+  const listedRows = rows.filter(
+    row => !(hasUsualTimes && USUAL_TIMES.includes(row.time)),
+  );
 
-  const excludeTime = excludedTime =>
-    times.filter(time => time !== excludedTime);
+  const removeRow = removedRow =>
+    setRows(rows.filter(row => row !== removedRow));
+
+  const handleToggle = time =>
+    times.includes(time)
+      ? removeRow(rows[times.indexOf(time)])
+      : setRows(setRowTime(rows, { storedTime: null }, time));
 
   const handleAdd = () =>
-    setPicker({
-      initialTime:
-        SUGGESTED_TIMES.find(time => !times.includes(time)) ??
-        SUGGESTED_TIMES[0],
+    setPickerRow({
+      time: USUAL_TIMES.find(time => !times.includes(time)) ?? USUAL_TIMES[0],
+      storedTime: null,
     });
 
   const handleConfirm = time => {
-    setTimes([...new Set([...excludeTime(picker.replacedTime), time])].sort());
-    setPicker(null);
+    setRows(setRowTime(rows, pickerRow, time));
+    setPickerRow(null);
   };
 
   return (
-    <FieldFrame name="times" label="Times" isOptional error={error}>
-      {times.map(time => (
-        <View
-          key={time}
-          className="flex-row flex-wrap items-center justify-end gap-1"
-        >
-          <PickerButton
-            label={`Change ${formatTime(time)}`}
-            text={formatTime(time)}
-            icon={faClock}
-            className="grow"
-            onPress={() => setPicker({ initialTime: time, replacedTime: time })}
-          />
-          <Button
-            label="Remove"
-            accessibilityLabel={`Remove ${formatTime(time)}`}
-            variant="link"
-            isSmall
-            onPress={() => setTimes(excludeTime(time))}
-          />
-        </View>
+    <FieldFrame name="times" label="Times" error={error}>
+      {hasUsualTimes && (
+        <UsualTimes selectedTimes={times} onToggle={handleToggle} />
+      )}
+      {listedRows.map(row => (
+        <RemovableValue
+          key={`${row.time} ${row.storedTime}`}
+          label={`Change ${formatRow(row)}`}
+          text={formatRow(row)}
+          icon={faClock}
+          removeLabel={`Remove ${formatRow(row)}`}
+          onPress={() => setPickerRow(row)}
+          onRemove={() => removeRow(row)}
+        />
       ))}
       <Button
-        label="Add a time"
+        label="Add another time"
         icon={faPlus}
         variant="tinted"
         isSmall
         onPress={handleAdd}
       />
-      {picker && (
+      {pickerRow && (
         <TimePicker
-          initialTime={picker.initialTime}
+          initialTime={pickerRow.time}
           onConfirm={handleConfirm}
-          onCancel={() => setPicker(null)}
+          onCancel={() => setPickerRow(null)}
         />
       )}
     </FieldFrame>

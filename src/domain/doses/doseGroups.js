@@ -1,0 +1,81 @@
+import { addLocalDays, countMinutesBetween } from '../../utils/dates';
+import { groupBySortedKey } from '../../utils/groups';
+import { normalizeName } from '../../utils/text';
+import { getListDate } from '../schedule';
+import { listDoseRows } from './doseRows';
+import { getSlotDateTime } from './slots';
+import { isUnderHoursOld, listMedicationTicks } from './ticks';
+
+const NOW_LEAD_MIN = 60;
+const NOW_LAG_MIN = 120;
+const LATEST_TICK_HOUR_COUNT = 8;
+
+const getOpenStatus = (slotDateTime, clock) => {
+  const elapsedMin = countMinutesBetween(slotDateTime, clock.dateTime);
+  if (elapsedMin < -NOW_LEAD_MIN) {
+    return 'upcoming';
+  }
+  return elapsedMin <= NOW_LAG_MIN ? 'now' : 'past';
+};
+
+/** Around 4 AM a row of the adjacent list can be current. A tick does not remove it. */
+const listCurrentRows = (medications, ticks, clock) => {
+  const listDate = getListDate(clock.dateTime);
+  return [-1, 0, 1].flatMap(dayOffset =>
+    listDoseRows(medications, ticks, addLocalDays(listDate, dayOffset)).filter(
+      row =>
+        dayOffset === 0 || getOpenStatus(getSlotDateTime(row), clock) === 'now',
+    ),
+  );
+};
+
+/**
+ * Adds `latestTick` to the first open row of each name, and to the open rows
+ * that say "Now", which the user reads even if an earlier row is still open.
+ */
+const addLatestTicks = (groups, ticks, clock) => {
+  const openNames = new Set();
+
+  const findLatestTick = ({ medication, tick }, status) => {
+    if (tick) {
+      return null;
+    }
+    const name = normalizeName(medication.name);
+    if (openNames.has(name) && status !== 'now') {
+      return null;
+    }
+    openNames.add(name);
+    const [latestTick] = listMedicationTicks(ticks, medication);
+    const isRelevant =
+      latestTick &&
+      (medication.frequency !== 'daily' ||
+        isUnderHoursOld(latestTick.tickedAt, LATEST_TICK_HOUR_COUNT, clock));
+    return isRelevant ? latestTick : null;
+  };
+
+  return groups.map(group => ({
+    ...group,
+    rows: group.rows.map(row => ({
+      ...row,
+      latestTick: findLatestTick(row, group.status),
+    })),
+  }));
+};
+
+/**
+ * Returns the current list as `{ dateTime, status, rows }` groups in time order.
+ * `status` is 'finished', or with an open row 'upcoming', 'now' or 'past'.
+ */
+export const listDoseGroups = (medications, ticks, clock) => {
+  const groups = groupBySortedKey(
+    listCurrentRows(medications, ticks, clock),
+    getSlotDateTime,
+  ).map(([dateTime, rows]) => ({
+    dateTime,
+    status: rows.every(row => row.tick)
+      ? 'finished'
+      : getOpenStatus(dateTime, clock),
+    rows,
+  }));
+  return addLatestTicks(groups, ticks, clock);
+};

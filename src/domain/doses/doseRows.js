@@ -1,0 +1,84 @@
+// A row is a slot with `{ key, name, dose, medication, tick }`. `tick` is `null`
+// in an open row, and `medication` is `null` after its deletion.
+import { normalizeName } from '../../utils/text';
+import {
+  getSlotDateTime,
+  getSlotKey,
+  getSlotListDate,
+  listSlots,
+} from './slots';
+import { isAsNeededTick, sortNewestFirst } from './ticks';
+
+const createOpenRow = (slot, medication) => ({
+  ...slot,
+  key: getSlotKey(slot),
+  name: medication.name,
+  dose: medication.dose,
+  medication,
+  tick: null,
+});
+
+/** Returns the row of a tick that fills no scheduled slot. */
+export const createTickRow = (tick, medications) => ({
+  medicationId: tick.medicationId,
+  date: tick.date,
+  doseTime: tick.doseTime,
+  key: tick.id ?? tick.tickedAt,
+  name: tick.name,
+  dose: tick.dose,
+  medication: medications.find(({ id }) => id === tick.medicationId) ?? null,
+  tick,
+});
+
+const isSameTime = (tick, row) =>
+  tick.doseTime === row.doseTime && tick.date === row.date;
+
+const isSameSlot = (tick, row) =>
+  tick.medicationId === row.medicationId && isSameTime(tick, row);
+
+const isSameDose = (tick, row) =>
+  isSameTime(tick, row) &&
+  normalizeName(tick.name) === normalizeName(row.name) &&
+  normalizeName(tick.dose) === normalizeName(row.dose);
+
+/**
+ * Returns the rows of the list of `listDate`: one for each slot, and one for
+ * each other tick of that list. Every tick is in exactly one row.
+ */
+export const listDoseRows = (medications, ticks, listDate) => {
+  const openRows = medications.flatMap(medication =>
+    listSlots(medication, listDate).map(slot =>
+      createOpenRow(slot, medication),
+    ),
+  );
+  const unassignedTicks = sortNewestFirst(
+    ticks.filter(
+      tick => !isAsNeededTick(tick) && getSlotListDate(tick) === listDate,
+    ),
+  ).reverse();
+
+  const assignTick = (row, isMatch) => {
+    const index = row.tick
+      ? -1
+      : unassignedTicks.findIndex(tick => isMatch(tick, row));
+    if (index === -1) {
+      return row;
+    }
+    const [tick] = unassignedTicks.splice(index, 1);
+    return { ...row, name: tick.name, dose: tick.dose, tick };
+  };
+
+  // A medication that is deleted and added again has a new id. Its dose must
+  // not be open beside the tick of the same name, amount and time.
+  const isReplacedSlot = (tick, row) =>
+    isSameDose(tick, row) &&
+    !openRows.some(openRow => isSameSlot(tick, openRow));
+
+  const scheduledRows = openRows
+    .map(row => assignTick(row, isSameSlot))
+    .map(row => assignTick(row, isReplacedSlot));
+  return [
+    ...scheduledRows,
+    ...unassignedTicks.map(tick => createTickRow(tick, medications)),
+  ];
+};

@@ -1,0 +1,39 @@
+import { View } from 'react-native';
+import Button from '../../../components/Button';
+import NotePreview from '../../../components/NotePreview';
+import Photo from '../../../components/Photo';
+import RowText from '../../../components/RowText';
+import { useAppearance } from '../../../context/AppearanceContext';
+import { formatAsNeededSummary } from '../../../domain/doses/tickText';
+import { formatMedicationName } from '../../../domain/medications';
+import { createPreview } from '../../../utils/text';
+
+const AsNeededRow = ({ row, clock, onPress }) => {
+  const { isStacked } = useAppearance();
+  const { notes, photoUri } = row.medication;
+  const title = formatMedicationName(row);
+
+  return (
+    <View className="gap-2.5 px-4 pb-4 pt-3">
+      <View className={`gap-3 ${isStacked ? '' : 'flex-row items-center'}`}>
+        <RowText
+          title={title}
+          detail={formatAsNeededSummary(row, clock)}
+          className={isStacked ? '' : 'flex-1'}
+        >
+          <NotePreview text={createPreview(notes)} />
+        </RowText>
+        {photoUri && <Photo photoUri={photoUri} size={isStacked ? 96 : 52} />}
+      </View>
+      <Button
+        label="I took this now"
+        accessibilityLabel={`I took this now: ${title}`}
+        variant="tinted"
+        isSmall
+        onPress={() => onPress(row)}
+      />
+    </View>
+  );
+};
+
+export default AsNeededRow;

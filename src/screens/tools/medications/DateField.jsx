@@ -1,0 +1,56 @@
+import { faCalendarDay } from '@fortawesome/free-solid-svg-icons/faCalendarDay';
+import { useState } from 'react';
+import FieldFrame from '../../../components/form/FieldFrame';
+import { useFormField } from '../../../components/form/useFormField';
+import DatePicker from '../../../components/pickers/DatePicker';
+import { useCurrentDate } from '../../../context/ClockContext';
+import { formatFullDate, formatMonthDay } from '../../../utils/dates';
+import RemovableValue from './RemovableValue';
+
+/** While it has no date, its picker opens on today or on a later `defaultDate`. */
+const DateField = ({ name, label, hint, defaultDate, isOptional }) => {
+  const currentDate = useCurrentDate();
+  const { value: date, setValue: setDate, error } = useFormField(name);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  // "Remove" leaves no room for the weekday.
+  const formatDate = isOptional ? formatMonthDay : formatFullDate;
+  const text = date ? formatDate(date, currentDate) : 'Choose a day';
+
+  const handleConfirm = nextDate => {
+    setDate(nextDate);
+    setIsPickerOpen(false);
+  };
+
+  return (
+    <FieldFrame
+      name={name}
+      label={label}
+      hint={hint}
+      isOptional={isOptional}
+      error={error}
+    >
+      <RemovableValue
+        label={`${label}: ${text}`}
+        text={text}
+        icon={faCalendarDay}
+        removeLabel={date && isOptional && `Remove the ${label.toLowerCase()}`}
+        onPress={() => setIsPickerOpen(true)}
+        onRemove={() => setDate(null)}
+      />
+      {isPickerOpen && (
+        <DatePicker
+          initialDate={
+            date ??
+            (defaultDate && defaultDate > currentDate
+              ? defaultDate
+              : currentDate)
+          }
+          onConfirm={handleConfirm}
+          onCancel={() => setIsPickerOpen(false)}
+        />
+      )}
+    </FieldFrame>
+  );
+};
+
+export default DateField;

@@ -1,0 +1,33 @@
+import ChoiceGroup from '../../../components/ChoiceGroup';
+import FieldFrame from '../../../components/form/FieldFrame';
+import { useFormField } from '../../../components/form/useFormField';
+
+const LABEL = 'How often?';
+
+const OPTIONS = [
+  { value: 'daily', label: 'Every day' },
+  { value: 'weekly', label: 'Certain days' },
+  { value: 'interval', label: 'Every few days' },
+  { value: 'monthly', label: 'Once a month' },
+  { value: 'asNeeded', label: 'As needed' },
+];
+
+/** A press on the chosen option clears it, because a schedule is optional. */
+const FrequencyField = () => {
+  const { value, setValue, error } = useFormField('frequency');
+
+  return (
+    <FieldFrame name="frequency" label={LABEL} error={error}>
+      <ChoiceGroup
+        label={LABEL}
+        options={OPTIONS}
+        value={value}
+        columnCount={2}
+        minColumnWidth={130}
+        onChange={frequency => setValue(frequency === value ? null : frequency)}
+      />
+    </FieldFrame>
+  );
+};
+
+export default FrequencyField;

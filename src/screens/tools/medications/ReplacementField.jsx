@@ -1,0 +1,61 @@
+import { useForm } from 'react-final-form';
+import ChoiceGroup from '../../../components/ChoiceGroup';
+import FieldFrame from '../../../components/form/FieldFrame';
+import { useFormField } from '../../../components/form/useFormField';
+import { useCurrentDate } from '../../../context/ClockContext';
+import { createReplacementSchedule } from '../../../domain/medications';
+import { getScheduleValues } from './medicationForm';
+
+const LABEL = 'This dose is';
+
+/** Asks whether the new record replaces `otherDose`. If so, it starts with that schedule. */
+const ReplacementField = ({ otherDose }) => {
+  const form = useForm();
+  const currentDate = useCurrentDate();
+  const {
+    value: answer,
+    setValue: setAnswer,
+    error,
+  } = useFormField('replacedId');
+  const otherAmount = otherDose.dose || 'the other dose';
+
+  const fillSchedule = () => {
+    const { frequency, times, startDate } = form.getState().values;
+    const defaults = getScheduleValues(
+      createReplacementSchedule(otherDose, currentDate),
+    );
+    const changes = {
+      ...(frequency === null && times.length === 0 ? defaults : {}),
+      startDate: startDate ?? defaults.startDate,
+    };
+    form.batch(() =>
+      Object.entries(changes).forEach(([name, value]) =>
+        form.change(name, value),
+      ),
+    );
+  };
+
+  const handleChange = nextAnswer => {
+    setAnswer(nextAnswer);
+    if (nextAnswer === 'instead') {
+      fillSchedule();
+    }
+  };
+
+  return (
+    <FieldFrame name="replacedId" label={LABEL} error={error}>
+      <ChoiceGroup
+        label={LABEL}
+        options={[
+          { value: 'instead', label: `Instead of ${otherAmount}` },
+          { value: 'asWell', label: `As well as ${otherAmount}` },
+        ]}
+        value={answer}
+        minColumnWidth={280}
+        onChange={handleChange}
+      />
+    </FieldFrame>
+  );
+};
+
+export default ReplacementField;

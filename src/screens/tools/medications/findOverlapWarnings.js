@@ -1,0 +1,32 @@
+import { listMedications } from '../../../database/medications';
+import {
+  areMedicationsOverlapping,
+  formatMedicationName,
+} from '../../../domain/medications';
+import { formatSchedule } from '../../../domain/schedule';
+import { getLocalDate } from '../../../utils/dates';
+
+/** Resolves a warning for each medication that `record` overlaps and `storedRecord` did not. */
+export const findOverlapWarnings = async (
+  transaction,
+  { record, storedRecord },
+) => {
+  const currentDate = getLocalDate();
+  const medications = await listMedications(transaction);
+  return medications
+    .filter(
+      other =>
+        other.id !== record.id &&
+        other.id !== record.replacedId &&
+        areMedicationsOverlapping(record, other, currentDate) &&
+        !(
+          storedRecord &&
+          areMedicationsOverlapping(storedRecord, other, currentDate)
+        ),
+    )
+    .map(other => ({
+      title: `You already have ${formatMedicationName(other)}`,
+      message: `${formatSchedule(other, currentDate)}. If you save this one too, both will be listed.`,
+      confirmLabel: 'Save anyway',
+    }));
+};

@@ -1,0 +1,27 @@
+import { listNextDates } from '../../../domain/schedule';
+import {
+  countDaysBetween,
+  formatFullDate,
+  formatLocalDate,
+} from '../../../utils/dates';
+
+const formatDay = (date, currentDate) => {
+  const dayCount = countDaysBetween(currentDate, date);
+  if (dayCount >= 7) {
+    return formatFullDate(date, currentDate);
+  }
+  return ['today', 'tomorrow'][dayCount] ?? formatLocalDate(date, 'EEEE');
+};
+
+/** Returns "Next: today, then Monday". */
+export const formatNextDates = (schedule, currentDate) => {
+  const [firstDay, secondDay] = listNextDates(schedule, currentDate, 2).map(
+    date => formatDay(date, currentDate),
+  );
+  if (!firstDay) {
+    return 'No days are left';
+  }
+  return secondDay
+    ? `Next: ${firstDay}, then ${secondDay}`
+    : `Only ${firstDay}`;
+};
