@@ -1,12 +1,7 @@
 // A row is a slot with `{ key, name, dose, medication, tick }`. `tick` is `null`
 // in an open row, and `medication` is `null` after its deletion.
 import { normalizeName } from '../../utils/text';
-import {
-  getSlotDateTime,
-  getSlotKey,
-  getSlotListDate,
-  listSlots,
-} from './slots';
+import { getSlotKey, getSlotListDate, listSlots } from './slots';
 import { isAsNeededTick, sortNewestFirst } from './ticks';
 
 const createOpenRow = (slot, medication) => ({

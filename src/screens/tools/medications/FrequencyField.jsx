@@ -12,7 +12,6 @@ const OPTIONS = [
   { value: 'asNeeded', label: 'As needed' },
 ];
 
-/** A press on the chosen option clears it, because a schedule is optional. */
 const FrequencyField = () => {
   const { value, setValue, error } = useFormField('frequency');
 
@@ -24,7 +23,7 @@ const FrequencyField = () => {
         value={value}
         columnCount={2}
         minColumnWidth={130}
-        onChange={frequency => setValue(frequency === value ? null : frequency)}
+        onChange={setValue}
       />
     </FieldFrame>
   );

@@ -1,4 +1,5 @@
-import { useFormState } from 'react-final-form';
+import { useForm, useFormState } from 'react-final-form';
+import Button from '../../../components/Button';
 import TextField from '../../../components/form/TextField';
 import DateField from './DateField';
 import FrequencyField from './FrequencyField';
@@ -9,8 +10,14 @@ import WeekdaysField from './WeekdaysField';
 
 /** "How often?" and the fields that its answer needs. */
 const ScheduleFields = () => {
+  const form = useForm();
   const { values } = useFormState({ subscription: { values: true } });
   const { frequency } = values;
+
+  const handleClear = () => {
+    form.change('frequency', null);
+    form.change('times', []);
+  };
 
   return (
     <>
@@ -41,6 +48,14 @@ const ScheduleFields = () => {
         isOptional
       />
       <NextDates values={values} />
+      {frequency && (
+        <Button
+          label="Clear the days and times"
+          variant="link"
+          isSmall
+          onPress={handleClear}
+        />
+      )}
     </>
   );
 };
