@@ -8,7 +8,7 @@ module.exports = [
       await app.checkState('length dialog', 'How long this time?');
       await app.pressButton('Cancel');
       await app.pressButton('Start daily session');
-      await app.checkState('instructions', 'Skip this game');
+      await app.checkState('instructions', /^Skip$/);
       await app.updateDevice({ failingCalls: ['database.write'] });
       await playGame(app);
       await app.checkState('failed save', "Couldn't save this game");
@@ -18,7 +18,9 @@ module.exports = [
       await app.updateDevice({ failingCalls: [] });
       await app.pressButton('Try again');
       await app.checkState('result', /^Next$/);
-      await app.pressButton('Stop');
+      await app.pressButton('Next');
+      await app.pressButton('Skip this game');
+      await app.pressButton('Skip this game');
       await app.checkState('summary', "That's today's session");
       await app.pressButton('Back to Today');
       await app.checkState('done for today', 'Done for today');

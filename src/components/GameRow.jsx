@@ -1,20 +1,14 @@
 import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
-import { useNavigation } from '@react-navigation/native';
-import { ROUTES } from '../constants/routes';
 import { GAMES } from '../games/registry';
+import { useOpenGame } from '../hooks/useOpenGame';
 import GameTile from './GameTile';
 import Icon from './Icon';
 import ListRow from './ListRow';
 
 /** Opens a game. A locked game opens the tool that unlocks it instead. */
 const GameRow = ({ gameId, detail, isLocked, isLarge = false }) => {
-  const navigation = useNavigation();
+  const openGame = useOpenGame(gameId, isLocked);
   const { name, unlock } = GAMES[gameId];
-
-  const handlePress = () =>
-    isLocked
-      ? navigation.navigate(unlock.route)
-      : navigation.navigate(ROUTES.SINGLE_GAME, { gameId });
 
   return (
     <ListRow
@@ -27,7 +21,7 @@ const GameRow = ({ gameId, detail, isLocked, isLarge = false }) => {
         ) : undefined
       }
       isLarge={isLarge}
-      onPress={handlePress}
+      onPress={openGame}
     />
   );
 };

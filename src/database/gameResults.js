@@ -1,5 +1,5 @@
 import { GAME_IDS } from '../constants/games';
-import { insertRow, selectRows } from './rows';
+import { insertRow, selectRow, selectRows } from './rows';
 
 export const insertGameResult = (transaction, result) =>
   insertRow(transaction, 'gameResults', result);
@@ -14,6 +14,22 @@ export const listPlayedDates = async transaction => {
      FROM (SELECT DISTINCT playedDate FROM gameResults WHERE skipped = 0)`,
   );
   return JSON.parse(dates);
+};
+
+export const isPlayedDate = async (transaction, date) =>
+  (await selectRow(
+    transaction,
+    'SELECT id FROM gameResults WHERE skipped = 0 AND playedDate = ? LIMIT 1',
+    [date],
+  )) !== null;
+
+/** Resolves the game's largest `longestSpan`, or `null` without one. */
+export const findBestSpan = async (transaction, gameId) => {
+  const [{ bestSpan }] = await transaction.execute(
+    'SELECT max(longestSpan) AS bestSpan FROM gameResults WHERE gameId = ?',
+    [gameId],
+  );
+  return bestSpan;
 };
 
 /**

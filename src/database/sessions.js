@@ -9,8 +9,11 @@ export const incrementGamesCompleted = (transaction, id) =>
     [id],
   );
 
-export const closeSession = (transaction, id, { endedAt, completedDate }) =>
-  updateRow(transaction, 'sessions', id, { endedAt, completedDate });
+export const completeSession = (transaction, id, completedDate) =>
+  updateRow(transaction, 'sessions', id, { completedDate });
+
+export const closeSession = (transaction, id, endedAt) =>
+  updateRow(transaction, 'sessions', id, { endedAt });
 
 export const hasCompletedSession = async (transaction, { date }) =>
   (await selectRow(

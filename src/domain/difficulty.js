@@ -8,6 +8,10 @@ const DEMOTION_THRESHOLD = 0.5;
 // In floating point, the mean of 0.6, 0.7 and 0.2 is just under 0.5.
 const TOLERANCE = 1e-9;
 
+const LEVEL_CHANGES_BY_DIRECTION = { harder: 2, easier: -2 };
+
+const clampLevel = level => Math.min(Math.max(level, MIN_LEVEL), MAX_LEVEL);
+
 const calculateLevelChange = accuracies => {
   if (accuracies.length < WINDOW_LENGTH) {
     return 0;
@@ -26,8 +30,21 @@ export const applyAccuracy = (gameLevel, accuracy) => {
     -HISTORY_LENGTH,
   );
   const level = gameLevel.level + calculateLevelChange(recentAccuracies);
-  return {
-    level: Math.min(Math.max(level, MIN_LEVEL), MAX_LEVEL),
-    recentAccuracies,
-  };
+  return { level: clampLevel(level), recentAccuracies };
 };
+
+/** Returns the direction to offer after a game: 'harder', 'easier' or `null`. */
+export const findLevelOffer = (nextLevel, accuracy) => {
+  if (accuracy === 1 && nextLevel < MAX_LEVEL) {
+    return 'harder';
+  }
+  return accuracy < DEMOTION_THRESHOLD && nextLevel > MIN_LEVEL
+    ? 'easier'
+    : null;
+};
+
+/** Clears the accuracies, which would otherwise move the chosen level further. */
+export const applyLevelOffer = (level, direction) => ({
+  level: clampLevel(level + LEVEL_CHANGES_BY_DIRECTION[direction]),
+  recentAccuracies: [],
+});

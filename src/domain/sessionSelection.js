@@ -2,12 +2,12 @@ import { GAME_COUNT_BY_LENGTH_MIN, GAME_IDS } from '../constants/games';
 import { compareTimestamps } from '../utils/dates';
 
 /**
- * Returns the ids of the least recently offered unlocked games that fill
- * `lengthMin`. Each game status is `{ gameId, lastOfferedAt, isLocked }`.
+ * Returns the ids of the least recently offered available games that fill
+ * `lengthMin`. Each game status is `{ gameId, lastOfferedAt, isLocked, isPlayable }`.
  */
 export const selectSessionGames = (gameStatuses, lengthMin) =>
   gameStatuses
-    .filter(status => !status.isLocked)
+    .filter(status => !status.isLocked && status.isPlayable)
     .sort(
       (first, second) =>
         compareTimestamps(first.lastOfferedAt, second.lastOfferedAt) ||

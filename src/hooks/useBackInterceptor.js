@@ -1,18 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
-/** Calls `onBack` in place of Android's back. `navigation.pop` still leaves. */
+/** Calls `onBack` instead of Android's back. `navigation.pop` still leaves. */
 export const useBackInterceptor = onBack => {
   const navigation = useNavigation();
+  const handleBack = useEffectEvent(onBack);
 
   useEffect(
     () =>
       navigation.addListener('beforeRemove', event => {
         if (event.data.action.type === 'GO_BACK') {
           event.preventDefault();
-          onBack();
+          handleBack();
         }
       }),
-    [navigation, onBack],
+    [navigation],
   );
 };

@@ -1,45 +1,59 @@
 import { findGameLevel, saveGameLevel } from '../database/gameLevels';
-import { insertGameResult } from '../database/gameResults';
+import { insertGameResult, isPlayedDate } from '../database/gameResults';
 import { saveRecallOutcomes } from '../database/recallRecords';
-import { incrementGamesCompleted } from '../database/sessions';
-import { applyAccuracy } from '../domain/difficulty';
-import { calculateAccuracy } from '../domain/scoring';
-import { addSessionScore } from '../store/sessionSlice';
+import { completeSession, incrementGamesCompleted } from '../database/sessions';
+import { applyAccuracy, applyLevelOffer } from '../domain/difficulty';
+import { calculateAccuracy, countMarks } from '../domain/scoring';
+import { addSessionScore, selectSession } from '../store/sessionSlice';
 import { getLocalDate } from '../utils/dates';
 import { commitWrite } from './commitWrite';
 
 /**
- * Commits a completed game with its next level and its session's count.
- * `playedAt` is the completion time, so a later retry keeps the same date.
+ * Commits a completed game with its level and its session, and resolves the next
+ * level. `playedAt` is the completion time, so a later retry keeps the same date.
  */
 export const recordGameResult =
-  ({ score, recallOutcomes, ...result }) =>
-  async dispatch => {
+  ({ marks, recallOutcomes, ...result }) =>
+  async (dispatch, getState) => {
     const { gameId, sessionId, playedAt } = result;
+    const score = countMarks(marks);
     const accuracy = calculateAccuracy(score);
     const playedDate = getLocalDate(new Date(playedAt));
 
-    await dispatch(
-      commitWrite(async transaction => {
-        await insertGameResult(transaction, {
-          ...result,
-          accuracy,
-          playedDate,
-          skipped: false,
-        });
-        const gameLevel = await findGameLevel(transaction, gameId);
-        await saveGameLevel(
-          transaction,
-          gameId,
-          applyAccuracy(gameLevel, accuracy),
-        );
-        await saveRecallOutcomes(transaction, gameId, recallOutcomes, playedAt);
-        if (sessionId) {
-          await incrementGamesCompleted(transaction, sessionId);
-        }
-      }),
+    const updateSession = async transaction => {
+      await incrementGamesCompleted(transaction, sessionId);
+      if (gameId === selectSession(getState()).gameIds.at(-1)) {
+        await completeSession(transaction, sessionId, playedDate);
+      }
+    };
+
+    const writeResult = async transaction => {
+      const wasDatePlayed = await isPlayedDate(transaction, playedDate);
+      await insertGameResult(transaction, { ...result, accuracy, playedDate });
+      const gameLevel = applyAccuracy(
+        await findGameLevel(transaction, gameId),
+        accuracy,
+      );
+      await saveGameLevel(transaction, gameId, gameLevel);
+      await saveRecallOutcomes(transaction, gameId, recallOutcomes, playedAt);
+      if (sessionId) {
+        await updateSession(transaction);
+      }
+      return { nextLevel: gameLevel.level, isFirstOfDate: !wasDatePlayed };
+    };
+
+    const { nextLevel, isFirstOfDate } = await dispatch(
+      commitWrite(writeResult),
     );
     if (sessionId) {
-      dispatch(addSessionScore({ gameId, score }));
+      dispatch(addSessionScore({ gameId, score, isFirstOfDate }));
     }
+    return nextLevel;
   };
+
+/** Applies the player's own choice. `direction` is 'harder' or 'easier'. */
+export const changeGameLevel = (gameId, direction) =>
+  commitWrite(async transaction => {
+    const { level } = await findGameLevel(transaction, gameId);
+    await saveGameLevel(transaction, gameId, applyLevelOffer(level, direction));
+  });

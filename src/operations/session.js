@@ -1,11 +1,16 @@
 import { findGameLevel } from '../database/gameLevels';
 import { insertGameResult } from '../database/gameResults';
-import { closeSession, insertSession } from '../database/sessions';
+import {
+  closeSession,
+  completeSession,
+  insertSession,
+} from '../database/sessions';
 import { selectSessionGames } from '../domain/sessionSelection';
 import { loadGameStatuses } from '../queries/games';
 import {
   advanceSession,
   initializeSession,
+  selectHasSessionScore,
   selectSession,
 } from '../store/sessionSlice';
 import { getLocalDate, getTimestamp } from '../utils/dates';
@@ -31,10 +36,14 @@ export const startSession =
     dispatch(initializeSession(session));
   };
 
-/** Records the current game as skipped, which affects only session selection. */
+/**
+ * Records the current game as skipped, which affects only session selection.
+ * Skipping the last game completes a session that has a completed game.
+ */
 export const skipGame = () => async (dispatch, getState) => {
   const { id: sessionId, gameIds, gameIndex } = selectSession(getState());
   const gameId = gameIds[gameIndex];
+  const playedDate = getLocalDate();
 
   await dispatch(
     commitWrite(async transaction => {
@@ -46,21 +55,20 @@ export const skipGame = () => async (dispatch, getState) => {
         accuracy: 0,
         durationSec: 0,
         playedAt: getTimestamp(),
-        playedDate: getLocalDate(),
+        playedDate,
         skipped: true,
       });
+      if (gameId === gameIds.at(-1) && selectHasSessionScore(getState())) {
+        await completeSession(transaction, sessionId, playedDate);
+      }
     }),
   );
   dispatch(advanceSession());
 };
 
 export const endSession = () => (dispatch, getState) => {
-  const { id, scoresByGameId } = selectSession(getState());
-  const completedDate =
-    Object.keys(scoresByGameId).length > 0 ? getLocalDate() : null;
+  const { id } = selectSession(getState());
   return dispatch(
-    commitWrite(transaction =>
-      closeSession(transaction, id, { endedAt: getTimestamp(), completedDate }),
-    ),
+    commitWrite(transaction => closeSession(transaction, id, getTimestamp())),
   );
 };

@@ -1,34 +1,26 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useAppearance } from '../../context/AppearanceContext';
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
-import BoardCell from '../common/BoardCell';
-import PadFace from './PadFace';
+import PadButton from './PadButton';
 
-const RING_INSET = 10;
-
-/** A pad, within a ring while `isActive`. `size` includes the ring. */
-const ColorPad = ({ colorName, size, isActive, isInteractive, onPress }) => {
-  const opacity = useAnimatedNumber(isActive ? 1 : 0, 'tick');
-  const ringStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  const faceSize = size - 2 * RING_INSET;
+/** A pad, within a ring of light while `isLit`. The size includes the ring. */
+const ColorPad = ({ width, height, isLit, ...buttonProps }) => {
+  const { colors, isHighContrast } = useAppearance();
+  const opacity = useAnimatedNumber(isLit ? 1 : 0, 'tick');
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  const ringStyle = {
+    borderRadius: 44,
+    backgroundColor: colors.foreground,
+    boxShadow: isHighContrast ? undefined : `0 0 22px 4px ${colors.primary}`,
+  };
 
   return (
-    <BoardCell
-      label={colorName}
-      isInteractive={isInteractive}
-      onPress={() => onPress(colorName)}
-    >
-      <Animated.View style={[StyleSheet.absoluteFill, ringStyle]}>
-        <View
-          className="flex-1 border-[7px] border-foreground"
-          style={{ borderRadius: faceSize * 0.2 + RING_INSET }}
-        />
-      </Animated.View>
-      <View style={{ padding: RING_INSET }}>
-        <PadFace colorName={colorName} size={faceSize} />
-      </View>
-    </BoardCell>
+    <View className="p-2.5" style={{ width, height }}>
+      <Animated.View style={[StyleSheet.absoluteFill, ringStyle, fadeStyle]} />
+      <PadButton {...buttonProps} iconSize={Math.round(height * 0.28)} />
+    </View>
   );
 };
 

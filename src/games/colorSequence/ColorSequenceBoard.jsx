@@ -1,50 +1,52 @@
-import { View } from 'react-native';
-import AppText from '../../components/AppText';
 import BoardArea from '../common/BoardArea';
 import CellGrid from '../common/CellGrid';
 import ColorPad from './ColorPad';
 import { COLOR_NAMES } from './rules';
-import SequenceReview from './SequenceReview';
+import SequenceStrip from './SequenceStrip';
 
-const NAME_HEIGHT = 64;
+const MAX_PAD_HEIGHT_RATIO = 1.3;
 
 const ColorSequenceBoard = ({
-  turn: { sequence },
+  turn: { items },
   phase,
   stepIndex,
   answer,
   onInput,
 }) => {
-  if (phase === 'feedback') {
-    return <SequenceReview sequence={sequence} answer={answer} />;
-  }
+  const litName = { showing: items[stepIndex], answering: answer.at(-1) }[
+    phase
+  ];
 
-  const activeName = phase === 'showing' ? sequence[stepIndex] : answer.at(-1);
-
-  const renderBoard = ({ width, height }) => {
-    const padSize = Math.floor(Math.min(width, height - NAME_HEIGHT) / 2);
+  const renderPads = ({ width, height }) => {
+    const padWidth = Math.floor(width / 2);
+    const padHeight = Math.min(height / 2, padWidth * MAX_PAD_HEIGHT_RATIO);
     return (
-      <>
-        <View aria-hidden style={{ height: NAME_HEIGHT }}>
-          <AppText variant="display">{activeName}</AppText>
-        </View>
-        <CellGrid columnCount={2} cellSize={padSize} gap={0}>
-          {COLOR_NAMES.map(colorName => (
-            <ColorPad
-              key={colorName}
-              colorName={colorName}
-              size={padSize}
-              isActive={colorName === activeName}
-              isInteractive={phase === 'answering'}
-              onPress={onInput}
-            />
-          ))}
-        </CellGrid>
-      </>
+      <CellGrid columnCount={2} cellSize={padWidth} gap={0}>
+        {COLOR_NAMES.map(colorName => (
+          <ColorPad
+            key={colorName}
+            colorName={colorName}
+            width={padWidth}
+            height={Math.floor(padHeight)}
+            isLit={colorName === litName}
+            disabled={phase !== 'answering'}
+            onPress={onInput}
+          />
+        ))}
+      </CellGrid>
     );
   };
 
-  return <BoardArea minHeight={280}>{renderBoard}</BoardArea>;
+  return (
+    <>
+      <SequenceStrip
+        sequence={items}
+        answer={answer}
+        isRevealed={phase === 'feedback'}
+      />
+      <BoardArea minHeight={210}>{renderPads}</BoardArea>
+    </>
+  );
 };
 
 export default ColorSequenceBoard;

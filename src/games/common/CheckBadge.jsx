@@ -1,17 +1,12 @@
-import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
-import { View } from 'react-native';
-import FadeIn from '../../components/FadeIn';
-import Icon from '../../components/Icon';
+import { memo } from 'react';
+import CheckMark from './CheckMark';
 
 /** Marks the top right corner of its parent. `isOnEdge` keeps it clear of text. */
 const CheckBadge = ({ isOnEdge = false }) => (
-  <View
-    className={`absolute ${isOnEdge ? '-right-1 -top-2' : 'right-1 top-1'}`}
-  >
-    <FadeIn className="h-6 w-6 items-center justify-center rounded-full border border-surface bg-primary">
-      <Icon icon={faCheck} color="on-primary" size={14} />
-    </FadeIn>
-  </View>
+  <CheckMark
+    size={28}
+    className={`absolute border-2 border-piece ${isOnEdge ? '-right-1 -top-2' : 'right-1 top-1'}`}
+  />
 );
 
-export default CheckBadge;
+export default memo(CheckBadge);

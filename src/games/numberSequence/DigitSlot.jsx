@@ -2,26 +2,36 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import { useAppearance } from '../../context/AppearanceContext';
+import CheckBadge from '../common/CheckBadge';
+import { usePieceStyle } from '../common/usePieceStyle';
 
-const DigitSlot = ({ digit, accent, isActive, isDense }) => {
+/** A piece of `tone` that holds `digit`, or an outline without a digit. */
+const DigitSlot = ({ digit, tone, isActive, isDense }) => {
   const { colors, isShortScreen } = useAppearance();
-  const tint = colors[`${accent}-tint`];
+  const pieceStyle = usePieceStyle(tone);
+  const emptyStyle = {
+    backgroundColor: colors.surface,
+    borderColor: isActive ? colors.primary : colors.outline,
+    borderWidth: isActive ? 4 : 1.5,
+  };
+  const slotStyle = {
+    ...(digit === undefined ? emptyStyle : pieceStyle),
+    borderRadius: isDense ? 10 : 16,
+  };
 
   return (
     <View
-      className={`max-w-16 flex-1 items-center justify-center rounded-2xl border-[3px] ${isShortScreen ? 'h-14' : 'h-20'}`}
-      style={{
-        backgroundColor: tint,
-        borderColor: isActive ? colors[accent] : tint,
-      }}
+      className={`max-w-20 flex-1 items-center justify-center ${isShortScreen ? 'h-14' : 'h-20'}`}
+      style={slotStyle}
     >
       <AppText
-        variant="title"
-        color={accent}
-        maxScale={isDense || isShortScreen ? 1 : undefined}
+        variant={isDense || isShortScreen ? 'title' : 'display'}
+        color="on-piece"
+        maxScale={1.15}
       >
         {digit}
       </AppText>
+      {tone === 'correct' && <CheckBadge isOnEdge />}
     </View>
   );
 };

@@ -1,23 +1,36 @@
 import { View } from 'react-native';
-import { createRange } from '../../utils/arrays';
 import DigitSlot from './DigitSlot';
 
-/** A row of `slotCount` slots that holds `digits`. `activeIndex` is outlined. */
-const DigitSlots = ({ label, digits, slotCount, activeIndex, accent }) => {
-  const isDense = slotCount > 6;
+const MAX_WIDE_SLOT_COUNT = 6;
+
+/** A slot for each expected digit. With `isMarked`, each correct one has a check. */
+const DigitSlots = ({
+  expectedDigits,
+  enteredDigits,
+  activeIndex,
+  isMarked,
+}) => {
+  const isDense = expectedDigits.length > MAX_WIDE_SLOT_COUNT;
+
+  const getTone = index => {
+    if (!isMarked) {
+      return 'chosen';
+    }
+    return enteredDigits[index] === expectedDigits[index] ? 'correct' : 'muted';
+  };
 
   return (
     <View
       accessible
       role="img"
-      aria-label={`${label}: ${digits.join(', ') || 'empty'}`}
+      aria-label={`Your answer: ${enteredDigits.join(', ') || 'empty'}`}
       className={`flex-row justify-center ${isDense ? 'gap-1' : 'gap-2'}`}
     >
-      {createRange(slotCount).map(index => (
+      {expectedDigits.map((_, index) => (
         <DigitSlot
           key={index}
-          digit={digits[index]}
-          accent={accent}
+          digit={enteredDigits[index]}
+          tone={getTone(index)}
           isActive={index === activeIndex}
           isDense={isDense}
         />

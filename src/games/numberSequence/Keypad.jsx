@@ -1,28 +1,35 @@
-import { faDeleteLeft } from '@fortawesome/free-solid-svg-icons/faDeleteLeft';
 import { memo } from 'react';
+import { View } from 'react-native';
 import AppPressable from '../../components/AppPressable';
 import AppText from '../../components/AppText';
-import Grid from '../../components/Grid';
-import Icon from '../../components/Icon';
 import { useAppearance } from '../../context/AppearanceContext';
+import { calculateCellSize } from '../common/calculateCellSize';
+import { usePieceStyle } from '../common/usePieceStyle';
 import { UNDO } from './rules';
 
+const KEY_ROWS = [
+  [1, 2, 3],
+  [4, 5, 6],
+  [7, 8, 9],
+  [0, UNDO],
+];
+
 const Keypad = ({ onInput }) => {
-  const { isShortScreen } = useAppearance();
-  const keyProps = {
-    minHeight: isShortScreen ? 56 : 76,
-    className:
-      'grow items-center justify-center rounded-[20px] border-2 border-outline bg-surface',
-  };
+  const { contentWidth, isShortScreen } = useAppearance();
+  const pieceStyle = usePieceStyle();
+  const gap = isShortScreen ? 6 : 12;
+  const width = calculateCellSize(contentWidth, KEY_ROWS[0].length, gap);
 
   const renderDigitKey = digit => (
     <AppPressable
       key={digit}
       label={String(digit)}
+      debounce="cell"
+      className="items-center justify-center"
+      style={{ ...pieceStyle, width }}
       onPress={() => onInput(digit)}
-      {...keyProps}
     >
-      <AppText variant="title" maxScale={1.25}>
+      <AppText variant="title" color="on-piece" maxScale={1.25}>
         {digit}
       </AppText>
     </AppPressable>
@@ -32,25 +39,31 @@ const Keypad = ({ onInput }) => {
     <AppPressable
       key={UNDO}
       label="Undo"
+      debounce="none"
+      className="items-center justify-center rounded-[20px] border-2 border-outline bg-surface"
+      style={{ width }}
       onPress={() => onInput(UNDO)}
-      {...keyProps}
     >
-      <Icon icon={faDeleteLeft} size={22} />
-      <AppText variant="detail" weight="bold" maxScale={1.25}>
+      <AppText weight="bold" maxScale={1.4}>
         Undo
       </AppText>
     </AppPressable>
   );
 
   return (
-    <Grid columnCount={3} gap={isShortScreen ? 6 : 12}>
-      {[
-        ...[1, 2, 3, 4, 5, 6, 7, 8, 9].map(renderDigitKey),
-        null,
-        renderDigitKey(0),
-        undoKey,
-      ]}
-    </Grid>
+    <View className="grow" style={{ gap }}>
+      {KEY_ROWS.map((inputs, rowIndex) => (
+        <View
+          key={rowIndex}
+          className="grow flex-row justify-end"
+          style={{ gap }}
+        >
+          {inputs.map(input =>
+            input === UNDO ? undoKey : renderDigitKey(input),
+          )}
+        </View>
+      ))}
+    </View>
   );
 };
 

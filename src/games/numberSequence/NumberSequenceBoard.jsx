@@ -1,15 +1,13 @@
-import Abacus from 'fluentui-emoji/icons/flat/abacus.svg';
-import AppText from '../../components/AppText';
-import FadeIn from '../../components/FadeIn';
+import { View } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
-import { isAllCorrect } from '../../domain/scoring';
-import ShowingCard from '../common/ShowingCard';
+import DigitCard from './DigitCard';
 import DigitSlots from './DigitSlots';
 import Keypad from './Keypad';
-import { scoreTurn } from './rules';
+import SolutionCard from './SolutionCard';
 
+/** The slots stay above the keypad, which a card covers while it takes no input. */
 const NumberSequenceBoard = ({
-  turn,
+  turn: { items },
   phase,
   stepIndex,
   isBlank,
@@ -17,67 +15,34 @@ const NumberSequenceBoard = ({
   onInput,
 }) => {
   const { isShortScreen } = useAppearance();
-  const { digits } = turn;
-
-  if (phase === 'ready' || phase === 'showing') {
-    return (
-      <ShowingCard
-        items={digits}
-        phase={phase}
-        stepIndex={stepIndex}
-        isBlank={isBlank}
-        picture={Abacus}
-        accent="violet"
-        textVariant="digit"
-      />
-    );
-  }
-
-  if (phase === 'answering') {
-    return (
-      <FadeIn
-        key={phase}
-        isGrowing
-        className={`justify-center ${isShortScreen ? 'gap-2' : 'gap-6'}`}
-      >
-        <DigitSlots
-          label="Your answer"
-          digits={answer}
-          slotCount={digits.length}
-          activeIndex={answer.length}
-          accent="violet"
-        />
-        <Keypad onInput={onInput} />
-      </FadeIn>
-    );
-  }
-
-  const renderRow = (label, rowDigits, accent) => (
-    <>
-      <AppText
-        aria-hidden
-        weight="bold"
-        maxScale={1.4}
-        className="pt-3 text-center"
-      >
-        {label}
-      </AppText>
-      <DigitSlots
-        label={label}
-        digits={rowDigits}
-        slotCount={digits.length}
-        accent={accent}
-      />
-    </>
-  );
+  const isAnswering = phase === 'answering';
+  const activeIndex = { showing: stepIndex, answering: answer.length }[phase];
 
   return (
-    <FadeIn key={phase} isGrowing className="justify-center gap-3">
-      {renderRow('The numbers were', digits, 'primary')}
-      {answer.length > 0 &&
-        !isAllCorrect(scoreTurn(turn, answer)) &&
-        renderRow('Your answer', answer, 'neutral')}
-    </FadeIn>
+    <View
+      className={`my-auto max-h-[640px] grow ${isShortScreen ? 'gap-2' : 'gap-5'}`}
+    >
+      <DigitSlots
+        expectedDigits={items}
+        enteredDigits={answer}
+        activeIndex={activeIndex}
+        isMarked={phase === 'feedback'}
+      />
+      <View className="grow">
+        <View
+          aria-hidden={!isAnswering}
+          className={`grow ${isAnswering ? '' : 'opacity-0'}`}
+        >
+          <Keypad onInput={onInput} />
+        </View>
+        {(phase === 'leadIn' || phase === 'showing') && (
+          <DigitCard
+            digit={phase === 'showing' && !isBlank ? items[stepIndex] : null}
+          />
+        )}
+        {phase === 'feedback' && <SolutionCard digits={items} />}
+      </View>
+    </View>
   );
 };
 

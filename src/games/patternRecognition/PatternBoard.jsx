@@ -1,33 +1,39 @@
-import Card from '../../components/Card';
-import FadeIn from '../../components/FadeIn';
+import { View } from 'react-native';
+import StarPatch from '../../../assets/images/boards/quilt-patch-1.svg';
+import CrossPatch from '../../../assets/images/boards/quilt-patch-2.svg';
+import FlowerPatch from '../../../assets/images/boards/quilt-patch-3.svg';
+import DiamondPatch from '../../../assets/images/boards/quilt-patch-4.svg';
 import { createRange } from '../../utils/arrays';
 import BoardArea from '../common/BoardArea';
-import { calculateCellSize } from '../common/calculateCellSize';
 import CellGrid from '../common/CellGrid';
 import PatternCell from './PatternCell';
+import {
+  calculateMinQuiltSize,
+  calculateQuiltLayout,
+  FRAME_WIDTH,
+} from './quiltLayout';
 
-// Five minimum targets with their gaps, which is the smallest phone's width.
-const MIN_BOARD_SIZE = 296;
-// The card's padding and its border in high contrast, on both sides.
-const CARD_INSET = 28;
+const PATCHES = [StarPatch, CrossPatch, FlowerPatch, DiamondPatch];
 
 const PatternBoard = ({
-  turn: { gridSize, filledIndexes },
+  turn: { roundIndex, gridSize, items },
   phase,
   answer,
   onInput,
 }) => {
-  const hasCard = gridSize < 5;
-  const gap = hasCard ? 10 : 4;
+  const isPatternVisible = phase === 'showing' || phase === 'feedback';
+  const filledIndexes = isPatternVisible ? items : answer;
 
-  const renderBoard = ({ width, height }) => {
-    const cellSize = calculateCellSize(
-      Math.min(width, height) - (hasCard ? CARD_INSET : 0),
+  const renderQuilt = ({ width, height }) => {
+    const { padding, gap, cellSize } = calculateQuiltLayout(
       gridSize,
-      gap,
+      Math.min(width, height),
     );
-    const grid = (
-      <FadeIn key={phase}>
+    return (
+      <View className="bg-piece" style={{ padding, borderRadius: padding + 4 }}>
+        {padding === FRAME_WIDTH && (
+          <View className="absolute inset-2 rounded-2xl border-2 border-dashed border-piece-outline" />
+        )}
         <CellGrid columnCount={gridSize} cellSize={cellSize} gap={gap}>
           {createRange(gridSize ** 2).map(index => (
             <PatternCell
@@ -35,19 +41,23 @@ const PatternBoard = ({
               index={index}
               gridSize={gridSize}
               size={cellSize}
-              phase={phase}
-              isInPattern={filledIndexes.includes(index)}
-              isChosen={answer.includes(index)}
+              patch={PATCHES[roundIndex % PATCHES.length]}
+              isFilled={filledIndexes.includes(index)}
+              isMarked={phase === 'feedback' && answer.includes(index)}
+              disabled={phase !== 'answering'}
               onPress={onInput}
             />
           ))}
         </CellGrid>
-      </FadeIn>
+      </View>
     );
-    return hasCard ? <Card className="p-3">{grid}</Card> : grid;
   };
 
-  return <BoardArea minHeight={MIN_BOARD_SIZE}>{renderBoard}</BoardArea>;
+  return (
+    <BoardArea minHeight={calculateMinQuiltSize(gridSize)}>
+      {renderQuilt}
+    </BoardArea>
+  );
 };
 
 export default PatternBoard;

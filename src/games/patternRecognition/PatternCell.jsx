@@ -1,41 +1,47 @@
 import { memo } from 'react';
+import { View } from 'react-native';
+import AppPressable from '../../components/AppPressable';
+import Picture from '../../components/Picture';
 import { joinLabelParts } from '../../utils/text';
-import BoardCell from '../common/BoardCell';
 import CheckBadge from '../common/CheckBadge';
-import PatternSquare from './PatternSquare';
-import { describeCell } from './rules';
+import { describeCell } from './describeCell';
 
+/**
+ * A square of the quilt. Its `patch` is always mounted, so a press changes only
+ * an opacity. `isMarked` shows that the player chose it.
+ */
 const PatternCell = ({
   index,
   gridSize,
   size,
-  phase,
-  isInPattern,
-  isChosen,
+  patch,
+  isFilled,
+  isMarked,
+  disabled,
   onPress,
-}) => {
-  const isAnswering = phase === 'answering';
-  const isFilled = isAnswering ? isChosen : isInPattern && phase !== 'ready';
-  const isMarked = phase === 'feedback' && isChosen;
-
-  return (
-    <BoardCell
-      label={joinLabelParts(
-        describeCell(index, gridSize),
-        isFilled ? 'filled' : 'empty',
-        isMarked && 'your answer',
+}) => (
+  <AppPressable
+    label={joinLabelParts(
+      describeCell(index, gridSize),
+      isFilled ? 'filled' : 'empty',
+      isMarked && 'your answer',
+    )}
+    debounce="cell"
+    disabled={disabled}
+    onPress={() => onPress(index)}
+  >
+    <View className="absolute inset-0 items-center justify-center rounded-[11px] border-2 border-piece-outline bg-piece-inset">
+      {isMarked && !isFilled && (
+        <View className="h-5 w-5 rounded-full bg-piece-outline" />
       )}
-      isInteractive={isAnswering}
-      onPress={() => onPress(index)}
+    </View>
+    <View
+      className={`overflow-hidden rounded-[10px] ${isFilled ? '' : 'opacity-0'}`}
     >
-      <PatternSquare
-        size={size}
-        isFilled={isFilled}
-        hasDot={isMarked && !isInPattern}
-      />
-      {isMarked && isInPattern && <CheckBadge />}
-    </BoardCell>
-  );
-};
+      <Picture source={patch} size={size} />
+    </View>
+    {isMarked && isFilled && <CheckBadge isOnEdge />}
+  </AppPressable>
+);
 
 export default memo(PatternCell);

@@ -12,40 +12,45 @@ import { useGameTextScale } from '../common/useGameTextScale';
 
 const ICONS_BY_ACTION = { Back: faArrowLeft, Pause: faPause, Stop: faXmark };
 
-/** `position` is `{ label, index, count }`, in a session or among the rounds. */
-const GameHeader = ({ gameName, position, action, onAction }) => {
-  const { isShortScreen, isStacked } = useAppearance();
+// The width of the longest game name beside the button, at text scale 1.
+const NAMED_HEADER_WIDTH = 335;
+
+/**
+ * `label`, `index` and `count` give the position in a session or among the
+ * rounds. `gameName` appears where it fits on one line.
+ */
+const GameHeader = ({ gameName, label, index, count, action, onAction }) => {
+  const { isShortScreen, contentWidth, textScale } = useAppearance();
   const maxScale = useGameTextScale();
-  const hasName = Boolean(gameName) && !isShortScreen && !isStacked;
+  const hasName =
+    Boolean(gameName) && contentWidth >= NAMED_HEADER_WIDTH * textScale;
 
   return (
     <View className="gap-3.5">
       <View className="flex-row items-center gap-2">
-        {position && (
+        {label && (
           <View className="flex-1">
             <AppText variant="button" maxScale={maxScale}>
-              {hasName ? gameName : position.label}
+              {hasName ? gameName : label}
             </AppText>
-            {hasName && (
-              <DetailText maxScale={maxScale}>{position.label}</DetailText>
-            )}
+            {hasName && <DetailText>{label}</DetailText>}
           </View>
         )}
         <Button
           label={action}
           icon={ICONS_BY_ACTION[action]}
-          variant="raised"
+          variant="outlined"
           isSmall
           maxScale={maxScale}
           onPress={onAction}
         />
       </View>
-      {position && !isShortScreen && (
+      {label && !isShortScreen && (
         <View className="flex-row gap-1.5">
-          {createRange(position.count).map(index => (
+          {createRange(count).map(segmentIndex => (
             <View
-              key={index}
-              className={`h-2 flex-1 rounded-full ${index <= position.index ? 'bg-primary' : 'bg-track'}`}
+              key={segmentIndex}
+              className={`h-2 flex-1 rounded-full ${segmentIndex <= index ? 'bg-primary' : 'bg-track'}`}
             />
           ))}
         </View>

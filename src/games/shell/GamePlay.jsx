@@ -1,32 +1,35 @@
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useReducer } from 'react';
 import { useAppStateListener } from '../../hooks/useAppStateListener';
 import { useBackInterceptor } from '../../hooks/useBackInterceptor';
+import { getOutcome } from './getOutcome';
 import PauseScreen from './PauseScreen';
 import {
+  canShowAgain,
   createPlayState,
-  getOutcome,
   isGameComplete,
-  pausePlay,
-  resumePlay,
+  reducePlayState,
 } from './playState';
 import TurnScreen from './TurnScreen';
-import { useActiveDuration } from './useActiveDuration';
 
 /**
  * Plays `turns`. It calls `onComplete(outcome)` on the last answer, so that
  * stopping after it loses nothing, and `onFinish` after that answer's feedback.
  */
-const GamePlay = ({ game, turns, position, onComplete, onFinish, onStop }) => {
-  const [state, setState] = useState(() => createPlayState(game, turns));
-  const isComplete = isGameComplete(state);
-  const isFinished = state.phase === 'finished';
-  const getDurationSec = useActiveDuration(!state.isPaused && !isComplete);
-  const handlePause = useCallback(() => setState(pausePlay), []);
-  const handleComplete = useEffectEvent(() =>
-    onComplete?.({ ...getOutcome(state), durationSec: getDurationSec() }),
+const GamePlay = ({ game, turns, subtitle, onComplete, onFinish, onStop }) => {
+  const [state, dispatch] = useReducer(reducePlayState, game, rules =>
+    createPlayState({ rules, turns, timeMs: performance.now() }),
   );
+  const isComplete = isGameComplete(state);
 
-  useBackInterceptor(handlePause);
+  const handleAction = useCallback(
+    (type, input) => dispatch({ type, input, timeMs: performance.now() }),
+    [],
+  );
+  const handlePause = useCallback(() => handleAction('pause'), [handleAction]);
+  const handleComplete = useEffectEvent(() => onComplete?.(getOutcome(state)));
+  const handleFinish = useEffectEvent(onFinish);
+
+  useBackInterceptor(() => handleAction(state.isPaused ? 'resume' : 'pause'));
   useAppStateListener('background', handlePause);
   // iOS reports an incoming call or the app switcher as 'inactive'.
   useAppStateListener('inactive', handlePause);
@@ -38,29 +41,28 @@ const GamePlay = ({ game, turns, position, onComplete, onFinish, onStop }) => {
   }, [isComplete]);
 
   useEffect(() => {
-    if (isFinished) {
-      onFinish();
+    if (state.isFinished) {
+      handleFinish();
     }
-  }, [isFinished, onFinish]);
+  }, [state.isFinished]);
 
-  if (isFinished) {
-    return null;
-  }
   if (state.isPaused) {
     return (
       <PauseScreen
         game={game}
-        onContinue={() => setState(resumePlay)}
+        canShowAgain={canShowAgain(state)}
+        onContinue={() => handleAction('resume')}
+        onShowAgain={() => handleAction('showAgain')}
         onStop={isComplete ? onFinish : onStop}
       />
     );
   }
   return (
     <TurnScreen
-      key={state.turnIndex}
+      game={game}
       state={state}
-      setState={setState}
-      position={position}
+      subtitle={subtitle}
+      onAction={handleAction}
       onPause={handlePause}
     />
   );

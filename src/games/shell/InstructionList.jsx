@@ -4,7 +4,7 @@ import { useAppearance } from '../../context/AppearanceContext';
 import { useVoiceGuidance } from '../../hooks/useVoiceGuidance';
 
 const InstructionList = ({ game }) => {
-  const { isCompact } = useAppearance();
+  const { isStacked } = useAppearance();
 
   useVoiceGuidance(`${game.name}. ${game.instructions.join(' ')}`);
 
@@ -12,12 +12,12 @@ const InstructionList = ({ game }) => {
     <View className="gap-3.5">
       {game.instructions.map((instruction, index) => (
         <View key={instruction} className="flex-row items-center gap-3.5">
-          {!isCompact && (
+          {!isStacked && (
             <View
               aria-hidden
-              className="h-11 w-11 items-center justify-center rounded-full bg-primary-tint"
+              className="h-10 w-10 items-center justify-center rounded-full bg-inset"
             >
-              <AppText weight="bold" color="primary" maxScale={1.3}>
+              <AppText weight="bold" maxScale={1.3}>
                 {index + 1}
               </AppText>
             </View>

@@ -1,89 +1,94 @@
 import { faPlay } from '@fortawesome/free-solid-svg-icons/faPlay';
-import { StyleSheet, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
-import FadeIn from '../../components/FadeIn';
 import Heading from '../../components/Heading';
 import QueryError from '../../components/QueryError';
 import Screen from '../../components/Screen';
+import { ROUTES } from '../../constants/routes';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useAccessibilityFocus } from '../../hooks/useAccessibilityFocus';
+import { useBackInterceptor } from '../../hooks/useBackInterceptor';
 import { useQuery } from '../../hooks/useQuery';
 import { loadGameSetup } from '../../queries/games';
+import GameCover from './GameCover';
+import GameHeader from './GameHeader';
 import InstructionList from './InstructionList';
-
-const styles = StyleSheet.create({
-  enlarged: { transform: [{ scale: 1.15 }] },
-});
 
 /** `onPractice` and `onSkip` are absent where the choice does not apply. */
 const InstructionsScreen = ({
-  gameId,
   game,
-  header,
+  headerProps,
   hasPracticed,
   onStart,
   onPractice,
   onSkip,
+  onStop,
 }) => {
-  const { colors, isShortScreen } = useAppearance();
-  const {
-    data: setup,
-    error,
-    isLoading,
-    retry,
-  } = useQuery(loadGameSetup, { gameId });
-  const titleRef = useAccessibilityFocus(isLoading);
+  const navigation = useNavigation();
+  const { isCompact } = useAppearance();
+  const query = useQuery(loadGameSetup, { gameId: game.id });
+  const titleRef = useAccessibilityFocus(query.isLoading);
+  const setup = query.data;
+  const header = <GameHeader {...headerProps} onAction={onStop} />;
+  const optionProps = {
+    variant: 'outlined',
+    className: isCompact ? '' : 'flex-1',
+  };
+
+  useBackInterceptor(onStop);
+
+  const handleOpenTool = () =>
+    navigation.popTo(ROUTES.TABS, {
+      screen: ROUTES.GAMES_TAB,
+      params: { screen: game.unlock.route, initial: false },
+    });
 
   if (!setup) {
     return (
-      <Screen header={header}>{error && <QueryError onRetry={retry} />}</Screen>
+      <Screen header={header}>
+        {query.error && <QueryError onRetry={query.retry} />}
+      </Screen>
     );
   }
 
+  const mainButton = setup.isPlayable ? (
+    <Button label="Start" icon={faPlay} onPress={() => onStart(setup)} />
+  ) : (
+    <Button
+      label={game.unplayableNotice.buttonLabel}
+      onPress={handleOpenTool}
+    />
+  );
+
   return (
-    <Screen
-      header={header}
-      footer={
-        <Button label="Start" icon={faPlay} onPress={() => onStart(setup)} />
-      }
-    >
-      <FadeIn isGrowing className="gap-3.5">
-        <View
-          aria-hidden
-          className={`items-center justify-center rounded-3xl ${isShortScreen ? 'h-32' : 'max-h-64 min-h-40 grow'}`}
-          style={{ backgroundColor: colors[`${game.accent}-tint`] }}
-        >
-          <View style={isShortScreen ? undefined : styles.enlarged}>
-            <game.Miniature />
-          </View>
-        </View>
-        <Heading ref={titleRef} variant="title">
-          {game.name}
-        </Heading>
-        {hasPracticed && (
-          <AppText weight="bold" color="primary">
-            That was practice. Tap Start to play.
-          </AppText>
-        )}
+    <Screen hasMoreButton header={header} footer={mainButton}>
+      <GameCover game={game} />
+      <Heading ref={titleRef} variant="title">
+        {game.name}
+      </Heading>
+      {hasPracticed && (
+        <AppText weight="bold">That was practice. Tap Start to play.</AppText>
+      )}
+      {setup.isPlayable ? (
         <InstructionList game={game} />
-        <View className="mt-auto gap-3 pt-2">
-          {onPractice && (
-            <Button
-              label="Try a practice round"
-              variant="tinted"
-              onPress={onPractice}
-            />
-          )}
-          {onSkip && (
-            <Button
-              label="Skip this game"
-              variant="secondary"
-              onPress={onSkip}
-            />
-          )}
-        </View>
-      </FadeIn>
+      ) : (
+        <AppText>{game.unplayableNotice.message}</AppText>
+      )}
+      <View className={`gap-3 pt-2 ${isCompact ? '' : 'flex-row'}`}>
+        {onPractice && (
+          <Button {...optionProps} label="Practice" onPress={onPractice} />
+        )}
+        {onSkip && (
+          <Button
+            {...optionProps}
+            label="Skip"
+            accessibilityLabel="Skip this game"
+            onPress={onSkip}
+          />
+        )}
+      </View>
     </Screen>
   );
 };

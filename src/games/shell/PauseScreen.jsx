@@ -1,48 +1,46 @@
 import { faPlay } from '@fortawesome/free-solid-svg-icons/faPlay';
-import { View } from 'react-native';
-import AppText from '../../components/AppText';
 import Button from '../../components/Button';
-import Card from '../../components/Card';
-import FadeIn from '../../components/FadeIn';
 import Heading from '../../components/Heading';
 import Screen from '../../components/Screen';
-import Tile from '../../components/Tile';
-import { useAppearance } from '../../context/AppearanceContext';
+import { SPAN_NOUNS_BY_GAME_ID } from '../../constants/games';
 import { useAccessibilityFocus } from '../../hooks/useAccessibilityFocus';
+import GameCover from './GameCover';
+import GameHeader from './GameHeader';
 import InstructionList from './InstructionList';
 
-const PauseScreen = ({ game, onContinue, onStop }) => {
-  const { isShortScreen, isStacked } = useAppearance();
+/** "Stop" is on the left, so that a repeated press of "Pause" cannot end the game. */
+const PauseScreen = ({
+  game,
+  canShowAgain,
+  onContinue,
+  onShowAgain,
+  onStop,
+}) => {
   const titleRef = useAccessibilityFocus();
 
   return (
     <Screen
+      hasMoreButton
+      header={<GameHeader action="Stop" onAction={onStop} />}
       footer={
         <>
-          <Button label="Stop" variant="secondary" onPress={onStop} />
+          {canShowAgain && (
+            <Button
+              label={`Show the ${SPAN_NOUNS_BY_GAME_ID[game.id].item}s again`}
+              variant="outlined"
+              maxScale={1.2}
+              onPress={onShowAgain}
+            />
+          )}
           <Button label="Continue" icon={faPlay} onPress={onContinue} />
         </>
       }
     >
-      <FadeIn isGrowing className="justify-center gap-5">
-        <View className="items-center gap-2">
-          {!isShortScreen && !isStacked && (
-            <Tile
-              picture={game.picture}
-              accent={game.accent}
-              size={120}
-              isRound
-            />
-          )}
-          <Heading ref={titleRef} variant="title">
-            Paused
-          </Heading>
-        </View>
-        <Card className="gap-3.5 p-4">
-          <AppText variant="button">{game.name}</AppText>
-          <InstructionList game={game} />
-        </Card>
-      </FadeIn>
+      <GameCover game={game} />
+      <Heading ref={titleRef} variant="title">
+        Paused
+      </Heading>
+      <InstructionList game={game} />
     </Screen>
   );
 };

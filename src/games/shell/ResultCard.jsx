@@ -1,64 +1,63 @@
+import { faStar } from '@fortawesome/free-solid-svg-icons/faStar';
 import { View } from 'react-native';
 import AppText from '../../components/AppText';
-import Card from '../../components/Card';
 import Heading from '../../components/Heading';
-import ProgressBar from '../../components/ProgressBar';
-import Tile from '../../components/Tile';
-import { useAppearance } from '../../context/AppearanceContext';
-import { calculateAccuracy, formatScore } from '../../domain/scoring';
+import Icon from '../../components/Icon';
 import { useAccessibilityFocus } from '../../hooks/useAccessibilityFocus';
 import { useVoiceGuidance } from '../../hooks/useVoiceGuidance';
-import { formatCount } from '../../utils/text';
+import { joinLabelParts } from '../../utils/text';
+import MarkRow from '../common/MarkRow';
+import Piece from '../common/Piece';
+import { describeResult } from './describeResult';
 
-const getRemark = score => {
-  if (score.errorCount > 0) {
-    return `With ${formatCount(score.errorCount, 'extra try', 'extra tries')}`;
-  }
-  const accuracy = calculateAccuracy(score);
-  if (accuracy === 1) {
-    return 'Every one. Well done.';
-  }
-  return accuracy >= 0.5 ? 'Nicely done.' : 'Thank you for playing.';
-};
-
-const ResultCard = ({ game, score }) => {
-  const { isShortScreen, isCompact } = useAppearance();
+/** `bestSpan` is `null` unless this game set a new best. */
+const ResultCard = ({ game, marks, bestSpan }) => {
   const titleRef = useAccessibilityFocus();
-  const title = `You found ${formatScore(score)}`;
-  const remark = getRemark(score);
+  const { title, detail, note, bestText } = describeResult(
+    game,
+    marks,
+    bestSpan,
+  );
 
-  useVoiceGuidance(`${title}. ${remark}`);
+  useVoiceGuidance(joinLabelParts(title, detail, note, bestText));
 
   return (
-    <Card
-      className={`items-center gap-4 px-4 ${isShortScreen ? 'py-4' : 'py-8'}`}
-    >
-      {!isCompact && (
-        <Tile
-          picture={game.picture}
-          accent={game.accent}
-          size={isShortScreen ? 96 : 148}
-          isRound
-        />
-      )}
+    <Piece className="items-center gap-4 px-4 py-5">
       <View className="self-stretch">
-        <AppText color="foreground-muted" className="text-center">
-          {game.name}
-        </AppText>
-        <Heading ref={titleRef} variant="title" className="text-center">
+        <Heading
+          ref={titleRef}
+          variant="title"
+          color="on-piece"
+          className="text-center"
+        >
           {title}
         </Heading>
+        <AppText color="on-piece-muted" className="text-center">
+          {detail}
+        </AppText>
       </View>
-      <View className="w-3/4">
-        <ProgressBar
-          fraction={score.correctCount / score.totalCount}
-          height={18}
-        />
-      </View>
-      <AppText color="foreground-muted" className="text-center">
-        {remark}
-      </AppText>
-    </Card>
+      {marks.includes(true) && (
+        <MarkRow marks={marks} color="piece-accent" markColor="piece" />
+      )}
+      {note && (
+        <AppText weight="bold" color="on-piece" className="text-center">
+          {note}
+        </AppText>
+      )}
+      {bestText && (
+        <View className="max-w-full flex-row items-center gap-2 rounded-3xl bg-piece-chosen px-3.5 py-1.5">
+          <Icon icon={faStar} color="on-piece" size={18} />
+          <AppText
+            variant="detail"
+            weight="bold"
+            color="on-piece"
+            className="shrink"
+          >
+            {bestText}
+          </AppText>
+        </View>
+      )}
+    </Piece>
   );
 };
 

@@ -1,33 +1,42 @@
 import { useState } from 'react';
-import { View } from 'react-native';
-import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import ConfirmDialog from '../../components/ConfirmDialog';
-import FadeIn from '../../components/FadeIn';
 import InlineNotice from '../../components/InlineNotice';
 import Screen from '../../components/Screen';
-import Tile from '../../components/Tile';
-import { useAppearance } from '../../context/AppearanceContext';
+import { findLevelOffer } from '../../domain/difficulty';
+import {
+  calculateAccuracy,
+  countMarks,
+  isNewBestSpan,
+} from '../../domain/scoring';
 import { useBackInterceptor } from '../../hooks/useBackInterceptor';
+import GameCover from './GameCover';
 import GameHeader from './GameHeader';
+import LevelOffer from './LevelOffer';
+import NextGame from './NextGame';
 import ResultCard from './ResultCard';
 
-/** `saveStatus` is 'saving', 'saved' or 'failed'. */
+/** `saveState` comes from `useResultSave`. */
 const ResultScreen = ({
   game,
-  nextGame,
+  nextGameId,
   headerProps,
-  score,
-  saveStatus,
+  saveState: { result, status, nextLevel },
+  previousBestSpan,
   onRetry,
   onNext,
   onStop,
 }) => {
-  const { isStacked } = useAppearance();
   const [isConfirmingStop, setIsConfirmingStop] = useState(false);
-  const hasFailed = saveStatus === 'failed';
+  const { marks, longestSpan } = result;
+  const isSaved = status === 'succeeded';
+  const hasFailed = status === 'failed';
+  const offeredDirection =
+    isSaved && findLevelOffer(nextLevel, calculateAccuracy(countMarks(marks)));
 
-  const handleStop = hasFailed ? () => setIsConfirmingStop(true) : onStop;
+  // Leaving during the save would hide its failure.
+  const handleStop = () =>
+    isSaved ? onStop() : setIsConfirmingStop(hasFailed);
 
   const handleStopConfirm = () => {
     setIsConfirmingStop(false);
@@ -38,31 +47,32 @@ const ResultScreen = ({
 
   return (
     <Screen
+      hasMoreButton
+      className="justify-center"
       header={<GameHeader {...headerProps} onAction={handleStop} />}
       footer={
         <Button
           label={hasFailed ? 'Try again' : 'Next'}
-          isBusy={saveStatus === 'saving'}
+          isBusy={status === 'saving'}
           onPress={hasFailed ? onRetry : onNext}
         />
       }
     >
-      <FadeIn isGrowing className="justify-center gap-4">
-        {hasFailed && (
-          <InlineNotice message="Couldn't save this game. Please try again." />
-        )}
-        <ResultCard game={game} score={score} />
-        {nextGame && (
-          <View className="flex-row items-center justify-center gap-3">
-            {!isStacked && (
-              <Tile picture={nextGame.picture} accent={nextGame.accent} />
-            )}
-            <AppText color="foreground-muted" className="shrink text-center">
-              Up next: <AppText weight="bold">{nextGame.name}</AppText>
-            </AppText>
-          </View>
-        )}
-      </FadeIn>
+      {hasFailed && (
+        <InlineNotice message="Couldn't save this game. Please try again." />
+      )}
+      <GameCover game={game} maxHeight={220} />
+      <ResultCard
+        game={game}
+        marks={marks}
+        bestSpan={
+          isNewBestSpan(longestSpan, previousBestSpan) ? longestSpan : null
+        }
+      />
+      {offeredDirection && (
+        <LevelOffer gameId={game.id} direction={offeredDirection} />
+      )}
+      {nextGameId && <NextGame gameId={nextGameId} />}
       {isConfirmingStop && (
         <ConfirmDialog
           title="Leave without saving?"

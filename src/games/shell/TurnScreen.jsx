@@ -1,29 +1,70 @@
-import { useMemo } from 'react';
-import { getRoundPosition } from './playState';
-import { PlayStateContext } from './PlayStateContext';
-import TurnFrame from './TurnFrame';
-import { usePlayTimers } from './usePlayTimers';
+import { useCallback, useEffect, useRef } from 'react';
+import Screen from '../../components/Screen';
+import { useAppearance } from '../../context/AppearanceContext';
+import { useDisplayTimeout } from '../../hooks/useDisplayTimeout';
+import GameHeader from './GameHeader';
+import { getRoundCount, getTimeoutMs } from './playState';
+import TurnButton from './TurnButton';
+import TurnPrompt from './TurnPrompt';
 
-/** One turn. Without a `position`, the header counts the rounds. */
-const TurnScreen = ({ state, setState, position, onPause }) => {
-  const { game, turn, turns, phase } = state;
-  const isTimed = usePlayTimers(state, setState);
-  const roundPosition = useMemo(
-    () => getRoundPosition({ turn, turns }),
-    [turn, turns],
+/** Draws the play `state`. Without a `subtitle`, the header counts the rounds. */
+const TurnScreen = ({ game, state, subtitle, onAction, onPause }) => {
+  const { turn, turnIndex, phase, stepIndex, isBlank, answer, marks } = state;
+  const { isScreenReaderEnabled } = useAppearance();
+  const screenRef = useRef(null);
+  const timeoutMs = isScreenReaderEnabled ? null : getTimeoutMs(state);
+  const roundCount = getRoundCount(state);
+
+  const handleInput = useCallback(
+    input => onAction('input', input),
+    [onAction],
   );
 
+  useDisplayTimeout(() => onAction('timeout'), timeoutMs, state);
+
+  useEffect(() => {
+    screenRef.current.scrollToTop();
+  }, [turnIndex, phase]);
+
   return (
-    <PlayStateContext value={state}>
-      <TurnFrame
-        game={game}
-        phase={phase}
-        position={position ?? roundPosition}
-        isTimed={isTimed}
-        setState={setState}
-        onPause={onPause}
+    <Screen
+      ref={screenRef}
+      hasMoreButton
+      header={
+        <GameHeader
+          gameName={game.name}
+          label={subtitle ?? `Round ${turn.roundIndex + 1} of ${roundCount}`}
+          index={turn.roundIndex}
+          count={roundCount}
+          action="Pause"
+          onAction={onPause}
+        />
+      }
+      footer={
+        <TurnButton
+          isAnswering={phase === 'answering'}
+          isTimed={timeoutMs !== null}
+          submitButton={game.submitButton}
+          onAction={onAction}
+        />
+      }
+    >
+      <TurnPrompt
+        {...game.prompts[phase]({ turn, stepIndex, answer, marks })}
+        hint={state.hint}
+        focusKey={`${turnIndex} ${phase}`}
       />
-    </PlayStateContext>
+      <game.Board
+        turn={turn}
+        turnIndex={turnIndex}
+        phase={phase}
+        stepIndex={stepIndex}
+        isBlank={isBlank}
+        answer={answer}
+        marks={marks}
+        onInput={handleInput}
+      />
+    </Screen>
   );
 };
 

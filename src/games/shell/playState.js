@@ -1,104 +1,167 @@
-// The state machine of one game. A game is a list of turns, and a round is one
-// or more of them. A turn passes through the phases 'ready' and 'showing', if
-// the game has a showing phase, then 'answering' and 'feedback'.
-import { sumScores } from '../../domain/scoring';
+// The state machine of one game, which is a list of turns. A turn passes through
+// the phases 'leadIn' and 'showing', if the game shows items first, then
+// 'answering' and 'feedback'. A study turn has only the phase 'study'.
 
-const startTurn = (state, turnIndex) => ({
+const LEAD_IN_DURATION_MS = 2000;
+
+const getFirstPhase = ({ rules, turn }) => {
+  if (turn.isStudy) {
+    return 'study';
+  }
+  return rules.getShowingPlan ? 'leadIn' : 'answering';
+};
+
+const resetTurn = state => ({
   ...state,
-  turnIndex,
-  turn: state.turns[turnIndex],
-  phase: state.game.getShowingPlan ? 'ready' : 'answering',
-  answer: state.game.emptyAnswer,
-});
-
-export const createPlayState = (game, turns) =>
-  startTurn(
-    { game, turns, scores: [], stepIndex: 0, isBlank: false, isPaused: false },
-    0,
-  );
-
-export const startShowing = state => ({
-  ...state,
-  phase: 'showing',
+  phase: getFirstPhase(state),
   stepIndex: 0,
   isBlank: false,
+  answer: state.rules.emptyAnswer,
+  marks: null,
+  hint: null,
 });
 
-export const showNextStep = state => {
-  const { stepCount } = state.game.getShowingPlan(state.turn);
-  return state.stepIndex + 1 < stepCount
-    ? { ...state, stepIndex: state.stepIndex + 1, isBlank: false }
+const startNextTurn = state => {
+  const [turn, ...remainingTurns] = state.remainingTurns;
+  const turnIndex = state.turnIndex + 1;
+  return turn
+    ? resetTurn({ ...state, turn, turnIndex, remainingTurns })
+    : { ...state, isFinished: true };
+};
+
+export const createPlayState = ({ rules, turns, timeMs }) =>
+  startNextTurn({
+    rules,
+    remainingTurns: turns,
+    turnIndex: -1,
+    history: [],
+    isPaused: false,
+    isFinished: false,
+    activeDurationMs: 0,
+    updateTimeMs: timeMs,
+  });
+
+/** The last answer completes a game. It is finished after that answer's feedback. */
+export const isGameComplete = state =>
+  state.phase === 'feedback' && state.remainingTurns.length === 0;
+
+export const canShowAgain = state =>
+  state.phase === 'answering' && getFirstPhase(state) === 'leadIn';
+
+const showNextStep = state => {
+  const stepIndex = state.stepIndex + 1;
+  return stepIndex < state.rules.getShowingPlan(state.turn).stepCount
+    ? { ...state, stepIndex, isBlank: false }
     : { ...state, phase: 'answering' };
 };
 
-/** Like `showNextStep`, with a blank first if the game has one between steps. */
-export const advanceTimedShowing = state => {
-  if (state.phase !== 'showing') {
-    return state;
+const advancePhase = state => {
+  switch (state.phase) {
+    case 'leadIn':
+      return { ...state, phase: 'showing' };
+    case 'showing':
+      return showNextStep(state);
+    case 'answering':
+      return state;
+    default:
+      return startNextTurn(state);
   }
-  const { blankDurationMs } = state.game.getShowingPlan(state.turn);
-  return blankDurationMs && !state.isBlank
-    ? { ...state, isBlank: true }
-    : showNextStep(state);
 };
 
-export const submitAnswer = state => {
+const handleTimeout = state => {
+  const needsBlank =
+    state.phase === 'showing' &&
+    !state.isBlank &&
+    state.rules.getShowingPlan(state.turn).blankDurationMs > 0;
+  return needsBlank ? { ...state, isBlank: true } : advancePhase(state);
+};
+
+const markAnswer = state => {
+  const { rules, turn, answer } = state;
+  const marks = rules.markTurn(turn, answer);
+  const history = [...state.history, { turn, answer, marks }];
+  const remainingTurns =
+    rules.rescheduleTurns?.(state.remainingTurns, history) ??
+    state.remainingTurns;
+  const phase = 'feedback';
+  return { ...state, phase, hint: null, marks, history, remainingTurns };
+};
+
+const submitAnswer = state => {
   if (state.phase !== 'answering') {
     return state;
   }
-  const score = state.game.scoreTurn(state.turn, state.answer);
-  return { ...state, phase: 'feedback', scores: [...state.scores, score] };
+  const hint = state.rules.findSubmitHint?.(state.turn, state.answer);
+  return hint ? { ...state, hint } : markAnswer(state);
 };
 
-/** Applies one tap on the board. A complete answer submits itself. */
-export const applyInput = (state, input) => {
+const applyInput = (state, input) => {
   if (state.phase !== 'answering') {
     return state;
   }
-  const { game, turn } = state;
-  const answer = game.applyInput(turn, state.answer, input);
-  const nextState = { ...state, answer };
-  return game.isAnswerComplete?.(turn, answer)
-    ? submitAnswer(nextState)
+  const { rules, turn } = state;
+  const hint = rules.findInputHint?.(turn, state.answer, input);
+  if (hint) {
+    return { ...state, hint };
+  }
+  const answer = rules.applyInput(turn, state.answer, input);
+  const nextState = { ...state, answer, hint: null };
+  return rules.isAnswerComplete?.(turn, answer)
+    ? markAnswer(nextState)
     : nextState;
 };
 
-export const isGameComplete = state =>
-  state.scores.length === state.turns.length;
-
-export const startNextTurn = state => {
-  if (state.phase !== 'feedback') {
-    return state;
-  }
-  if (isGameComplete(state)) {
-    return { ...state, phase: 'finished' };
-  }
-  const { game, turnIndex, scores } = state;
-  const turns =
-    game.rescheduleTurns?.(state.turns, turnIndex, scores[turnIndex]) ??
-    state.turns;
-  return startTurn({ ...state, turns }, turnIndex + 1);
-};
-
-/** An interrupted showing phase starts over. */
-export const pausePlay = state => ({
-  ...state,
+const pausePlay = state => ({
+  ...(state.phase === 'showing' ? resetTurn(state) : state),
   isPaused: true,
-  phase: state.phase === 'showing' ? 'ready' : state.phase,
 });
 
-export const resumePlay = state => ({ ...state, isPaused: false });
+const resumePlay = state => ({ ...state, isPaused: false });
 
-export const getRoundPosition = ({ turn, turns }) => {
-  const count = turns.at(-1).roundIndex + 1;
+const ACTIVE_TRANSITIONS = {
+  next: advancePhase,
+  timeout: handleTimeout,
+  input: applyInput,
+  submit: submitAnswer,
+  pause: pausePlay,
+};
+
+const PAUSED_TRANSITIONS = {
+  resume: resumePlay,
+  showAgain: state => resumePlay(resetTurn(state)),
+};
+
+/** `timeMs` is a monotonic time. An action that does not apply changes nothing. */
+export const reducePlayState = (state, { type, input, timeMs }) => {
+  const transitions = state.isPaused ? PAUSED_TRANSITIONS : ACTIVE_TRANSITIONS;
+  const nextState = transitions[type]?.(state, input) ?? state;
+  if (nextState === state) {
+    return state;
+  }
+  const isActive = !state.isPaused && !isGameComplete(state);
+  const elapsedMs = isActive ? timeMs - state.updateTimeMs : 0;
   return {
-    label: `Round ${turn.roundIndex + 1} of ${count}`,
-    index: turn.roundIndex,
-    count,
+    ...nextState,
+    activeDurationMs: state.activeDurationMs + elapsedMs,
+    updateTimeMs: timeMs,
   };
 };
 
-export const getOutcome = ({ game, turns, scores }) => ({
-  score: sumScores(scores),
-  recallOutcomes: game.listRecallOutcomes?.(turns, scores) ?? [],
-});
+/** Returns the delay before the 'timeout' action, or `null` in an untimed phase. */
+export const getTimeoutMs = ({ rules, turn, phase, isBlank, history }) => {
+  switch (phase) {
+    case 'leadIn':
+      return LEAD_IN_DURATION_MS;
+    case 'showing': {
+      const { stepDurationMs, blankDurationMs } = rules.getShowingPlan(turn);
+      return isBlank ? blankDurationMs : stepDurationMs;
+    }
+    case 'feedback':
+      return rules.getFeedbackDurationMs?.(history.at(-1)) ?? null;
+    default:
+      return null;
+  }
+};
+
+export const getRoundCount = ({ turn, remainingTurns }) =>
+  (remainingTurns.at(-1) ?? turn).roundIndex + 1;

@@ -1,80 +1,86 @@
-import OpenBook from 'fluentui-emoji/icons/flat/open-book.svg';
-
-import FadeIn from '../../components/FadeIn';
-import Grid from '../../components/Grid';
 import { useAppearance } from '../../context/AppearanceContext';
-import { useColumnCount } from '../../hooks/useColumnCount';
-import AnswerCard from '../common/AnswerCard';
+import BoardArea from '../common/BoardArea';
 import { calculateCellSize } from '../common/calculateCellSize';
 import CellGrid from '../common/CellGrid';
-import ShowingCard from '../common/ShowingCard';
-import WordChoice from './WordChoice';
+import ChoicePiece from '../common/ChoicePiece';
+import Notepad from './Notepad';
 
-const GAP = 12;
+const GAP = 9;
+const MIN_CHOICE_HEIGHT = 68;
+const MAX_CHOICE_HEIGHT = 132;
+const MAX_TWO_COLUMN_COUNT = 12;
+const MIN_NOTEPAD_HEIGHT = 240;
+// The width of a choice that holds the widest word, at text scale 1.
+const UNSCALED_CHOICE_WIDTH = 116;
 
-const getFeedbackProps = (wasShown, wasChosen) => {
-  if (!wasShown) {
-    return { tone: 'muted', caption: 'Not in the list' };
+const getFeedbackProps = (word, wasShown, isChosen) => {
+  if (wasShown) {
+    return isChosen
+      ? { tone: 'correct', isChecked: true, label: `${word}, You found it` }
+      : { tone: 'chosen', caption: 'On the list' };
   }
-  return wasChosen
-    ? { tone: 'correct', caption: 'You found it' }
-    : { tone: 'plain', caption: 'In the list' };
+  return { tone: 'plain', caption: isChosen ? 'Not on it' : undefined };
 };
 
-const WordRecallBoard = ({
-  turn: { words, choices },
-  phase,
-  stepIndex,
-  answer,
-  onInput,
-}) => {
-  const { contentWidth } = useAppearance();
-  const columnCount = useColumnCount(148, 2);
+const WordRecallBoard = ({ turn, phase, stepIndex, answer, onInput }) => {
+  const { isStacked, isNarrowScreen } = useAppearance();
+  const { items, choices } = turn;
+  const hasChoices = phase === 'answering' || phase === 'feedback';
+  const columnCount =
+    choices.length <= MAX_TWO_COLUMN_COUNT || isStacked || isNarrowScreen
+      ? 2
+      : 3;
+  const rowCount = Math.ceil(choices.length / columnCount);
 
-  if (phase === 'ready' || phase === 'showing') {
+  const getStateProps = word => {
+    const isChosen = answer.includes(word);
+    return phase === 'feedback'
+      ? getFeedbackProps(word, items.includes(word), isChosen)
+      : { tone: isChosen ? 'chosen' : 'plain', isChecked: isChosen };
+  };
+
+  const renderChoices = ({ width, height }) => {
+    const choiceWidth = calculateCellSize(width, columnCount, GAP);
+    const rowHeight = calculateCellSize(height, rowCount, GAP);
     return (
-      <ShowingCard
-        items={words}
-        phase={phase}
-        stepIndex={stepIndex}
-        picture={OpenBook}
-        accent="blue"
-        textVariant="word"
-      />
-    );
-  }
-
-  if (phase === 'answering') {
-    const cellSize = calculateCellSize(contentWidth, columnCount, GAP);
-    return (
-      <FadeIn key={phase} isGrowing className="justify-center">
-        <CellGrid columnCount={columnCount} cellSize={cellSize} gap={GAP}>
-          {choices.map(word => (
-            <WordChoice
-              key={word}
-              word={word}
-              width={cellSize}
-              isSelected={answer.includes(word)}
-              onPress={onInput}
-            />
-          ))}
-        </CellGrid>
-      </FadeIn>
-    );
-  }
-
-  return (
-    <FadeIn key={phase} isGrowing className="justify-center">
-      <Grid columnCount={columnCount} gap={GAP}>
-        {[...new Set([...words, ...answer])].map(word => (
-          <AnswerCard
+      <CellGrid columnCount={columnCount} cellSize={choiceWidth} gap={GAP}>
+        {choices.map(word => (
+          <ChoicePiece
             key={word}
+            role="checkbox"
             text={word}
-            {...getFeedbackProps(words.includes(word), answer.includes(word))}
+            value={word}
+            width={choiceWidth}
+            minHeight={Math.min(rowHeight, MAX_CHOICE_HEIGHT)}
+            maxScale={choiceWidth / UNSCALED_CHOICE_WIDTH}
+            disabled={phase === 'feedback'}
+            onPress={onInput}
+            {...getStateProps(word)}
           />
         ))}
-      </Grid>
-    </FadeIn>
+      </CellGrid>
+    );
+  };
+
+  const renderNotepad = size => (
+    <Notepad
+      {...size}
+      title={turn.listName}
+      words={items}
+      wordIndex={phase === 'showing' ? stepIndex : -1}
+    />
+  );
+
+  return (
+    <BoardArea
+      minHeight={
+        hasChoices
+          ? rowCount * (MIN_CHOICE_HEIGHT + GAP) - GAP
+          : MIN_NOTEPAD_HEIGHT
+      }
+    >
+      {hasChoices ? renderChoices : renderNotepad}
+    </BoardArea>
   );
 };
 

@@ -1,37 +1,30 @@
-import { scoreSelection } from '../../domain/scoring';
-import { splitIntoChunks } from '../../utils/arrays';
 import { sampleItems } from '../../utils/random';
-import { toggleSelection } from '../common/answers';
-import { WORDS } from './words';
+import { createSelectionRules } from '../span/rules';
+import { WORD_LISTS } from './wordLists';
 
 // Indexed by level - 1.
 const WORD_COUNTS = [3, 4, 4, 5, 6, 6, 7, 8, 9, 10];
-const DISTRACTOR_COUNTS = [3, 4, 6, 5, 6, 8, 9, 8, 9, 10];
-const ROUND_COUNTS = [4, 3, 3, 3, 2, 2, 2, 2, 2, 2];
+const CHOICE_COUNTS = [6, 8, 10, 10, 12, 15, 15, 18, 18, 18];
+const ROUND_COUNTS = [6, 5, 5, 5, 4, 4, 4, 3, 3, 3];
 
 const WORD_DURATION_MS = 3000;
 
-export const createTurns = ({ level, random }) => {
-  const wordCount = WORD_COUNTS[level - 1];
-  const choiceCount = wordCount + DISTRACTOR_COUNTS[level - 1];
-  const gameWords = sampleItems(
-    WORDS,
-    choiceCount * ROUND_COUNTS[level - 1],
-    random,
+const createTurns = ({ level, random }) =>
+  sampleItems(WORD_LISTS, ROUND_COUNTS[level - 1], random).map(
+    ({ name, words }, roundIndex) => {
+      const choices = sampleItems(words, CHOICE_COUNTS[level - 1], random);
+      const items = sampleItems(choices, WORD_COUNTS[level - 1], random);
+      return { roundIndex, listName: name, items, choices };
+    },
   );
-  return splitIntoChunks(gameWords, choiceCount).map((choices, roundIndex) => ({
-    roundIndex,
-    choices,
-    words: sampleItems(choices, wordCount, random),
-  }));
-};
 
-export const getShowingPlan = ({ words }) => ({
-  stepCount: words.length,
+const getShowingPlan = ({ items }) => ({
+  stepCount: items.length,
   stepDurationMs: WORD_DURATION_MS,
 });
 
-export const applyInput = ({ words }, answer, word) =>
-  toggleSelection(answer, word, words.length);
-
-export const scoreTurn = ({ words }, answer) => scoreSelection(words, answer);
+export default {
+  ...createSelectionRules('First tap the words you saw.'),
+  createTurns,
+  getShowingPlan,
+};

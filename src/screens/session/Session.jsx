@@ -6,18 +6,20 @@ import { useOperation } from '../../hooks/useOperation';
 import { endSession, skipGame } from '../../operations/session';
 import {
   advanceSession,
+  selectHasSessionScore,
   selectSession,
-  skipToSummary,
+  stopSession,
 } from '../../store/sessionSlice';
 import SessionSummary from './components/SessionSummary';
 
 const Session = ({ navigation }) => {
   const dispatch = useDispatch();
-  const { id, gameIds, gameIndex, scoresByGameId } = useSelector(selectSession);
+  const session = useSelector(selectSession);
+  const hasScores = useSelector(selectHasSessionScore);
   const [runSkipGame] = useOperation(skipGame);
   const runEndSession = useBackgroundOperation(endSession);
+  const { id, gameIds, gameIndex } = session;
   const isOver = gameIndex >= gameIds.length;
-  const hasScores = Object.keys(scoresByGameId).length > 0;
 
   useEffect(() => {
     if (isOver) {
@@ -34,10 +36,7 @@ const Session = ({ navigation }) => {
   if (isOver) {
     return (
       hasScores && (
-        <SessionSummary
-          scoresByGameId={scoresByGameId}
-          onClose={() => navigation.pop()}
-        />
+        <SessionSummary session={session} onClose={() => navigation.pop()} />
       )
     );
   }
@@ -54,7 +53,7 @@ const Session = ({ navigation }) => {
       }}
       onSkip={runSkipGame}
       onNext={() => dispatch(advanceSession())}
-      onStop={() => dispatch(skipToSummary())}
+      onStop={() => dispatch(stopSession())}
     />
   );
 };

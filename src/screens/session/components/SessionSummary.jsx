@@ -1,4 +1,3 @@
-import PottedPlant from 'fluentui-emoji/icons/flat/potted-plant.svg';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
@@ -7,66 +6,72 @@ import Heading from '../../../components/Heading';
 import RowGroup from '../../../components/RowGroup';
 import Screen from '../../../components/Screen';
 import StreakChip from '../../../components/StreakChip';
-import Tile from '../../../components/Tile';
-import { useAppearance } from '../../../context/AppearanceContext';
 import { useCurrentDate } from '../../../context/ClockContext';
-import { formatScore } from '../../../domain/scoring';
-import { GAMES } from '../../../games/registry';
+import MarkRow from '../../../games/common/MarkRow';
 import { useAccessibilityFocus } from '../../../hooks/useAccessibilityFocus';
 import { useQuery } from '../../../hooks/useQuery';
 import { useVoiceGuidance } from '../../../hooks/useVoiceGuidance';
 import { loadPlayHistory } from '../../../queries/playHistory';
 import { formatCount } from '../../../utils/text';
+import { describeGrowth } from '../describeGrowth';
+import GrowingPlant from './GrowingPlant';
+import ScoreRow from './ScoreRow';
 
-const TITLE = "That's today's session";
-
-const SessionSummary = ({ scoresByGameId, onClose }) => {
-  const { isStacked, isShortScreen } = useAppearance();
+const SessionSummary = ({
+  session: { scoresByGameId, hasAddedPlayedDate, isStoppedEarly },
+  onClose,
+}) => {
   const currentDate = useCurrentDate();
   const { data: history, isLoading } = useQuery(loadPlayHistory, {
     currentDate,
   });
   const titleRef = useAccessibilityFocus(isLoading);
-  const gameIds = Object.keys(scoresByGameId);
+  const scores = Object.entries(scoresByGameId);
+  const title = isStoppedEarly
+    ? "That's all for now"
+    : "That's today's session";
+  const growth =
+    history && describeGrowth(history.playedDayCount, hasAddedPlayedDate);
 
   useVoiceGuidance(
-    `${TITLE}. You played ${formatCount(gameIds.length, 'game')}.`,
-  );
-
-  const renderScore = gameId => (
-    <View
-      key={gameId}
-      accessible
-      className={`px-4 py-3 ${isStacked ? '' : 'flex-row items-center gap-3'}`}
-    >
-      {!isStacked && (
-        <Tile picture={GAMES[gameId].picture} accent={GAMES[gameId].accent} />
-      )}
-      <AppText weight="bold" className={isStacked ? '' : 'flex-1'}>
-        {GAMES[gameId].name}
-      </AppText>
-      <AppText color="foreground-muted">
-        {formatScore(scoresByGameId[gameId])}
-      </AppText>
-    </View>
+    `${title}. You played ${formatCount(scores.length, 'game')}.`,
   );
 
   return (
-    <Screen footer={<Button label="Back to Today" onPress={onClose} />}>
+    <Screen
+      hasMoreButton
+      footer={<Button label="Back to Today" onPress={onClose} />}
+    >
       {!isLoading && (
-        <FadeIn isGrowing className="justify-center gap-4">
-          <View className="items-center gap-3">
-            <Tile
-              picture={PottedPlant}
-              size={isShortScreen ? 96 : 156}
-              isRound
-            />
+        <FadeIn isGrowing className="justify-center gap-3">
+          {growth && (
+            <GrowingPlant {...growth.plant} hasGrown={hasAddedPlayedDate} />
+          )}
+          <View className="gap-1 pb-2">
             <Heading ref={titleRef} variant="title" className="text-center">
-              {TITLE}
+              {title}
             </Heading>
-            {history?.streak > 0 && <StreakChip dayCount={history.streak} />}
+            {growth && (
+              <>
+                <AppText color="foreground-muted" className="pb-1 text-center">
+                  {growth.text}
+                </AppText>
+                <MarkRow
+                  marks={growth.stageMarks}
+                  color="primary"
+                  markColor="on-primary"
+                />
+              </>
+            )}
           </View>
-          <RowGroup>{gameIds.map(renderScore)}</RowGroup>
+          <RowGroup>
+            {scores.map(([gameId, score]) => (
+              <ScoreRow key={gameId} gameId={gameId} score={score} />
+            ))}
+          </RowGroup>
+          {history?.streak > 0 && (
+            <StreakChip dayCount={history.streak} className="self-center" />
+          )}
         </FadeIn>
       )}
     </Screen>

@@ -1,0 +1,54 @@
+import { View } from 'react-native';
+import { useAppearance } from '../../context/AppearanceContext';
+import { calculateCellSize } from '../common/calculateCellSize';
+import CellGrid from '../common/CellGrid';
+import ColorChip from './ColorChip';
+import TapSlot from './TapSlot';
+
+const GAP = 8;
+const MAX_CHIP_SIZE = 56;
+const MAX_COLUMN_COUNT = 7;
+
+/**
+ * Counts the taps in slots, which the correct colors replace once `isRevealed`.
+ * Both layers stay mounted, so the last tap changes only their opacity.
+ */
+const SequenceStrip = ({ sequence, answer, isRevealed }) => {
+  const { contentWidth, isShortScreen } = useAppearance();
+  const height = isShortScreen ? 72 : 92;
+  const rowCount = Math.ceil(sequence.length / MAX_COLUMN_COUNT);
+  const columnCount = Math.ceil(sequence.length / rowCount);
+  const cellSize = Math.min(
+    MAX_CHIP_SIZE,
+    calculateCellSize(contentWidth, columnCount, GAP),
+    calculateCellSize(height, rowCount, GAP),
+  );
+
+  const renderLayer = (isVisible, renderCell) => (
+    <View
+      className={`absolute inset-0 justify-center ${isVisible ? '' : 'opacity-0'}`}
+    >
+      <CellGrid columnCount={columnCount} cellSize={cellSize} gap={GAP}>
+        {sequence.map(renderCell)}
+      </CellGrid>
+    </View>
+  );
+
+  return (
+    <View aria-hidden style={{ height }}>
+      {renderLayer(!isRevealed, (_, index) => (
+        <TapSlot key={index} size={cellSize} isFilled={index < answer.length} />
+      ))}
+      {renderLayer(isRevealed, (colorName, index) => (
+        <ColorChip
+          key={index}
+          size={cellSize}
+          colorName={colorName}
+          isCorrect={answer[index] === colorName}
+        />
+      ))}
+    </View>
+  );
+};
+
+export default SequenceStrip;

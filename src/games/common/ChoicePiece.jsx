@@ -1,0 +1,62 @@
+import { memo } from 'react';
+import AppPressable from '../../components/AppPressable';
+import AppText from '../../components/AppText';
+import { joinLabelParts } from '../../utils/text';
+import CheckBadge from './CheckBadge';
+import { usePieceStyle } from './usePieceStyle';
+
+/**
+ * A text answer that calls `onPress(value)`. Neither `isChecked` nor `caption`
+ * changes its size, so feedback moves nothing.
+ */
+const ChoicePiece = ({
+  text,
+  value,
+  tone,
+  isChecked = false,
+  caption,
+  label = joinLabelParts(text, caption),
+  role,
+  disabled,
+  width,
+  minHeight = 64,
+  maxScale,
+  onPress,
+}) => {
+  const pieceStyle = usePieceStyle(tone);
+
+  return (
+    <AppPressable
+      label={label}
+      role={role}
+      aria-checked={role === 'checkbox' ? isChecked : undefined}
+      disabled={disabled}
+      minHeight={minHeight}
+      className={`items-center justify-center px-1 ${caption ? 'pt-[18px]' : 'py-[9px]'}`}
+      style={{ ...pieceStyle, width }}
+      onPress={() => onPress(value)}
+    >
+      {caption && (
+        <AppText
+          variant="detail"
+          color="on-piece-muted"
+          maxScale={1}
+          className="absolute top-0.5"
+        >
+          {caption}
+        </AppText>
+      )}
+      <AppText
+        variant="button"
+        color="on-piece"
+        maxScale={maxScale}
+        className="text-center"
+      >
+        {text}
+      </AppText>
+      {isChecked && <CheckBadge isOnEdge />}
+    </AppPressable>
+  );
+};
+
+export default memo(ChoicePiece);

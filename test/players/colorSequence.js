@@ -1,0 +1,3 @@
+import { pressEach, watchShowingPhase } from './prompt';
+
+export const answerTurn = async () => pressEach(await watchShowingPhase());
