@@ -1,4 +1,5 @@
 import { faPhoneSlash } from '@fortawesome/free-solid-svg-icons/faPhoneSlash';
+import { formatPhoneNumber } from '../domain/phoneNumber';
 import { hideMessage } from '../utils/messages';
 import AppText from './AppText';
 import Button from './Button';
@@ -14,7 +15,7 @@ const PhoneNumberDialog = ({ reason, contactName, phoneNumber }) => (
     onClose={hideMessage}
   >
     <AppText variant="display" className="text-center">
-      {phoneNumber}
+      {formatPhoneNumber(phoneNumber)}
     </AppText>
     <Button label="Close" onPress={hideMessage} />
   </Dialog>
