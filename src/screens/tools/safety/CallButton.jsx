@@ -26,6 +26,7 @@ const CallButton = ({ contact: { name, phone } }) => {
       label="Call"
       accessibilityLabel={`Call ${name}`}
       icon={faPhone}
+      debounce="call"
       className="mx-4 mb-4 h-[72px]"
       onPress={handlePress}
     />

@@ -1,8 +1,83 @@
+import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
+import { faPrint } from '@fortawesome/free-solid-svg-icons/faPrint';
+import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
+import DetailText from '../../../components/DetailText';
+import Grid from '../../../components/Grid';
+import QueryError from '../../../components/QueryError';
+import SavedMarker from '../../../components/SavedMarker';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
+import { ROUTES } from '../../../constants/routes';
+import { useCurrentDateTime } from '../../../context/ClockContext';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useColumnCount } from '../../../hooks/useColumnCount';
+import { useOperation } from '../../../hooks/useOperation';
+import { useQuery } from '../../../hooks/useQuery';
+import { shareEmergencyCard } from '../../../operations/emergencyCard';
+import { loadEmergencyCard } from '../../../queries/emergencyCard';
+import EmergencyCardFace from './EmergencyCardFace';
 
-const EmergencyCard = () => (
-  <Screen header={<ScreenHeader title="Emergency card" />} />
-);
+const HEADER = <ScreenHeader title="Emergency card" />;
+
+const EmergencyCard = ({ navigation }) => {
+  const currentDateTime = useCurrentDateTime();
+  const columnCount = useColumnCount(130, 2);
+  const {
+    data: card,
+    error,
+    retry,
+  } = useQuery(loadEmergencyCard, { currentDateTime });
+  const [runShare, isSharing] = useOperation(
+    shareEmergencyCard,
+    "Couldn't create the file. Please try again.",
+  );
+
+  useAnnouncement(isSharing ? 'Making your PDF' : null);
+
+  const handleEdit = () =>
+    navigation.navigate(ROUTES.EMERGENCY_CARD_EDITOR, { id: card.id });
+
+  if (!card) {
+    return (
+      <Screen header={HEADER}>{error && <QueryError onRetry={retry} />}</Screen>
+    );
+  }
+  return (
+    <Screen header={HEADER}>
+      {!card.id && (
+        <>
+          <AppText>
+            This card tells a paramedic what they need to know about you.
+          </AppText>
+          <Button label="Fill in your card" icon={faPen} onPress={handleEdit} />
+        </>
+      )}
+      <SavedMarker id={card.id}>
+        <EmergencyCardFace content={card.content} />
+      </SavedMarker>
+      <Grid columnCount={columnCount}>
+        <Button
+          label="Print"
+          icon={faPrint}
+          variant="secondary"
+          isBusy={isSharing}
+          onPress={runShare}
+        />
+        <Button
+          label="Edit"
+          icon={faPen}
+          variant="secondary"
+          onPress={handleEdit}
+        />
+      </Grid>
+      <DetailText>
+        A locked phone hides this card. Print it for your wallet and your
+        refrigerator, and fill in your phone's own emergency screen too: Medical
+        ID on an iPhone, or Emergency information on Android.
+      </DetailText>
+    </Screen>
+  );
+};
 
 export default EmergencyCard;

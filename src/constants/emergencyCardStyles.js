@@ -1,0 +1,45 @@
+import { LIGHT_COLORS as colors } from './theme';
+
+/**
+ * The style sheet of the emergency card's PDF. Rows are blocks, because WebKit
+ * splits table rows across pages. WebKit also prints 1/15 larger than Chromium,
+ * which makes a wallet panel of 228 pt as wide as a credit card.
+ */
+export const EMERGENCY_CARD_STYLES = `
+@page { margin: 36pt; }
+* { margin: 0; box-sizing: border-box; }
+body {
+  max-width: 540pt;
+  margin: 0 auto;
+  color: #000000;
+  font: 15pt/1.25 Helvetica, Roboto, Arial, sans-serif;
+  overflow-wrap: break-word;
+}
+
+h1 { font-size: 2em; }
+h2, .title { color: ${colors.danger}; font-size: 1em; font-weight: bold; }
+h2 { break-after: avoid; }
+section { margin-top: 0.6em; }
+.entry { break-inside: avoid; }
+.entry b { white-space: pre-line; }
+.amount { white-space: nowrap; }
+
+main header { padding: 10pt 14pt; border: 4pt solid ${colors.danger}; border-radius: 12pt; }
+main .title { font-size: 18pt; }
+main .date { margin-top: 4pt; font-size: 12pt; }
+main h2 { border-bottom: 1.5pt solid ${colors.danger}; }
+main .entry { display: flex; flex-wrap: wrap; column-gap: 14pt; padding: 2.5pt 0; }
+main .entry + .entry { border-top: 0.5pt solid ${colors.outline}; }
+main .entry b { flex: none; min-width: 44%; max-width: 100%; }
+main .detail { flex: 1 1 34%; min-width: 0; }
+main .allergies b { font-size: 18pt; }
+
+aside { padding-top: 24pt; break-inside: avoid; }
+.instructions { margin-bottom: 6pt; font-size: 12pt; }
+.wallet { display: flex; width: 456pt; border: 1pt dashed; font-size: 9pt; }
+.wallet h1 { font-size: 13pt; }
+.wallet .panel { width: 50%; padding: 8pt; }
+.wallet .panel + .panel { border-left: 0.5pt solid ${colors.outline}; }
+.wallet .medications { margin-top: 0; }
+.wallet .contacts .detail { display: inline-block; }
+`;

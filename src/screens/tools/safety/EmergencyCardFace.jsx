@@ -1,0 +1,38 @@
+import { View } from 'react-native';
+import AppText from '../../../components/AppText';
+import Card from '../../../components/Card';
+import DetailText from '../../../components/DetailText';
+import Heading from '../../../components/Heading';
+import RowText from '../../../components/RowText';
+
+/** `content` comes from `createCardContent`. */
+const EmergencyCardFace = ({ content: { name, birthText, sections } }) => (
+  <Card>
+    <View className="rounded-t-[22px] bg-danger px-4 py-3.5">
+      <Heading variant="title" color="on-primary">
+        {name}
+      </Heading>
+      {birthText && <AppText color="on-primary">{birthText}</AppText>}
+    </View>
+    {sections.map(({ key, title, entries }, sectionIndex) => (
+      <View
+        key={key}
+        className={`mx-4 py-3 ${sectionIndex > 0 ? 'border-t border-divider' : ''}`}
+      >
+        <DetailText role="heading">{title}</DetailText>
+        <View className="gap-2">
+          {entries.map(({ text, detail }, entryIndex) => (
+            <RowText
+              key={entryIndex}
+              title={text}
+              detail={detail}
+              className=""
+            />
+          ))}
+        </View>
+      </View>
+    ))}
+  </Card>
+);
+
+export default EmergencyCardFace;
