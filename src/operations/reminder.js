@@ -5,7 +5,7 @@ import { readSettings, updateSettings } from './settings';
 // A lock screen shows this text, so it holds no personal data.
 const REMINDER_TEXT = {
   title: 'Memory Porch',
-  body: "Today's games are ready whenever you are.",
+  body: 'Take a look at your day.',
 };
 
 const DENIED_SETTINGS = {
@@ -65,6 +65,10 @@ export const syncReminder =
     }
     await applyReminder(notifications, selectSettings(getState()));
   };
+
+/** After this, granting the permission no longer turns the reminder on. */
+export const dismissPermissionHint = () =>
+  updateSettings({ reminderPermissionDenied: false });
 
 export const openNotificationSettings =
   () =>

@@ -1,12 +1,11 @@
-import { faChartSimple } from '@fortawesome/free-solid-svg-icons/faChartSimple';
+import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import Card from '../../components/Card';
 import Heading from '../../components/Heading';
-import LinkRow from '../../components/LinkRow';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
+import SectionHeader from '../../components/SectionHeader';
 import SessionLengthChoice from '../../components/SessionLengthChoice';
-import { ROUTES } from '../../constants/routes';
 import { useOperation } from '../../hooks/useOperation';
 import { updateSettings } from '../../operations/settings';
 import { selectSettings } from '../../store/settingsSlice';
@@ -15,22 +14,27 @@ import BackupSection from './components/BackupSection';
 import ComfortSection from './components/ComfortSection';
 import DeleteAllDataButton from './components/DeleteAllDataButton';
 import ReminderSection from './components/ReminderSection';
-import TextSizeChoice from './components/TextSizeChoice';
+import TextSizeSection from './components/TextSizeSection';
+
+// As tall as the largest title, so that the text size options below never move.
+const HEADER = (
+  <View className="min-h-[60px]">
+    <ScreenHeader title="Settings" />
+  </View>
+);
 
 const Settings = () => {
   const settings = useSelector(selectSettings);
   const [saveSettings] = useOperation(updateSettings);
 
   return (
-    <Screen header={<ScreenHeader title="Settings" />}>
-      <Card className="gap-3 p-4">
-        <Heading variant="body">Text size</Heading>
-        <TextSizeChoice
-          value={settings.textScale}
-          onChange={textScale => saveSettings({ textScale })}
-        />
-      </Card>
+    <Screen header={HEADER}>
+      <TextSizeSection
+        value={settings.textScale}
+        onChange={textScale => saveSettings({ textScale })}
+      />
       <ComfortSection settings={settings} onChange={saveSettings} />
+      <SectionHeader title="Each day" />
       <ReminderSection settings={settings} />
       <Card className="gap-3 p-4">
         <Heading variant="body">Daily session length</Heading>
@@ -39,15 +43,6 @@ const Settings = () => {
           onChange={defaultLengthMin => saveSettings({ defaultLengthMin })}
         />
       </Card>
-      {settings.simplified && (
-        <Card>
-          <LinkRow
-            title="Progress"
-            icon={faChartSimple}
-            route={ROUTES.PROGRESS}
-          />
-        </Card>
-      )}
       <BackupSection lastBackupDate={settings.lastBackupDate} />
       <AboutSection />
       <DeleteAllDataButton />

@@ -3,13 +3,16 @@ import { View } from 'react-native';
 import Logo from '../../../assets/images/logo.svg';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
+import Card from '../../components/Card';
 import Heading from '../../components/Heading';
 import Picture from '../../components/Picture';
 import Screen from '../../components/Screen';
+import { useAppearance } from '../../context/AppearanceContext';
 import { useServices } from '../../context/ServicesContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 const RecoveryScreen = ({ title, message, onRetry }) => {
+  const { isStacked } = useAppearance();
   const { splashScreen } = useServices();
 
   useAnnouncement(`${title}. ${message}`);
@@ -19,16 +22,24 @@ const RecoveryScreen = ({ title, message, onRetry }) => {
   }, [splashScreen]);
 
   return (
-    <Screen footer={<Button label="Try again" onPress={onRetry} />}>
-      <View className="grow items-center justify-center gap-4">
-        <Picture source={Logo} size={96} />
-        <Heading variant="title" className="text-center">
-          {title}
-        </Heading>
-        <AppText color="foreground-muted" className="text-center">
-          {message}
-        </AppText>
-      </View>
+    <Screen
+      hasMoreButton
+      footer={<Button label="Try again" onPress={onRetry} />}
+      className="justify-center"
+    >
+      <Card>
+        {!isStacked && (
+          <View className="items-center rounded-t-[22px] bg-primary-tint py-8">
+            <Picture source={Logo} size={96} />
+          </View>
+        )}
+        <View className="gap-3 px-4 py-6">
+          <Heading className="text-center">{title}</Heading>
+          <AppText color="foreground-muted" className="text-center">
+            {message}
+          </AppText>
+        </View>
+      </Card>
     </Screen>
   );
 };

@@ -9,6 +9,11 @@ const FAILURE_TEXTS = {
     message:
       'Nothing has been deleted. If this keeps happening, restart your phone and check that it has free space.',
   },
+  deletionFailed: {
+    title: "Couldn't finish deleting",
+    message:
+      'You asked to delete all data, and some may be left. If this keeps happening, restart your phone and check that it has free space.',
+  },
   newerSchema: {
     title: 'Please update Memory Porch',
     message:

@@ -1,12 +1,15 @@
+import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
 import { View } from 'react-native';
 import { displayName } from '../../../../app.json';
 import Logo from '../../../../assets/images/logo.svg';
 import { version } from '../../../../package.json';
 import DetailText from '../../../components/DetailText';
+import LinkRow from '../../../components/LinkRow';
 import Picture from '../../../components/Picture';
 import RowGroup from '../../../components/RowGroup';
 import RowText from '../../../components/RowText';
 import SectionHeader from '../../../components/SectionHeader';
+import { ROUTES } from '../../../constants/routes';
 import { MEDICAL_STATEMENT } from '../../../constants/text';
 import { useAppearance } from '../../../context/AppearanceContext';
 
@@ -30,6 +33,12 @@ const AboutSection = () => {
           </View>
           <DetailText>{MEDICAL_STATEMENT}</DetailText>
         </View>
+        <LinkRow
+          title="Privacy"
+          detail="What stays on this phone"
+          icon={faLock}
+          route={ROUTES.PRIVACY}
+        />
         <View className="gap-2 p-4">
           {CREDITS.map(credit => (
             <DetailText key={credit}>{credit}</DetailText>

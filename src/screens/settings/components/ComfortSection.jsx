@@ -1,5 +1,7 @@
+import AppText from '../../../components/AppText';
 import InlineNotice from '../../../components/InlineNotice';
 import RowGroup from '../../../components/RowGroup';
+import SectionHeader from '../../../components/SectionHeader';
 import SwitchRow from '../../../components/SwitchRow';
 import { useAppearance } from '../../../context/AppearanceContext';
 import { useRevealOnAppear } from '../../../hooks/useRevealOnAppear';
@@ -11,6 +13,7 @@ const ComfortSection = ({ settings, onChange }) => {
 
   return (
     <>
+      <SectionHeader title="Comfort" />
       <RowGroup>
         <SwitchRow
           title="High contrast"
@@ -44,7 +47,13 @@ const ComfortSection = ({ settings, onChange }) => {
         <InlineNotice
           ref={hintRef}
           message="Voice guidance is silent until you turn on VoiceOver or TalkBack in your phone's settings."
-        />
+        >
+          <AppText>
+            A screen reader changes how you tap your whole phone: one tap reads
+            an item aloud, and two quick taps press it. You may want someone
+            with you the first time.
+          </AppText>
+        </InlineNotice>
       )}
     </>
   );
