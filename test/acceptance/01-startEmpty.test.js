@@ -24,9 +24,9 @@ describe('Start empty', () => {
   test.each([
     ['People', /^No people yet/],
     ['Objects', /^No objects yet/],
-  ])('%s is empty', async (toolName, emptyLine) => {
+  ])('%s is empty', async (toolName, emptyMessage) => {
     await openTool(toolName);
 
-    expect(screen.getByText(emptyLine)).toBeOnTheScreen();
+    expect(screen.getByText(emptyMessage)).toBeOnTheScreen();
   });
 });

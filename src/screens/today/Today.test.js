@@ -1,0 +1,56 @@
+import { screen } from '@testing-library/react-native';
+import { buildGameResult, buildSession } from '../../../dev/scenarios/records';
+import { listControlNames, pressButton } from '../../../test/actions';
+import { renderApp } from '../../../test/renderApp';
+
+test('a completed session changes the title and keeps the button', async () => {
+  await renderApp({
+    records: {
+      sessions: [buildSession({ completedDate: '2027-01-08' })],
+      gameResults: [buildGameResult()],
+    },
+  });
+
+  expect(screen.getByText('Done for today')).toBeOnTheScreen();
+  expect(listControlNames('button', /session/i)).toEqual([
+    'Start daily session',
+  ]);
+});
+
+test('the plain day clock does not call 2 AM "Saturday night"', async () => {
+  jest.setSystemTime(new Date('2027-01-09T02:10'));
+
+  await renderApp({ settings: { highContrast: true } });
+
+  expect(screen.getByRole('heading', { name: 'Saturday' })).toBeOnTheScreen();
+  expect(screen.getByText("It's nighttime")).toBeOnTheScreen();
+});
+
+test('the simplified layout links to the three missing tabs', async () => {
+  await renderApp({ settings: { simplified: true } });
+
+  expect(
+    listControlNames(
+      'button',
+      /^(Safety|Session|Start|Memory|Make|Progress|Settings)/,
+    ),
+  ).toEqual([
+    'Start daily session',
+    'Memory Tools',
+    'Make it yours, 0 of 5 steps done',
+    'Progress',
+    'Settings',
+  ]);
+});
+
+test('hiding the setup steps returns to Today without their card', async () => {
+  await renderApp();
+  await pressButton(/^Make it yours/);
+
+  await pressButton('Hide these steps');
+  await pressButton('Hide');
+
+  expect(listControlNames('button', /^(Start|Make it yours)/)).toEqual([
+    'Start daily session',
+  ]);
+});
