@@ -1,5 +1,5 @@
 import { createRange } from '../utils/arrays';
-import { addLocalDays } from '../utils/dates';
+import { addLocalDays, getLatestDate } from '../utils/dates';
 import { joinLabelParts, normalizeName } from '../utils/text';
 import {
   hasScheduledDates,
@@ -25,6 +25,14 @@ const SCHEDULE_FIELD_NAMES = [
 export const formatMedicationName = ({ name, dose }) =>
   joinLabelParts(name, dose);
 
+/** Keeps a number and a short unit, as in "500 mg", on one line. */
+export const attachUnits = text =>
+  text.replace(/(\d) (?=[a-z]{1,3}\b)/gi, '$1\u00A0');
+
+/** Like `formatMedicationName`, for text that wraps in a narrow column. */
+export const formatMedicationTitle = medication =>
+  attachUnits(formatMedicationName(medication));
+
 /** Returns an instant since which the amount and the schedule are unchanged. */
 export const getScheduleSavedAt = ({ scheduleSavedAt, updatedAt }) =>
   scheduleSavedAt ?? updatedAt;
@@ -33,8 +41,6 @@ export const hasSameSchedule = (first, second) =>
   SCHEDULE_FIELD_NAMES.every(
     fieldName => String(first[fieldName]) === String(second[fieldName]),
   );
-
-const getLatestDate = (...dates) => dates.filter(Boolean).sort().at(-1);
 
 /** Tells whether two records of one name could both list a dose, on or after `currentDate`. */
 export const areMedicationsOverlapping = (first, second, currentDate) => {

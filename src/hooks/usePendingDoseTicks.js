@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { useServices } from '../context/ServicesContext';
 import { getDoseKey } from '../domain/doses/ticks';
-import { formatMedicationName } from '../domain/medications';
+import { formatMedicationTitle } from '../domain/medications';
 import { addDoseTick } from '../operations/doseTicks';
 import { hideMessage, showErrorMessage } from '../utils/messages';
 
@@ -41,7 +41,7 @@ export const usePendingDoseTicks = storedTicks => {
       failedMedicationIdRef.current = tick.medicationId;
       setPendingWrites(writes => writes.filter(write => write.tick !== tick));
       showErrorMessage(
-        `Couldn't save the check mark for ${formatMedicationName(tick)}. Please check it off again.`,
+        `Couldn't save the check mark for ${formatMedicationTitle(tick)}. Please check it off again.`,
       );
     }
   };

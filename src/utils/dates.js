@@ -59,6 +59,10 @@ export const isLocalDateTime = value =>
 /** Returns 0 for Sunday to 6. A date-only string parses as UTC. */
 export const getWeekday = localDate => new Date(localDate).getUTCDay();
 
+/** Ignores a `null` among `localDates`. */
+export const getLatestDate = (...localDates) =>
+  localDates.filter(Boolean).sort().at(-1);
+
 export const addLocalDays = (localDate, dayCount) =>
   getDatePart(
     new Date(Date.parse(localDate) + dayCount * MS_PER_DAY).toISOString(),

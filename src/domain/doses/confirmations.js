@@ -1,6 +1,6 @@
 // Each function returns the texts of a `ConfirmDialog`.
 import { countMinutesBetween } from '../../utils/dates';
-import { formatMedicationName } from '../medications';
+import { formatMedicationTitle } from '../medications';
 import { getSlotDateTime } from './slots';
 import { isUnderHoursOld, listMedicationTicks } from './ticks';
 import {
@@ -14,7 +14,8 @@ const REPEAT_HOUR_COUNT = 2;
 
 const TICK_LABELS = { cancelLabel: 'Cancel', confirmLabel: 'Yes, I took it' };
 
-const joinSentences = (...sentences) => sentences.filter(Boolean).join(' ');
+const joinParagraphs = (...paragraphs) =>
+  paragraphs.filter(Boolean).join('\n\n');
 
 const describeTick = (tick, clock) =>
   `${tick.name} was checked off ${formatTick(tick, clock)}.`;
@@ -40,7 +41,7 @@ export const getTickConfirmation = (row, clock, ticks) => {
     return {
       ...TICK_LABELS,
       title: 'Was this already taken?',
-      message: joinSentences(
+      message: joinParagraphs(
         `This dose of ${row.name} is for later: ${formatDueTime(row, clock)}.`,
         recentTickText,
       ),
@@ -59,15 +60,15 @@ export const getTickConfirmation = (row, clock, ticks) => {
 export const getLateTickConfirmation = (row, clock, ticks) => ({
   ...TICK_LABELS,
   title: 'Was this dose taken?',
-  message: joinSentences(
-    `${formatMedicationName(row)} was due ${formatDueTime(row, clock)}.`,
+  message: joinParagraphs(
+    `${formatMedicationTitle(row)} was due ${formatDueTime(row, clock)}.`,
     describeRecentTick(row, ticks, clock),
   ),
 });
 
 export const getAsNeededConfirmation = (row, clock) => ({
   ...TICK_LABELS,
-  title: `Check off ${formatMedicationName(row)}?`,
+  title: `Check off ${formatMedicationTitle(row)}?`,
   message: formatAsNeededSummary(row, clock),
 });
 

@@ -7,6 +7,7 @@ import {
 } from '../../utils/dates';
 import { formatCount, joinLabelParts } from '../../utils/text';
 import { formatTime } from '../../utils/times';
+import { attachUnits } from '../medications';
 import { getSlotListDate } from './slots';
 import {
   countElapsedMinutes,
@@ -65,7 +66,7 @@ const formatLateDoseDate = (tick, clock) =>
 export const formatTick = (tick, clock) =>
   joinLabelParts(
     formatDayAndTime(getTickDateTime(tick), clock.date),
-    tick.dose,
+    attachUnits(tick.dose),
     formatLateDoseDate(tick, clock),
     formatClockChange(tick, clock),
   );
@@ -116,7 +117,7 @@ export const formatHistoryDetail = (tick, clock) => {
       ? ''
       : `${formatMonthDay(tick.date, clock.date)} at `;
   return joinLabelParts(
-    tick.dose,
+    attachUnits(tick.dose),
     !isAsNeededTick(tick) && `due ${dueDateText}${formatTime(tick.doseTime)}`,
     formatClockChange(tick, clock),
   );

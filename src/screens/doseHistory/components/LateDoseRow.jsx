@@ -5,12 +5,12 @@ import {
   formatDayAndTime,
   formatRowTick,
 } from '../../../domain/doses/tickText';
-import { formatMedicationName } from '../../../domain/medications';
+import { formatMedicationTitle } from '../../../domain/medications';
 import { joinLabelParts } from '../../../utils/text';
 import { formatTime } from '../../../utils/times';
 
 const LateDoseRow = ({ row, clock, onPress }) => {
-  const title = formatMedicationName(row);
+  const title = formatMedicationTitle(row);
   const tickText = row.tick && formatRowTick(row.tick, clock);
 
   return (

@@ -5,13 +5,13 @@ import Photo from '../../../components/Photo';
 import RowText from '../../../components/RowText';
 import { useAppearance } from '../../../context/AppearanceContext';
 import { formatAsNeededSummary } from '../../../domain/doses/tickText';
-import { formatMedicationName } from '../../../domain/medications';
+import { formatMedicationTitle } from '../../../domain/medications';
 import { createPreview } from '../../../utils/text';
 
 const AsNeededRow = ({ row, clock, onPress }) => {
   const { isStacked } = useAppearance();
   const { notes, photoUri } = row.medication;
-  const title = formatMedicationName(row);
+  const title = formatMedicationTitle(row);
 
   return (
     <View className="gap-2.5 px-4 pb-4 pt-3">

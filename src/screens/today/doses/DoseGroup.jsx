@@ -8,7 +8,7 @@ import { getDayPeriod } from '../../../utils/times';
 import DoseRow from './DoseRow';
 import FinishedGroupHeader from './FinishedGroupHeader';
 import GroupHeader from './GroupHeader';
-import { formatGroupTitle } from './labels';
+import { formatGroupTitle, formatOpenNote } from './labels';
 import { useVisitFlag } from './useVisitFlag';
 
 const PERIOD_ICONS = {
@@ -63,7 +63,7 @@ const DoseGroup = ({
         ))}
       {status === 'past' && (
         <DetailText weight="semibold" className="px-4 py-3">
-          Not checked off. It may still have been taken.
+          {formatOpenNote(rows)}
         </DetailText>
       )}
     </RowGroup>

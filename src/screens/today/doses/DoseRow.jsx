@@ -8,7 +8,7 @@ import {
   formatLatestTick,
   formatRowTick,
 } from '../../../domain/doses/tickText';
-import { formatMedicationName } from '../../../domain/medications';
+import { formatMedicationTitle } from '../../../domain/medications';
 import { createPreview, joinLabelParts } from '../../../utils/text';
 import { formatTime } from '../../../utils/times';
 
@@ -16,7 +16,7 @@ import { formatTime } from '../../../utils/times';
 const DoseRow = ({ row, clock, onPress }) => {
   const { isStacked } = useAppearance();
   const { medication, tick, latestTick } = row;
-  const title = formatMedicationName(row);
+  const title = formatMedicationTitle(row);
   const notes = createPreview(medication?.notes ?? '');
   const tickText = tick && formatRowTick(tick, clock);
   const latestTickText = latestTick && formatLatestTick(latestTick, clock);

@@ -1,6 +1,8 @@
 import { formatDayAndTime } from '../../../domain/doses/tickText';
+import { formatMedicationTitle } from '../../../domain/medications';
 import { getListDate, WEEKDAY_NAMES } from '../../../domain/schedule';
 import { getDatePart, getTimePart, getWeekday } from '../../../utils/dates';
+import { formatList } from '../../../utils/text';
 import { formatTime, getDayPeriod } from '../../../utils/times';
 
 const getWeekdayName = date => WEEKDAY_NAMES[getWeekday(date)];
@@ -35,4 +37,13 @@ export const formatNextDose = (dateTime, clock) => {
   const period = time < '12:00' ? 'morning' : getDayPeriod(time);
   const periodText = period === 'night' ? 'at night' : `in the ${period}`;
   return `Next: ${formatTime(time)}, ${periodText}`;
+};
+
+/** Names the open rows if the note could be read as about a ticked one. */
+export const formatOpenNote = rows => {
+  const openRows = rows.filter(row => !row.tick);
+  const note = 'Not checked off. It may still have been taken.';
+  return openRows.length === rows.length
+    ? note
+    : `${formatList(openRows.map(formatMedicationTitle))}: ${note}`;
 };

@@ -1,20 +1,29 @@
 import { faCalendarDay } from '@fortawesome/free-solid-svg-icons/faCalendarDay';
 import { useState } from 'react';
+import { useForm } from 'react-final-form';
 import FieldFrame from '../../../components/form/FieldFrame';
 import { useFormField } from '../../../components/form/useFormField';
 import DatePicker from '../../../components/pickers/DatePicker';
 import { useCurrentDate } from '../../../context/ClockContext';
-import { formatFullDate, formatMonthDay } from '../../../utils/dates';
+import {
+  formatFullDate,
+  formatMonthDay,
+  getLatestDate,
+} from '../../../utils/dates';
 import RemovableValue from './RemovableValue';
 
-/** While it has no date, its picker opens on today or on a later `defaultDate`. */
-const DateField = ({ name, label, hint, defaultDate, isOptional }) => {
+/** While it has no date, its picker opens on today or on a later first day. */
+const DateField = ({ name, label, hint, isOptional }) => {
+  const form = useForm();
   const currentDate = useCurrentDate();
   const { value: date, setValue: setDate, error } = useFormField(name);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   // "Remove" leaves no room for the weekday.
   const formatDate = isOptional ? formatMonthDay : formatFullDate;
   const text = date ? formatDate(date, currentDate) : 'Choose a day';
+
+  const getInitialDate = () =>
+    date ?? getLatestDate(currentDate, form.getState().values.startDate);
 
   const handleConfirm = nextDate => {
     setDate(nextDate);
@@ -39,12 +48,7 @@ const DateField = ({ name, label, hint, defaultDate, isOptional }) => {
       />
       {isPickerOpen && (
         <DatePicker
-          initialDate={
-            date ??
-            (defaultDate && defaultDate > currentDate
-              ? defaultDate
-              : currentDate)
-          }
+          initialDate={getInitialDate()}
           onConfirm={handleConfirm}
           onCancel={() => setIsPickerOpen(false)}
         />

@@ -6,7 +6,7 @@ import NotePreview from '../../../components/NotePreview';
 import Photo from '../../../components/Photo';
 import { ROUTES } from '../../../constants/routes';
 import { useCurrentDate } from '../../../context/ClockContext';
-import { formatMedicationName } from '../../../domain/medications';
+import { formatMedicationTitle } from '../../../domain/medications';
 import { formatSchedule } from '../../../domain/schedule';
 import { createPreview, joinLabelParts } from '../../../utils/text';
 
@@ -21,7 +21,7 @@ const MedicationCard = ({ medication, isFinished }) => {
   const navigation = useNavigation();
   const currentDate = useCurrentDate();
   const { id, photoUri, notes } = medication;
-  const title = formatMedicationName(medication);
+  const title = formatMedicationTitle(medication);
   const scheduleText = formatSchedule(medication, currentDate);
   const preview = createPreview(notes);
 

@@ -34,7 +34,7 @@ const MedicationEditor = ({ route }) => {
         autoCorrect={false}
       />
       {otherDose && <ReplacementField otherDose={otherDose} />}
-      <ScheduleFields />
+      <ScheduleFields otherDose={otherDose} />
       <TextField name="notes" label="Notes" isOptional multiline />
       <PhotoField hint="The pill or its box" />
       <DifferentDoseButton />

@@ -1,3 +1,4 @@
+import { useFormState } from 'react-final-form';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import { useCurrentDate } from '../../../context/ClockContext';
@@ -6,8 +7,9 @@ import { hasScheduledDates } from '../../../domain/schedule';
 import { formatNextDates } from './formatNextDates';
 import { MEDICATION_FORM_FIELDS } from './medicationForm';
 
-/** Shows the next dates once the form's `values` hold a complete schedule. */
-const NextDates = ({ values }) => {
+/** Shows the next dates once the form holds a complete schedule. */
+const NextDates = () => {
+  const { values } = useFormState({ subscription: { values: true } });
   const currentDate = useCurrentDate();
   const { record: schedule, errors } = parseFormValues(
     MEDICATION_FORM_FIELDS,

@@ -1,6 +1,7 @@
-import { useForm, useFormState } from 'react-final-form';
+import { useForm } from 'react-final-form';
 import Button from '../../../components/Button';
 import TextField from '../../../components/form/TextField';
+import { useFormField } from '../../../components/form/useFormField';
 import DateField from './DateField';
 import FrequencyField from './FrequencyField';
 import { isReplacement, isStartDateRequired } from './medicationForm';
@@ -8,16 +9,29 @@ import NextDates from './NextDates';
 import TimesField from './TimesField';
 import WeekdaysField from './WeekdaysField';
 
-/** "How often?" and the fields that its answer needs. */
-const ScheduleFields = () => {
+/** "How often?" and the fields that its answer needs, the required ones first. */
+const ScheduleFields = ({ otherDose }) => {
   const form = useForm();
-  const { values } = useFormState({ subscription: { values: true } });
-  const { frequency } = values;
+  const { value: frequency } = useFormField('frequency');
+  const { value: replacedId } = useFormField('replacedId');
+  const needsStartDate = isStartDateRequired({ frequency, replacedId });
 
   const handleClear = () => {
     form.change('frequency', null);
     form.change('times', []);
   };
+
+  const startDateField = (
+    <DateField
+      name="startDate"
+      label="First day"
+      hint={
+        isReplacement({ replacedId }) &&
+        `${otherDose.dose || 'The other dose'} ends the day before`
+      }
+      isOptional={!needsStartDate}
+    />
+  );
 
   return (
     <>
@@ -31,23 +45,11 @@ const ScheduleFields = () => {
           inputMode="numeric"
         />
       )}
+      {needsStartDate && startDateField}
       {frequency !== 'asNeeded' && <TimesField />}
-      <DateField
-        name="startDate"
-        label="First day"
-        hint={
-          isReplacement(values) &&
-          `${values.otherDose.dose || 'The other dose'} ends before this day.`
-        }
-        isOptional={!isStartDateRequired(values)}
-      />
-      <DateField
-        name="endDate"
-        label="Last day"
-        defaultDate={values.startDate}
-        isOptional
-      />
-      <NextDates values={values} />
+      <NextDates />
+      {!needsStartDate && startDateField}
+      <DateField name="endDate" label="Last day" isOptional />
       {frequency && (
         <Button
           label="Clear the days and times"

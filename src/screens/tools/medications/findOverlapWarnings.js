@@ -1,7 +1,7 @@
 import { listMedications } from '../../../database/medications';
 import {
   areMedicationsOverlapping,
-  formatMedicationName,
+  formatMedicationTitle,
 } from '../../../domain/medications';
 import { formatSchedule } from '../../../domain/schedule';
 import { getLocalDate } from '../../../utils/dates';
@@ -25,7 +25,7 @@ export const findOverlapWarnings = async (
         ),
     )
     .map(other => ({
-      title: `You already have ${formatMedicationName(other)}`,
+      title: `You already have ${formatMedicationTitle(other)}`,
       message: `${formatSchedule(other, currentDate)}. If you save this one too, both will be listed.`,
       confirmLabel: 'Save anyway',
     }));

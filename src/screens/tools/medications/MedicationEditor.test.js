@@ -1,0 +1,85 @@
+import { screen } from '@testing-library/react-native';
+import {
+  buildDoseTick,
+  buildMedication,
+} from '../../../../dev/scenarios/records';
+import {
+  advanceTime,
+  enterText,
+  listControlNames,
+  openTab,
+  openTool,
+  pressButton,
+  pressControl,
+  touchElement,
+} from '../../../../test/actions';
+import { renderApp } from '../../../../test/renderApp';
+
+const WARFARIN = buildMedication({
+  name: 'Warfarin',
+  dose: '',
+  times: ['08:00', '18:00'],
+});
+
+const openHealth = async () => {
+  await renderApp({
+    records: { medications: [WARFARIN], doseTicks: [buildDoseTick(WARFARIN)] },
+  });
+  await openTool('Health');
+};
+
+const openEditor = async () => {
+  await openHealth();
+  await pressButton(/^Warfarin/);
+};
+
+test('a tick follows the time that the user changed', async () => {
+  await openEditor();
+
+  await pressButton('Change 8:00 AM');
+  await pressButton('Hour later');
+  await pressButton('Use this time');
+  await pressButton('Save');
+  await openTab('Today');
+
+  expect(listControlNames('button', /all checked off/)).toEqual([
+    '9:00 AM: all checked off',
+  ]);
+});
+
+test('"Remove" pressed twice, 500 ms apart, removes one time', async () => {
+  await openEditor();
+
+  await touchElement(screen.getByLabelText('Remove 8:00 AM'));
+  await advanceTime(500);
+  await touchElement(screen.getByLabelText('Remove 6:00 PM'));
+
+  expect(listControlNames('button', /^Change/)).toEqual(['Change 6:00 PM']);
+});
+
+test('Back asks nothing after an unchanged time is confirmed', async () => {
+  await openEditor();
+  await pressButton('Change 8:00 AM');
+  await pressButton('Use this time');
+
+  await pressButton('Back');
+
+  expect(
+    screen.getByText('This app does not ring for medications.'),
+  ).toBeOnTheScreen();
+});
+
+test('adding a medication a second time asks, and shows the first', async () => {
+  await openHealth();
+  await pressButton('Add a medication');
+  enterText('Name', 'warfarin');
+  await pressControl('radio', 'Every day');
+  await pressControl('checkbox', '6:00 PM');
+
+  await pressButton('Save');
+
+  expect(screen.getByText('You already have Warfarin')).toBeOnTheScreen();
+  expect(
+    screen.getByText(/^Every day, 8:00 AM and 6:00 PM\./),
+  ).toBeOnTheScreen();
+});
