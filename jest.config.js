@@ -9,6 +9,7 @@ const TRANSFORMED_PACKAGES = [
   'immer',
   'nativewind',
   'react-redux',
+  'stemmer',
 ];
 
 module.exports = {

@@ -19,6 +19,20 @@ export const shuffleItems = (items, random) => {
 export const sampleItems = (items, count, random) =>
   shuffleItems(items, random).slice(0, count);
 
+/**
+ * Returns up to `count` items in random order, drawn without replacement from
+ * each of `itemLists` in rotation.
+ */
+export const sampleEvenly = (itemLists, count, random) => {
+  const items = shuffleItems(itemLists, random)
+    .flatMap(itemList =>
+      shuffleItems(itemList, random).map((item, rank) => ({ item, rank })),
+    )
+    .sort((first, second) => first.rank - second.rank)
+    .map(({ item }) => item);
+  return shuffleItems(items.slice(0, count), random);
+};
+
 /** Returns `length` random items, of which no two adjacent ones are equal. */
 export const createSequence = (items, length, random) => {
   const sequence = [];

@@ -1,67 +1,79 @@
-import { useRef } from 'react';
 import { View } from 'react-native';
-import Grid from '../../components/Grid';
-import { useAppearance } from '../../context/AppearanceContext';
-import { useColumnCount } from '../../hooks/useColumnCount';
-import { useGameTextScale } from '../common/useGameTextScale';
-import Bin from './Bin';
+import BoardArea from '../common/BoardArea';
+import Basket from './Basket';
+import {
+  calculateBoardLayout,
+  containsPoint,
+  MIN_BOARD_HEIGHT,
+} from './boardLayout';
 import DraggableCard from './DraggableCard';
-
-const BIN_ACCENTS = ['violet', 'teal', 'blue', 'amber'];
+import ItemCard from './ItemCard';
+import QuestionCard from './QuestionCard';
 
 const CategorySortBoard = ({
-  turn: { item, bins, correctBinName },
+  turn: { question, item, hasPictures, bins, correctBinName },
+  turnIndex,
   phase,
   answer,
   onInput,
 }) => {
-  const { isShortScreen } = useAppearance();
-  const fittingColumnCount = useColumnCount(128, 2);
-  const gameTextScale = useGameTextScale();
-  // One column of four bins would need scrolling for every item.
-  const columnCount = isShortScreen && bins.length > 3 ? 2 : fittingColumnCount;
-  const binElementsRef = useRef([]);
   const isAnswering = phase === 'answering';
+  const isSorted = answer === correctBinName;
+  const correctIndex = bins.findIndex(bin => bin.name === correctBinName);
 
-  const handleDrop = (x, y) =>
-    bins.forEach((bin, index) =>
-      binElementsRef.current[index]?.measureInWindow(
-        (left, top, width, height) => {
-          if (x >= left && x <= left + width && y >= top && y <= top + height) {
-            onInput(bin.name);
-          }
-        },
-      ),
+  const renderBoard = size => {
+    const { cardFrame, basketFrames } = calculateBoardLayout(
+      { binCount: bins.length, hasPicture: hasPictures && phase !== 'study' },
+      size,
     );
 
-  return (
-    <View className="grow justify-evenly gap-3">
-      <View className="z-10 items-center">
-        <DraggableCard
-          item={item}
-          isEnabled={isAnswering}
-          onDrop={handleDrop}
-        />
-      </View>
-      <Grid columnCount={columnCount} gap={10}>
-        {bins.map((bin, index) => (
-          <Bin
-            key={bin.name}
-            ref={element => {
-              binElementsRef.current[index] = element;
-            }}
-            bin={bin}
-            maxTextScale={columnCount === 2 ? gameTextScale : undefined}
-            accent={BIN_ACCENTS[index]}
+    const handleDrop = point => {
+      const bin = bins.find((_, index) =>
+        containsPoint(basketFrames[index], point),
+      );
+      if (bin) {
+        onInput(bin.name);
+      }
+    };
+
+    return (
+      <View style={size}>
+        {phase === 'study' ? (
+          <QuestionCard question={question} frame={cardFrame} />
+        ) : (
+          <DraggableCard
+            key={turnIndex}
+            frame={cardFrame}
+            targetFrame={basketFrames[correctIndex]}
             isEnabled={isAnswering}
-            isCorrect={!isAnswering && bin.name === correctBinName}
-            isChosen={bin.name === answer}
-            onPress={() => onInput(bin.name)}
+            isSorted={isSorted}
+            onDrop={handleDrop}
+          >
+            <ItemCard
+              item={item}
+              hasPicture={hasPictures}
+              height={cardFrame.height}
+            />
+          </DraggableCard>
+        )}
+        {bins.map((bin, index) => (
+          <Basket
+            key={bin.name}
+            name={bin.name}
+            items={index === correctIndex ? [...bin.items, item] : bin.items}
+            visibleCount={bin.items.length + Number(isSorted)}
+            hasPictures={hasPictures}
+            frame={basketFrames[index]}
+            isEnabled={isAnswering}
+            isCorrect={phase === 'feedback' && index === correctIndex}
+            onPress={onInput}
           />
         ))}
-      </Grid>
-    </View>
-  );
+      </View>
+    );
+  };
+
+  return <BoardArea minHeight={MIN_BOARD_HEIGHT}>{renderBoard}</BoardArea>;
 };
 
 export default CategorySortBoard;

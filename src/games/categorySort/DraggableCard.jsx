@@ -1,52 +1,106 @@
+import { StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
+  interpolate,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import AppText from '../../components/AppText';
-import Card from '../../components/Card';
-import Picture from '../../components/Picture';
 import { ANIMATION_DURATIONS_MS } from '../../constants/theme';
 import { useAppearance } from '../../context/AppearanceContext';
+import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
+import { containsPoint } from './boardLayout';
 
-/** Calls `onDrop(x, y)` with the finger's window position, then slides back. */
-const DraggableCard = ({ item, isEnabled, onDrop }) => {
-  const { animationScale, isShortScreen, isStacked } = useAppearance();
-  const offsetX = useSharedValue(0);
-  const offsetY = useSharedValue(0);
-  const dragStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: offsetX.get() }, { translateY: offsetY.get() }],
-  }));
+const ORIGIN = { x: 0, y: 0 };
+// A dragged card shrinks over this distance, so that the labels stay visible.
+const SHRINK_DISTANCE = 120;
+const DRAGGED_SCALE = 0.5;
+const SORTED_SCALE = 0.18;
+
+const styles = StyleSheet.create({ card: { position: 'absolute', zIndex: 1 } });
+
+/**
+ * Calls `onDrop({ x, y })` with the finger's position on the board. Outside
+ * `targetFrame` the card slides back. Once `isSorted`, it travels there.
+ */
+const DraggableCard = ({
+  frame,
+  targetFrame,
+  isEnabled,
+  isSorted,
+  onDrop,
+  children,
+}) => {
+  const { animationScale, isReduceMotionEnabled } = useAppearance();
+  const boardPosition = useSharedValue(ORIGIN);
+  const dragOffset = useSharedValue(ORIGIN);
+  const sortProgress = useAnimatedNumber(isSorted ? 1 : 0, 'fill');
   const duration = ANIMATION_DURATIONS_MS.fade * animationScale;
-  const isHorizontal = isShortScreen || isStacked;
+  const targetX =
+    targetFrame.left - frame.left + (targetFrame.width - frame.width) / 2;
+  const targetY =
+    targetFrame.top - frame.top + targetFrame.height / 5 - frame.height / 2;
+
+  const motionStyle = useAnimatedStyle(() => {
+    const { x, y } = dragOffset.get();
+    const travelProgress = isReduceMotionEnabled ? 0 : sortProgress.get();
+    const dragScale = interpolate(
+      Math.hypot(x, y),
+      [0, SHRINK_DISTANCE],
+      [1, DRAGGED_SCALE],
+      'clamp',
+    );
+    return {
+      opacity: interpolate(
+        sortProgress.get(),
+        [isReduceMotionEnabled ? 0 : 0.85, 1],
+        [1, 0],
+        'clamp',
+      ),
+      transform: [
+        { translateX: interpolate(travelProgress, [0, 1], [x, targetX]) },
+        { translateY: interpolate(travelProgress, [0, 1], [y, targetY]) },
+        {
+          scale: interpolate(travelProgress, [0, 1], [dragScale, SORTED_SCALE]),
+        },
+      ],
+    };
+  });
+
+  const handleRelease = (point, isCompleted) => {
+    if (!isCompleted || !containsPoint(targetFrame, point)) {
+      dragOffset.set(withTiming(ORIGIN, { duration }));
+    }
+    if (isCompleted) {
+      onDrop(point);
+    }
+  };
 
   const dragGesture = Gesture.Pan()
     .enabled(isEnabled)
-    .onUpdate(event => {
-      offsetX.set(event.translationX);
-      offsetY.set(event.translationY);
-    })
-    .onEnd((event, isReleased) => {
-      if (isReleased) {
-        scheduleOnRN(onDrop, event.absoluteX, event.absoluteY);
-      }
-      offsetX.set(withTiming(0, { duration }));
-      offsetY.set(withTiming(0, { duration }));
+    .onBegin(event =>
+      boardPosition.set({
+        x: event.absoluteX - event.x - frame.left,
+        y: event.absoluteY - event.y - frame.top,
+      }),
+    )
+    .onUpdate(event =>
+      dragOffset.set({ x: event.translationX, y: event.translationY }),
+    )
+    .onEnd((event, isCompleted) => {
+      const { x, y } = boardPosition.get();
+      scheduleOnRN(
+        handleRelease,
+        { x: event.absoluteX - x, y: event.absoluteY - y },
+        isCompleted,
+      );
     });
 
   return (
     <GestureDetector gesture={dragGesture}>
-      <Animated.View style={dragStyle}>
-        <Card
-          className={`items-center gap-3 ${isHorizontal ? 'flex-row px-3 py-2' : 'min-w-52 p-5'}`}
-        >
-          <Picture source={item.picture} size={isHorizontal ? 72 : 112} />
-          <AppText variant="heading" maxScale={1.25}>
-            {item.name}
-          </AppText>
-        </Card>
+      <Animated.View style={[styles.card, frame, motionStyle]}>
+        {children}
       </Animated.View>
     </GestureDetector>
   );

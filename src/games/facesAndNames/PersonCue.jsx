@@ -1,41 +1,44 @@
-import { memo, useState } from 'react';
-import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
-import { useAppearance } from '../../context/AppearanceContext';
-import BoardArea from '../common/BoardArea';
+import PhotoPrint from '../recall/PhotoPrint';
+import StudyCard from '../recall/StudyCard';
+import TextCue from '../recall/TextCue';
+import { usePhoto } from '../recall/usePhoto';
+import { hasInitialsCue } from './rules';
 
-const MAX_PHOTO_SIZE = 280;
-const MAX_INITIALS_SIZE = 190;
+const MIN_AVATAR_SIZE = 64;
+const MAX_AVATAR_SIZE = 220;
+const AVATAR_MARGIN = 12;
 
-/** The photo, or else the initials with the relationship under them. */
-const PersonCue = ({ record: { name, relationship, photoUri } }) => {
-  const { isScreenReaderEnabled } = useAppearance();
-  const [hasPhotoFailed, setHasPhotoFailed] = useState(false);
-  const hasPhoto =
-    photoUri !== null && !hasPhotoFailed && !isScreenReaderEnabled;
+const renderAvatar = (name, height) => {
+  const size = Math.min(height - AVATAR_MARGIN, MAX_AVATAR_SIZE);
+  return size >= MIN_AVATAR_SIZE && <Avatar name={name} size={size} />;
+};
 
+const PersonCue = ({ record, isRepeat, phase }) => {
+  const { name, relationship, photoUri } = record;
+  const photo = usePhoto(photoUri);
+
+  if (phase === 'study') {
+    return (
+      <StudyCard
+        photo={photo}
+        renderPlaceholder={height => renderAvatar(name, height)}
+        title={name}
+        subtitle={relationship}
+      />
+    );
+  }
+  if (photo) {
+    return <PhotoPrint photo={photo} />;
+  }
+  const hasInitials = hasInitialsCue({ record, isRepeat });
   return (
-    <>
-      <BoardArea
-        minHeight={hasPhoto ? 150 : 110}
-        maxHeight={hasPhoto ? MAX_PHOTO_SIZE : MAX_INITIALS_SIZE}
-      >
-        {({ height }) => (
-          <Avatar
-            name={name}
-            photoUri={hasPhoto ? photoUri : null}
-            size={height}
-            onPhotoError={() => setHasPhotoFailed(true)}
-          />
-        )}
-      </BoardArea>
-      {!hasPhoto && relationship !== '' && (
-        <AppText variant="heading" maxScale={1.3} className="text-center">
-          {relationship}
-        </AppText>
-      )}
-    </>
+    <TextCue
+      text={relationship}
+      minPictureHeight={hasInitials ? MIN_AVATAR_SIZE + 2 * AVATAR_MARGIN : 0}
+      renderPicture={height => renderAvatar(hasInitials ? name : '', height)}
+    />
   );
 };
 
-export default memo(PersonCue);
+export default PersonCue;

@@ -1,23 +1,21 @@
-import { View } from 'react-native';
-import Sprig from '../../../assets/images/sprig.svg';
-import Picture from '../../components/Picture';
-import { useAppearance } from '../../context/AppearanceContext';
+import { memo } from 'react';
+import Pattern from '../../../assets/images/boards/card-back.svg';
+import Piece from '../common/Piece';
 
-const CardBack = ({ size }) => {
-  const { colors } = useAppearance();
+const BORDER_WIDTH = 3;
 
-  return (
-    <View
-      className="items-center justify-center bg-primary"
-      style={{ width: size, height: size, borderRadius: size * 0.2 }}
-    >
-      <Picture
-        source={Sprig}
-        size={size * 0.52}
-        color={colors['primary-light']}
-      />
-    </View>
-  );
-};
+const CardBack = ({ width, height, borderRadius }) => (
+  <Piece
+    aria-hidden
+    className="items-center justify-center"
+    style={{ width, height, borderRadius }}
+  >
+    <Pattern
+      width={width - 2 * BORDER_WIDTH}
+      height={height - 2 * BORDER_WIDTH}
+      preserveAspectRatio="none"
+    />
+  </Piece>
+);
 
-export default CardBack;
+export default memo(CardBack);

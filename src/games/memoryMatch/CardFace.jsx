@@ -1,15 +1,18 @@
-import { View } from 'react-native';
+import { memo } from 'react';
 import Picture from '../../components/Picture';
 import CheckBadge from '../common/CheckBadge';
+import Piece from '../common/Piece';
+import { PICTURES_BY_NAME } from '../pictureCategories';
 
-const CardFace = ({ picture, size, isMatched = false }) => (
-  <View
-    className={`items-center justify-center border-2 ${isMatched ? 'border-primary bg-primary-tint' : 'border-outline bg-surface'}`}
-    style={{ width: size, height: size, borderRadius: size * 0.2 }}
+const CardFace = ({ name, width, height, borderRadius, isMatched }) => (
+  <Piece
+    tone={isMatched ? 'correct' : 'plain'}
+    className="items-center justify-center"
+    style={{ width, height, borderRadius }}
   >
-    <Picture source={picture} size={size * 0.68} />
-    {isMatched && <CheckBadge />}
-  </View>
+    <Picture source={PICTURES_BY_NAME[name]} size={width * 0.76} />
+    {isMatched && <CheckBadge isOnEdge />}
+  </Piece>
 );
 
-export default CardFace;
+export default memo(CardFace);

@@ -8,7 +8,15 @@ import { joinLabelParts } from '../../utils/text';
 import CardBack from './CardBack';
 import CardFace from './CardFace';
 
-const MemoryCard = ({ card, index, size, isOpen, isMatched, onPress }) => {
+const MemoryCard = ({
+  name,
+  index,
+  width,
+  height,
+  isOpen,
+  isMatched,
+  onPress,
+}) => {
   const { isReduceMotionEnabled } = useAppearance();
   const isFaceUp = isOpen || isMatched;
   const progress = useAnimatedNumber(isFaceUp ? 1 : 0, 'flip');
@@ -28,21 +36,22 @@ const MemoryCard = ({ card, index, size, isOpen, isMatched, onPress }) => {
       ? progress.get()
       : Math.round(progress.get()),
   }));
+  const shape = { width, height, borderRadius: Math.round(width * 0.12) };
 
   return (
     <AppPressable
       label={joinLabelParts(
         `Card ${index + 1}`,
-        isFaceUp ? card.name : 'face down',
+        isFaceUp ? name : 'face down',
         isMatched && 'matched',
       )}
       disabled={isMatched}
       onPress={() => onPress(index)}
     >
       <Animated.View style={flipStyle}>
-        <CardBack size={size} />
+        <CardBack {...shape} />
         <Animated.View style={[StyleSheet.absoluteFill, faceStyle]}>
-          <CardFace picture={card.picture} size={size} isMatched={isMatched} />
+          <CardFace {...shape} name={name} isMatched={isMatched} />
         </Animated.View>
       </Animated.View>
     </AppPressable>

@@ -1,50 +1,45 @@
-import { useCallback } from 'react';
+import { useAppearance } from '../../context/AppearanceContext';
 import { useDisplayTimeout } from '../../hooks/useDisplayTimeout';
 import BoardArea from '../common/BoardArea';
-import { calculateCellSize } from '../common/calculateCellSize';
 import CellGrid from '../common/CellGrid';
+import { calculateCardLayout, MIN_BOARD_HEIGHT } from './calculateCardLayout';
 import MemoryCard from './MemoryCard';
 import { HIDE_MISMATCH } from './rules';
 
 const MISMATCH_DURATION_MS = 2000;
-const GAP = 10;
-
-/** Returns the `{ columnCount, cellSize }` that gives the largest cards. */
-const calculateLayout = (cardCount, { width, height }) =>
-  [2, 3, 4]
-    .map(columnCount => ({
-      columnCount,
-      cellSize: Math.min(
-        calculateCellSize(width, columnCount, GAP),
-        calculateCellSize(height, Math.ceil(cardCount / columnCount), GAP),
-      ),
-    }))
-    // A last row with a single card looks like a mistake.
-    .filter(({ columnCount }) => cardCount % columnCount !== 1)
-    .sort((first, second) => second.cellSize - first.cellSize)[0];
 
 const MemoryMatchBoard = ({
   turn: { cards },
-  answer: { openIndexes, matchedIndexes },
+  turnIndex,
+  answer: { openIndexes, matchedNames },
   onInput,
 }) => {
-  const hideMismatch = useCallback(() => onInput(HIDE_MISMATCH), [onInput]);
+  const { isScreenReaderEnabled } = useAppearance();
+  // With a screen reader a mismatch stays open until the next press.
+  const hasTimeout = openIndexes.length === 2 && !isScreenReaderEnabled;
 
   useDisplayTimeout(
-    hideMismatch,
-    openIndexes.length === 2 ? MISMATCH_DURATION_MS : null,
+    () => onInput(HIDE_MISMATCH),
+    hasTimeout ? MISMATCH_DURATION_MS : null,
   );
 
-  const renderCards = layout => (
-    <CellGrid {...layout} gap={GAP}>
-      {cards.map((card, index) => (
+  const renderCards = ({ columnCount, gap, cardWidth, cardHeight }) => (
+    // The key starts a deal face down. Flipping back would show its pictures.
+    <CellGrid
+      key={turnIndex}
+      columnCount={columnCount}
+      cellSize={cardWidth}
+      gap={gap}
+    >
+      {cards.map((name, index) => (
         <MemoryCard
           key={index}
-          card={card}
+          name={name}
           index={index}
-          size={layout.cellSize}
+          width={cardWidth}
+          height={cardHeight}
           isOpen={openIndexes.includes(index)}
-          isMatched={matchedIndexes.includes(index)}
+          isMatched={matchedNames.includes(name)}
           onPress={onInput}
         />
       ))}
@@ -52,8 +47,8 @@ const MemoryMatchBoard = ({
   );
 
   return (
-    <BoardArea minHeight={260}>
-      {area => renderCards(calculateLayout(cards.length, area))}
+    <BoardArea minHeight={MIN_BOARD_HEIGHT}>
+      {area => renderCards(calculateCardLayout(cards.length, area))}
     </BoardArea>
   );
 };

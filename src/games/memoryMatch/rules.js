@@ -1,89 +1,89 @@
-import { createRange } from '../../utils/arrays';
-import { sampleItems, shuffleItems } from '../../utils/random';
-import { PICTURE_CATEGORIES, sampleItemsEvenly } from '../pictureCategories';
+import { splitIntoChunks } from '../../utils/arrays';
+import { sampleEvenly, sampleItems, shuffleItems } from '../../utils/random';
+import { PICTURE_CATEGORIES } from '../pictureCategories';
 
-// Indexed by level - 1. Fewer categories make the cards look more alike.
-const PAIR_COUNTS = [3, 4, 5, 6, 7, 8, 8, 8, 8, 8];
-const CATEGORY_COUNTS = [8, 8, 8, 8, 8, 8, 4, 3, 2, 1];
-const ROUND_COUNTS = [5, 4, 3, 2, 2, 2, 2, 2, 2, 2];
+const MAX_PAIR_COUNT = 8;
+
+// Indexed by level - 1. With fewer categories than pairs, cards look more alike.
+const CATEGORY_COUNTS = [3, 4, 5, 6, 7, 5, 4, 3, 2, 1];
+const ROUND_COUNTS = [6, 5, 4, 3, 3, 3, 3, 3, 3, 3];
 
 /** The input that turns a mismatch face down. Any other input is a card index. */
 export const HIDE_MISMATCH = 'hideMismatch';
 
-export const emptyAnswer = {
-  openIndexes: [],
-  matchedIndexes: [],
-  seenIndexes: [],
-  errorCount: 0,
-  isLastMoveMatch: false,
-};
-
-const dealCards = (level, random) => {
-  const categories = sampleItems(
-    PICTURE_CATEGORIES,
-    CATEGORY_COUNTS[level - 1],
+/** Returns a turn per deal. A card is a picture name, and no two deals share a category. */
+const createTurns = ({ level, random }) => {
+  const pairCount = Math.min(2 + level, MAX_PAIR_COUNT);
+  const categoryCount = CATEGORY_COUNTS[level - 1];
+  const nameLists = sampleItems(
+    Object.values(PICTURE_CATEGORIES),
+    categoryCount * ROUND_COUNTS[level - 1],
     random,
+  ).map(Object.keys);
+
+  return splitIntoChunks(nameLists, categoryCount).map(
+    (roundNameLists, roundIndex) => {
+      const names = sampleEvenly(roundNameLists, pairCount, random);
+      return { roundIndex, cards: shuffleItems([...names, ...names], random) };
+    },
   );
-  const items = sampleItemsEvenly(categories, PAIR_COUNTS[level - 1], random);
-  return shuffleItems([...items, ...items], random);
 };
-
-export const createTurns = ({ level, random }) =>
-  createRange(ROUND_COUNTS[level - 1]).map(roundIndex => ({
-    roundIndex,
-    cards: dealCards(level, random),
-  }));
-
-export const findPartnerIndex = (cards, cardIndex) =>
-  cards.findIndex(
-    (card, index) => index !== cardIndex && card.name === cards[cardIndex].name,
-  );
 
 const openSecondCard = (cards, answer, secondIndex) => {
   const [firstIndex] = answer.openIndexes;
-  const pairIndexes = [firstIndex, secondIndex];
-  const partnerIndex = findPartnerIndex(cards, firstIndex);
-  if (secondIndex === partnerIndex) {
+  const name = cards[firstIndex];
+  if (cards[secondIndex] === name) {
     return {
       ...answer,
       openIndexes: [],
-      matchedIndexes: [...answer.matchedIndexes, ...pairIndexes],
+      matchedNames: [...answer.matchedNames, name],
       isLastMoveMatch: true,
     };
   }
 
-  // A mismatch is an error only if memory could have prevented it.
-  const isError = [...pairIndexes, partnerIndex].some(index =>
-    answer.seenIndexes.includes(index),
+  const wasPartnerSeen = answer.seenIndexes.some(
+    index => index !== firstIndex && cards[index] === name,
   );
   return {
     ...answer,
-    openIndexes: pairIndexes,
-    seenIndexes: [...new Set([...answer.seenIndexes, ...pairIndexes])],
-    errorCount: answer.errorCount + (isError ? 1 : 0),
+    openIndexes: [firstIndex, secondIndex],
+    seenIndexes: [...answer.seenIndexes, firstIndex, secondIndex],
+    missedNames: wasPartnerSeen
+      ? [...answer.missedNames, name]
+      : answer.missedNames,
+    isLastMoveMatch: false,
   };
 };
 
-export const applyInput = ({ cards }, answer, input) => {
-  const { openIndexes, matchedIndexes } = answer;
+const applyInput = ({ cards }, answer, input) => {
+  const { openIndexes, matchedNames } = answer;
   if (input === HIDE_MISMATCH) {
-    return openIndexes.length === 2
-      ? { ...answer, openIndexes: [], isLastMoveMatch: false }
-      : answer;
+    return openIndexes.length === 2 ? { ...answer, openIndexes: [] } : answer;
   }
-  if (openIndexes.includes(input) || matchedIndexes.includes(input)) {
+  if (matchedNames.includes(cards[input])) {
     return answer;
   }
-  return openIndexes.length === 1
-    ? openSecondCard(cards, answer, input)
-    : { ...answer, openIndexes: [input] };
+  // Any card starts a move, also one of an open mismatch.
+  if (openIndexes.length !== 1) {
+    return { ...answer, openIndexes: [input] };
+  }
+  return input === openIndexes[0]
+    ? answer
+    : openSecondCard(cards, answer, input);
 };
 
-export const isAnswerComplete = ({ cards }, { matchedIndexes }) =>
-  matchedIndexes.length === cards.length;
-
-export const scoreTurn = ({ cards }, { matchedIndexes, errorCount }) => ({
-  correctCount: matchedIndexes.length / 2,
-  totalCount: cards.length / 2,
-  errorCount,
-});
+export default {
+  createTurns,
+  emptyAnswer: {
+    openIndexes: [],
+    seenIndexes: [],
+    matchedNames: [],
+    missedNames: [],
+    isLastMoveMatch: false,
+  },
+  applyInput,
+  isAnswerComplete: ({ cards }, { matchedNames }) =>
+    2 * matchedNames.length === cards.length,
+  markTurn: (_, { matchedNames, missedNames }) =>
+    matchedNames.map(name => !missedNames.includes(name)),
+};

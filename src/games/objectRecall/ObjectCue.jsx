@@ -1,24 +1,37 @@
 import House from 'fluentui-emoji/icons/flat/house-with-garden.svg';
-import { memo } from 'react';
-import { View } from 'react-native';
-import AppText from '../../components/AppText';
 import Picture from '../../components/Picture';
-import { useAppearance } from '../../context/AppearanceContext';
+import PhotoPrint from '../recall/PhotoPrint';
+import StudyCard from '../recall/StudyCard';
+import TextCue from '../recall/TextCue';
+import { usePhoto } from '../recall/usePhoto';
 
-const ObjectCue = ({ record }) => {
-  const { isShortScreen, isStacked } = useAppearance();
-  const hasPicture = !isShortScreen && !isStacked;
+const MIN_PICTURE_SIZE = 56;
+const MAX_PICTURE_SIZE = 200;
 
-  return (
-    <View
-      className={`items-center gap-2 rounded-3xl bg-teal-tint px-4 ${hasPicture ? 'py-7' : 'py-4'}`}
-    >
-      {hasPicture && <Picture source={House} size={88} />}
-      <AppText variant="title" color="teal" className="text-center">
-        {record.item}
-      </AppText>
-    </View>
+const renderHouse = height => {
+  const size = Math.min(height * 0.85, MAX_PICTURE_SIZE);
+  return size >= MIN_PICTURE_SIZE && <Picture source={House} size={size} />;
+};
+
+const ObjectCue = ({ record, phase }) => {
+  const photo = usePhoto(record.photoUri);
+
+  if (phase === 'study') {
+    return (
+      <StudyCard
+        photo={photo}
+        renderPlaceholder={renderHouse}
+        title={record.item}
+        subtitle={record.location}
+      />
+    );
+  }
+  // The photo shows the location, so a question must not have it.
+  return photo && phase === 'feedback' ? (
+    <PhotoPrint photo={photo} />
+  ) : (
+    <TextCue text={record.item} renderPicture={renderHouse} />
   );
 };
 
-export default memo(ObjectCue);
+export default ObjectCue;

@@ -3,24 +3,21 @@ import Dress from 'fluentui-emoji/icons/flat/dress.svg';
 import Gloves from 'fluentui-emoji/icons/flat/gloves.svg';
 import Jeans from 'fluentui-emoji/icons/flat/jeans.svg';
 import Necktie from 'fluentui-emoji/icons/flat/necktie.svg';
+import Swimsuit from 'fluentui-emoji/icons/flat/one-piece-swimsuit.svg';
 import Scarf from 'fluentui-emoji/icons/flat/scarf.svg';
+import Shorts from 'fluentui-emoji/icons/flat/shorts.svg';
 import Socks from 'fluentui-emoji/icons/flat/socks.svg';
-import Shirt from 'fluentui-emoji/icons/flat/t-shirt.svg';
-import Blouse from 'fluentui-emoji/icons/flat/womans-clothes.svg';
-import Hat from 'fluentui-emoji/icons/flat/womans-hat.svg';
+import TShirt from 'fluentui-emoji/icons/flat/t-shirt.svg';
 
 export default {
-  name: 'Clothes',
-  items: [
-    { name: 'Blouse', picture: Blouse },
-    { name: 'Coat', picture: Coat },
-    { name: 'Dress', picture: Dress },
-    { name: 'Gloves', picture: Gloves },
-    { name: 'Hat', picture: Hat },
-    { name: 'Jeans', picture: Jeans },
-    { name: 'Necktie', picture: Necktie },
-    { name: 'Scarf', picture: Scarf },
-    { name: 'Shirt', picture: Shirt },
-    { name: 'Socks', picture: Socks },
-  ],
+  Coat,
+  Dress,
+  Gloves,
+  Jeans,
+  Necktie,
+  Scarf,
+  Shorts,
+  Socks,
+  Swimsuit,
+  'T-shirt': TShirt,
 };

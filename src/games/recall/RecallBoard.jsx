@@ -1,41 +1,50 @@
 import { View } from 'react-native';
-import AppPressable from '../../components/AppPressable';
+import FadeIn from '../../components/FadeIn';
+import { MIN_TARGET_SIZE } from '../../constants/theme';
 import { joinLabelParts } from '../../utils/text';
-import AnswerCard from '../common/AnswerCard';
+import ChoicePiece from '../common/ChoicePiece';
 
+/** `Cue` shows the record: as a study card, or above the choices. */
 const RecallBoard = ({
-  turn: { choices, correctChoice },
+  Cue,
+  turn: { record, isRepeat, choices, correctChoice },
+  turnIndex,
   phase,
   answer,
-  cue,
   onInput,
 }) => {
   const isRevealed = phase === 'feedback';
 
-  const renderChoice = choice => {
-    const isCorrect = isRevealed && choice === correctChoice;
-    const caption = choice === answer && !isCorrect ? 'Your answer' : undefined;
-    const otherTone = caption ? 'muted' : 'plain';
+  const renderChoice = (choice, index) => {
+    const isMarked = isRevealed && choice === correctChoice;
+    // After a miss only the right answer remains, so a wrong one is not learned.
+    const isHidden = isRevealed && !isMarked && answer !== correctChoice;
     return (
-      <AppPressable
-        key={choice}
-        label={joinLabelParts(choice, isCorrect && 'Correct answer', caption)}
-        disabled={isRevealed}
-        onPress={() => onInput(choice)}
+      <View
+        key={index}
+        aria-hidden={isHidden}
+        className={isHidden ? 'opacity-0' : 'opacity-100'}
       >
-        <AnswerCard
+        <ChoicePiece
           text={choice}
-          caption={caption}
-          tone={isCorrect ? 'correct' : otherTone}
+          value={choice}
+          label={joinLabelParts(choice, isMarked && 'Correct answer')}
+          tone={isMarked ? 'chosen' : 'plain'}
+          isChecked={isMarked}
+          disabled={isRevealed}
+          minHeight={choices.length > 3 ? MIN_TARGET_SIZE : undefined}
+          onPress={onInput}
         />
-      </AppPressable>
+      </View>
     );
   };
 
   return (
-    <View className="grow justify-center gap-3">
-      {cue}
-      <View className="gap-2.5">{choices.map(renderChoice)}</View>
+    <View className="grow gap-2">
+      <FadeIn key={turnIndex} isGrowing>
+        <Cue record={record} isRepeat={isRepeat} phase={phase} />
+      </FadeIn>
+      {phase !== 'study' && choices.map(renderChoice)}
     </View>
   );
 };

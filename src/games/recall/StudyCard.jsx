@@ -1,0 +1,52 @@
+import { StyleSheet } from 'react-native';
+import AppText from '../../components/AppText';
+import BoardArea from '../common/BoardArea';
+import Piece from '../common/Piece';
+import FittedPhoto from './FittedPhoto';
+
+const PADDING = 14;
+const MIN_PHOTO_HEIGHT = 140;
+
+const styles = StyleSheet.create({
+  card: { padding: PADDING, transform: [{ rotate: '-1deg' }] },
+});
+
+/** Teaches a record. Without a `photo` it shows `renderPlaceholder(height)`. */
+const StudyCard = ({ photo, renderPlaceholder, title, subtitle }) => (
+  <Piece className="my-1 grow" style={styles.card}>
+    <BoardArea minHeight={photo ? MIN_PHOTO_HEIGHT : 0}>
+      {({ width, height }) =>
+        photo ? (
+          <FittedPhoto
+            {...photo}
+            maxWidth={width - 2 * PADDING}
+            maxHeight={height}
+          />
+        ) : (
+          renderPlaceholder(height)
+        )
+      }
+    </BoardArea>
+    <AppText
+      variant="title"
+      color="on-piece"
+      maxScale={1.15}
+      className="mt-2 text-center"
+    >
+      {title}
+    </AppText>
+    {subtitle !== '' && (
+      <AppText
+        variant="heading"
+        weight="regular"
+        color="on-piece-muted"
+        maxScale={1.3}
+        className="text-center"
+      >
+        {subtitle}
+      </AppText>
+    )}
+  </Piece>
+);
+
+export default StudyCard;
