@@ -45,7 +45,7 @@ const listBrokenMatches = (page, pattern) =>
   );
 
 for (const [partName, selector, medicationCount] of [
-  ['refrigerator sheet', 'main', 9],
+  ['refrigerator sheet', 'main', 12],
   ['wallet copy', 'aside', 25],
 ]) {
   test(`the emergency card's ${partName} fits one page with ${medicationCount} medications`, async ({

@@ -23,12 +23,20 @@ const renderEntry = ({ text, detail }) => `
 const renderSection = ({ key, title, entries }) => `
   <section class="${key}">
     <h2>${title}</h2>
-    ${entries.map(renderEntry).join('')}
+    <div>${entries.map(renderEntry).join('')}</div>
   </section>`;
+
+// The count tells the reader of the first page that the list continues.
+const renderMedications = ({ key, title, entries }) =>
+  renderSection({
+    key,
+    title: entries.length > 1 ? `${title} (${entries.length} listed)` : title,
+    entries,
+  });
 
 // The medications come last, because their list can continue on another page.
 const renderCard = ({ name, birthText, sections }, currentDate) => `
-  <div class="panel">
+  <div class="panel personal">
     <header>
       <p class="title">${TITLE}</p>
       <h1>${escapeHtml(name)}</h1>
@@ -41,7 +49,7 @@ const renderCard = ({ name, birthText, sections }, currentDate) => `
       .join('')}
   </div>
   <div class="panel">
-    ${renderSection(sections.find(({ key }) => key === 'medications'))}
+    ${renderMedications(sections.find(({ key }) => key === 'medications'))}
   </div>`;
 
 /**

@@ -39,7 +39,7 @@ const findInputError = (text, spacedText) => {
     return 'Please enter the main number only, without the extension or its digits.';
   }
   if (/\p{L}/u.test(text)) {
-    return 'Please enter the whole number in digits. If a word is part of it, use the digits under those letters on the keypad.';
+    return 'Please enter the whole number in digits. If a word is part of it, press the keys that show its letters.';
   }
   if (
     /[\r\n]/.test(text) ||

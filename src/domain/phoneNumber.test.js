@@ -65,7 +65,7 @@ test.each([
 test.each([
   ['', /enter a phone number/],
   ['12', /whole phone number/],
-  ['1-800-FLOWERS', /digits under those letters/],
+  ['1-800-FLOWERS', /keys that show its letters/],
   ['202-555-0143;12', /without the extension or its digits/],
   ['202-555-0143,,12#', /without the extension or its digits/],
   ['202-555-0143 (12)', /without the extension or its digits/],

@@ -19,7 +19,7 @@ export const PRIVACY_POLICY = [
     accent: 'blue',
   },
   {
-    title: 'You choose what to share',
+    title: 'Only you share it',
     text: 'Information leaves only when you save a backup, or share a summary or your emergency card. Those files have no password, so give them only to people you trust.',
     icon: faArrowUpFromBracket,
     accent: 'violet',

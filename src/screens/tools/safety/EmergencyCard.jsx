@@ -56,7 +56,7 @@ const EmergencyCard = ({ navigation }) => {
       <SavedMarker id={card.id}>
         <EmergencyCardFace content={card.content} />
       </SavedMarker>
-      <Grid columnCount={columnCount}>
+      <Grid columnCount={card.id ? columnCount : 1}>
         <Button
           label="Print"
           icon={faPrint}
@@ -64,12 +64,14 @@ const EmergencyCard = ({ navigation }) => {
           isBusy={isSharing}
           onPress={runShare}
         />
-        <Button
-          label="Edit"
-          icon={faPen}
-          variant="secondary"
-          onPress={handleEdit}
-        />
+        {card.id && (
+          <Button
+            label="Edit"
+            icon={faPen}
+            variant="secondary"
+            onPress={handleEdit}
+          />
+        )}
       </Grid>
       <DetailText>
         A locked phone hides this card. Print it for your wallet and your

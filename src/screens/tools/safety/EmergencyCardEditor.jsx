@@ -43,6 +43,7 @@ const EmergencyCardEditor = () => {
         hint={'If you have none, write "None known".'}
         isOptional
         multiline
+        isTall={false}
         autoCorrect={false}
       />
       <TextField
@@ -51,6 +52,7 @@ const EmergencyCardEditor = () => {
         hint="Such as diabetes or a pacemaker"
         isOptional
         multiline
+        isTall={false}
       />
       <TextField
         name="doctor"
@@ -65,6 +67,7 @@ const EmergencyCardEditor = () => {
         label="Home address"
         isOptional
         multiline
+        isTall={false}
         autoCapitalize="words"
       />
       <DetailText>
