@@ -1,7 +1,7 @@
 import AppPressable from '../../components/AppPressable';
 import AppText from '../../components/AppText';
 import { joinLabelParts } from '../../utils/text';
-import CheckBadge from '../common/CheckBadge';
+import CheckMark from '../common/CheckMark';
 import Piece from '../common/Piece';
 import BasketPicture from './BasketPicture';
 import SortedCard from './SortedCard';
@@ -58,7 +58,12 @@ const Basket = ({
         >
           {name}
         </AppText>
-        {isCorrect && <CheckBadge isOnEdge />}
+        {isCorrect && (
+          <CheckMark
+            size={32}
+            className="absolute -top-6 border-2 border-piece"
+          />
+        )}
       </Piece>
     </AppPressable>
   );

@@ -6,6 +6,7 @@ import {
   containsPoint,
   MIN_BOARD_HEIGHT,
 } from './boardLayout';
+import CardSlot from './CardSlot';
 import DraggableCard from './DraggableCard';
 import ItemCard from './ItemCard';
 import QuestionCard from './QuestionCard';
@@ -38,6 +39,9 @@ const CategorySortBoard = ({
 
     return (
       <View style={size}>
+        {phase !== 'study' && (
+          <CardSlot frame={cardFrame} isChecked={isSorted} />
+        )}
         {phase === 'study' ? (
           <QuestionCard question={question} frame={cardFrame} />
         ) : (

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   interpolate,
   useAnimatedStyle,
@@ -42,8 +42,10 @@ const SortedCard = ({ item, hasPicture, index, size, isVisible }) => {
         className="items-center border border-piece-outline pt-0.5"
         style={slotStyle}
       >
-        {hasPicture && (
+        {hasPicture ? (
           <Picture source={PICTURES_BY_NAME[item]} size={size * 0.8} />
+        ) : (
+          <View className="mt-[40%] h-1 w-3/5 rounded-full bg-on-piece-muted" />
         )}
       </Piece>
     </Animated.View>

@@ -6,11 +6,10 @@ import { usePhoto } from '../recall/usePhoto';
 import { hasInitialsCue } from './rules';
 
 const MIN_AVATAR_SIZE = 64;
-const MAX_AVATAR_SIZE = 220;
 const AVATAR_MARGIN = 12;
 
 const renderAvatar = (name, height) => {
-  const size = Math.min(height - AVATAR_MARGIN, MAX_AVATAR_SIZE);
+  const size = height - AVATAR_MARGIN;
   return size >= MIN_AVATAR_SIZE && <Avatar name={name} size={size} />;
 };
 

@@ -1,5 +1,5 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
 import { getInitials } from '../../domain/initials';
+import { memoize } from '../../utils/memoize';
 import { createRecallRules } from '../recall/createRecallRules';
 import {
   createSynonymMatcher,
@@ -48,7 +48,7 @@ const areRelationshipsSynonyms = createSynonymMatcher([
   'pastor minister priest reverend',
 ]);
 
-const getCachedInitials = weakMapMemoize(getInitials);
+const getCachedInitials = memoize(getInitials);
 
 const isAskedByRelationship = person =>
   person.photoUri === null && person.relationship !== '';
@@ -57,36 +57,42 @@ const isAskedByRelationship = person =>
 export const hasInitialsCue = ({ record, isRepeat }) =>
   !(isRepeat && isAskedByRelationship(record));
 
-const couldHaveRelationship = (person, relationship) =>
-  person.relationship === '' ||
-  haveMatchingStem(
-    listStems(relationship),
-    listStems(person.relationship),
-    areRelationshipsSynonyms,
+const createCueMatcher = person => {
+  const initials = getCachedInitials(person.name);
+  // Someone without a saved relationship could have any.
+  const fitsRelationship = memoize(
+    relationship =>
+      isAskedByRelationship(person) &&
+      (relationship === '' ||
+        haveMatchingStem(
+          listStems(person.relationship),
+          listStems(relationship),
+          areRelationshipsSynonyms,
+        )),
   );
+  // Initials replace a photo that fails to load, so they must always be unique.
+  return other =>
+    fitsRelationship(other.relationship) ||
+    getCachedInitials(other.name) === initials;
+};
 
-// Initials replace a photo that fails to load, so they must always be unique.
-const fitsCue = (person, other) =>
-  (isAskedByRelationship(person) &&
-    couldHaveRelationship(other, person.relationship)) ||
-  getCachedInitials(person.name) === getCachedInitials(other.name);
+const isSurname = (stem, stems) =>
+  stems.length > 1 && stems.indexOf(stem) === stems.length - 1;
 
 /** Matches names that share a word, except relatives who share only a surname. */
-const areNamesSimilar = (firstName, secondName) => {
-  const stemLists = [listStems(firstName), listStems(secondName)];
-  const isSharedSurname = stem =>
-    stemLists.every(
-      stems => stems.length > 1 && stems.indexOf(stem) === stems.length - 1,
-    );
-  return haveMatchingStem(
-    ...stemLists,
-    (first, second) => first === second && !isSharedSurname(first),
+const areNamesSimilar = (name, otherName) => {
+  const stems = listStems(name);
+  const otherStems = listStems(otherName);
+  return stems.some(
+    stem =>
+      otherStems.includes(stem) &&
+      !(isSurname(stem, stems) && isSurname(stem, otherStems)),
   );
 };
 
 export default createRecallRules({
   getAnswer: person => person.name,
-  fitsCue,
+  createCueMatcher,
   areAnswersSimilar: areNamesSimilar,
   builtInRecords: BUILT_IN_NAMES.map(name => ({
     name,

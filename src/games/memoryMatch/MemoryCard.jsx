@@ -45,6 +45,7 @@ const MemoryCard = ({
         isFaceUp ? name : 'face down',
         isMatched && 'matched',
       )}
+      debounce="cell"
       disabled={isMatched}
       onPress={() => onPress(index)}
     >

@@ -1,16 +1,19 @@
-import House from 'fluentui-emoji/icons/flat/house-with-garden.svg';
-import Picture from '../../components/Picture';
+import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
+import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
+import Icon from '../../components/Icon';
 import PhotoPrint from '../recall/PhotoPrint';
 import StudyCard from '../recall/StudyCard';
 import TextCue from '../recall/TextCue';
 import { usePhoto } from '../recall/usePhoto';
 
-const MIN_PICTURE_SIZE = 56;
-const MAX_PICTURE_SIZE = 200;
+const MIN_ICON_SIZE = 32;
 
-const renderHouse = height => {
-  const size = Math.min(height * 0.85, MAX_PICTURE_SIZE);
-  return size >= MIN_PICTURE_SIZE && <Picture source={House} size={size} />;
+// An icon, unlike a picture, cannot be mistaken for the object itself.
+const renderIcon = (icon, color, height) => {
+  const size = height * 0.6;
+  return (
+    size >= MIN_ICON_SIZE && <Icon icon={icon} color={color} size={size} />
+  );
 };
 
 const ObjectCue = ({ record, phase }) => {
@@ -20,7 +23,9 @@ const ObjectCue = ({ record, phase }) => {
     return (
       <StudyCard
         photo={photo}
-        renderPlaceholder={renderHouse}
+        renderPlaceholder={height =>
+          renderIcon(faLocationDot, 'piece-accent', height)
+        }
         title={record.item}
         subtitle={record.location}
       />
@@ -30,7 +35,10 @@ const ObjectCue = ({ record, phase }) => {
   return photo && phase === 'feedback' ? (
     <PhotoPrint photo={photo} />
   ) : (
-    <TextCue text={record.item} renderPicture={renderHouse} />
+    <TextCue
+      text={record.item}
+      renderPicture={height => renderIcon(faMagnifyingGlass, 'primary', height)}
+    />
   );
 };
 

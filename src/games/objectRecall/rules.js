@@ -56,10 +56,12 @@ const containsStems = (stems, searchedStems) =>
   );
 
 /** "Glasses" fits "Reading glasses", but "Car keys" does not fit "House keys". */
-const fitsCue = (objectPlace, other) => {
-  const stems = listStems(objectPlace.item);
-  const otherStems = listStems(other.item);
-  return containsStems(stems, otherStems) || containsStems(otherStems, stems);
+const createCueMatcher = ({ item }) => {
+  const stems = listStems(item);
+  return other => {
+    const otherStems = listStems(other.item);
+    return containsStems(stems, otherStems) || containsStems(otherStems, stems);
+  };
 };
 
 const isRoom = stem => ROOM_STEMS.includes(stem);
@@ -78,7 +80,7 @@ const areLocationsSimilar = (trueLocation, otherLocation) => {
 
 export default createRecallRules({
   getAnswer: objectPlace => objectPlace.location,
-  fitsCue,
+  createCueMatcher,
   areAnswersSimilar: areLocationsSimilar,
   // With the location as its item, "Mailbox" is not offered for "Mailbox key".
   builtInRecords: BUILT_IN_LOCATIONS.map(text => ({

@@ -6,6 +6,7 @@ import FittedPhoto from './FittedPhoto';
 
 const PADDING = 14;
 const MIN_PHOTO_HEIGHT = 140;
+const MAX_PLACEHOLDER_HEIGHT = 230;
 
 const styles = StyleSheet.create({
   card: { padding: PADDING, transform: [{ rotate: '-1deg' }] },
@@ -13,8 +14,11 @@ const styles = StyleSheet.create({
 
 /** Teaches a record. Without a `photo` it shows `renderPlaceholder(height)`. */
 const StudyCard = ({ photo, renderPlaceholder, title, subtitle }) => (
-  <Piece className="my-1 grow" style={styles.card}>
-    <BoardArea minHeight={photo ? MIN_PHOTO_HEIGHT : 0}>
+  <Piece className="my-1 grow justify-center" style={styles.card}>
+    <BoardArea
+      minHeight={photo ? MIN_PHOTO_HEIGHT : 0}
+      maxHeight={photo ? undefined : MAX_PLACEHOLDER_HEIGHT}
+    >
       {({ width, height }) =>
         photo ? (
           <FittedPhoto

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import BoardArea from '../common/BoardArea';
 
-const MAX_PICTURE_HEIGHT = 200;
+const MAX_PICTURE_HEIGHT = 150;
 
 /** What a question is about: `text` under `renderPicture(height)`. */
 const TextCue = ({ text, minPictureHeight = 0, renderPicture }) => (

@@ -5,31 +5,27 @@ import { shuffleItems } from '../../utils/random';
  * `choiceCount` in all. Saved answers come before built-in ones.
  */
 export const selectChoices = (
-  { getAnswer, fitsCue, areAnswersSimilar, builtInRecords },
+  { getAnswer, createCueMatcher, areAnswersSimilar, builtInRecords },
   record,
-  { records, choiceCount, random },
+  { records, savedAnswers, choiceCount, random },
 ) => {
-  const trueAnswers = [
-    ...new Set(records.filter(other => fitsCue(record, other)).map(getAnswer)),
+  const fitsCue = createCueMatcher(record);
+  const trueAnswers = new Set(records.filter(fitsCue).map(getAnswer));
+  const candidateLists = [
+    savedAnswers.filter(answer => !trueAnswers.has(answer)),
+    builtInRecords.filter(other => !fitsCue(other)).map(getAnswer),
   ];
-  const choices = [getAnswer(record)];
-  const isDistractor = candidate => {
-    const isSimilar = answer => areAnswersSimilar(answer, getAnswer(candidate));
-    return !(
-      fitsCue(record, candidate) ||
-      choices.some(isSimilar) ||
-      trueAnswers.some(isSimilar)
-    );
-  };
 
-  for (const candidates of [records, builtInRecords]) {
-    for (const candidate of shuffleItems(candidates, random)) {
-      if (choices.length === choiceCount) {
-        return choices;
-      }
-      if (isDistractor(candidate)) {
-        choices.push(getAnswer(candidate));
-      }
+  const choices = [getAnswer(record)];
+  for (const candidate of candidateLists.flatMap(list =>
+    shuffleItems(list, random),
+  )) {
+    const isSimilar = answer => areAnswersSimilar(answer, candidate);
+    if (!choices.some(isSimilar) && ![...trueAnswers].some(isSimilar)) {
+      choices.push(candidate);
+    }
+    if (choices.length === choiceCount) {
+      break;
     }
   }
   return choices;

@@ -14,10 +14,12 @@ const ROUND_COUNT = 4;
 const createTurns = (recordAdapter, setup) => {
   const { level, records, random } = setup;
   const choiceCount = level < FOUR_CHOICE_LEVEL ? 3 : 4;
+  const savedAnswers = [...new Set(records.map(recordAdapter.getAnswer))];
   const entries = selectRecords(recordAdapter.getAnswer, setup).map(entry => ({
     ...entry,
     choices: selectChoices(recordAdapter, entry.record, {
       records,
+      savedAnswers,
       choiceCount,
       random,
     }),
@@ -88,7 +90,8 @@ const listRecallOutcomes = history => {
 /**
  * Returns the rules of a game about saved records. `recordAdapter` has:
  * - `getAnswer(record)`: the text that answers the question about `record`.
- * - `fitsCue(record, other)`: whether that question could be about `other`.
+ * - `createCueMatcher(record)`: a predicate for the records that the question
+ *   could be about.
  * - `areAnswersSimilar(answer, otherAnswer)`: whether `otherAnswer` could be
  *   true whenever `answer` is.
  * - `builtInRecords`: the distractors used when too few saved ones are fair.

@@ -11,7 +11,7 @@ import { createRecallRules } from './createRecallRules';
 
 const rules = createRecallRules({
   getAnswer: record => record.id,
-  fitsCue: Object.is,
+  createCueMatcher: record => other => other === record,
   areAnswersSimilar: Object.is,
   builtInRecords: [
     { id: 'Built-in 1' },

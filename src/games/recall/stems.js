@@ -1,5 +1,5 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
 import { stemmer } from 'stemmer';
+import { memoize } from '../../utils/memoize';
 import { splitIntoWords } from '../../utils/text';
 
 const STOP_WORDS = new Set(
@@ -12,7 +12,7 @@ const MIN_COMPOUND_PART_LENGTH = 3;
 const SHARED_PREFIX_LENGTH = 4;
 
 /** Undoes the endings that would hide "key" in "keys" and "shelf" in "shelves". */
-const getStem = weakMapMemoize(word =>
+const getStem = memoize(word =>
   stemmer(word).replace(/i$/, 'y').replace(/lv$/, 'lf'),
 );
 
@@ -20,7 +20,7 @@ const getStem = weakMapMemoize(word =>
  * Returns the stems of the content words of `text`. A text without any, such
  * as "???", is its own only stem, so that it still matches itself.
  */
-export const listStems = weakMapMemoize(text => {
+export const listStems = memoize(text => {
   const stems = splitIntoWords(text)
     .filter(word => !STOP_WORDS.has(word))
     .map(getStem);
