@@ -40,6 +40,7 @@ const Screen = ({
     tracksOffset: Boolean(banner),
   });
   const hasPinnedHeader = Boolean(header) && !isStacked;
+  const isOverflowing = overflowStatus !== 'fits';
 
   useImperativeHandle(ref, () => controller, [controller]);
 
@@ -48,6 +49,8 @@ const Screen = ({
       header={hasPinnedHeader && header}
       footer={footer}
       hasTopInset={!banner}
+      // In a dialog, the screen below would show through the row of "More".
+      isOpaque={isOverflowing}
     >
       <View {...containerProps} className="flex-1">
         <ScrollView
@@ -67,7 +70,7 @@ const Screen = ({
           </View>
         </ScrollView>
         {isScrolled && <StatusBarBackdrop />}
-        {overflowStatus !== 'fits' && (
+        {isOverflowing && (
           <MoreRow
             hasButton={overflowStatus === 'moreBelow'}
             onPress={controller.scrollPageDown}

@@ -10,7 +10,13 @@ const styles = StyleSheet.create({ fill: { flex: 1 } });
  * Keeps a scrolling child clear of the system bars and the keyboard, between a
  * pinned `header` and a pinned `footer`.
  */
-const ScreenFrame = ({ header, footer, hasTopInset = true, children }) => {
+const ScreenFrame = ({
+  header,
+  footer,
+  hasTopInset = true,
+  isOpaque = false,
+  children,
+}) => {
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const paddingTop = hasTopInset ? insets.top : 0;
@@ -19,7 +25,10 @@ const ScreenFrame = ({ header, footer, hasTopInset = true, children }) => {
   return (
     // Edge-to-edge Android does not resize the window, so it needs padding too.
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      <View className="flex-1" style={{ paddingTop, paddingBottom }}>
+      <View
+        className={`flex-1 ${isOpaque ? 'bg-page' : 'bg-transparent'}`}
+        style={{ paddingTop, paddingBottom }}
+      >
         {header && (
           <ContentColumn className="pb-1.5 pt-3">{header}</ContentColumn>
         )}

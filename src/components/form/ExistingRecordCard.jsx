@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useAppearance } from '../../context/AppearanceContext';
 import { RECORD_TYPES } from '../../domain/records';
 import Avatar from '../Avatar';
 import RowText from '../RowText';
@@ -8,6 +9,7 @@ const MAX_DETAIL_LENGTH = 80;
 
 /** Shows the saved `record` that a new one would duplicate. */
 const ExistingRecordCard = ({ table, record }) => {
+  const { isStacked } = useAppearance();
   const { nameField, photoField, getSearchTexts } = RECORD_TYPES[table];
   const name = record[nameField];
   const photoUri = record[photoField];
@@ -16,9 +18,15 @@ const ExistingRecordCard = ({ table, record }) => {
     .join('\n');
 
   return (
-    <View className="flex-row flex-wrap items-center gap-3.5 rounded-[20px] bg-inset p-4">
+    <View
+      className={`gap-3.5 rounded-[20px] bg-inset p-4 ${isStacked ? '' : 'flex-row items-center'}`}
+    >
       {photoUri && <Avatar name={name} photoUri={photoUri} />}
-      <RowText title={name} detail={detail} className="max-w-full" />
+      <RowText
+        title={name}
+        detail={detail}
+        className={isStacked ? '' : 'flex-1'}
+      />
     </View>
   );
 };

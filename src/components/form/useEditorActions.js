@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useConfirmDialog } from '../../hooks/useConfirmDialog';
 import { useOperation } from '../../hooks/useOperation';
+import { hideMessage } from '../../utils/messages';
 import { useBusyTask } from './useBusyTask';
 import { useEditorExit } from './useEditorExit';
 import { useSaveConfirmation } from './useSaveConfirmation';
@@ -54,6 +55,7 @@ export const useEditorActions = ({
   const saveForm = () => {
     const record = validateForm();
     if (record) {
+      hideMessage();
       confirmSave(record, () => writeRecord(record));
     }
   };

@@ -25,7 +25,7 @@ const DayCell = ({ date, currentDate, isSelected, onPress }) => {
       )}
       aria-checked={isSelected}
       onPress={() => onPress(date)}
-      className={`items-center rounded-[18px] border-2 py-1.5 ${className}`}
+      className={`items-center rounded-[18px] border-2 py-0.5 ${className}`}
     >
       <AppText variant="detail" color={color} maxScale={1.7}>
         {isToday ? 'Today' : formatLocalDate(date, 'EEE')}

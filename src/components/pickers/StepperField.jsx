@@ -2,12 +2,14 @@ import { faMinus } from '@fortawesome/free-solid-svg-icons/faMinus';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useAppearance } from '../../context/AppearanceContext';
 import AppText from '../AppText';
 import AppTextInput from '../AppTextInput';
 import IconButton from '../IconButton';
 
 /** A number that can be typed or stepped. `onStep` receives 1 or -1. */
 const StepperField = ({ label, text, onChangeText, onStep }) => {
+  const { isCompact } = useAppearance();
   // Typing replaces the number. iOS ignores `selectTextOnFocus` after a tap.
   const [isSelected, setIsSelected] = useState(false);
 
@@ -17,11 +19,13 @@ const StepperField = ({ label, text, onChangeText, onStep }) => {
   };
 
   return (
-    <View className="flex-row flex-wrap items-center justify-center gap-2">
-      <AppText weight="bold" className="min-w-[72px] grow">
-        {label}
-      </AppText>
-      <View className="grow basis-56 flex-row items-center gap-2">
+    <View
+      className={`gap-2 ${isCompact ? '' : 'flex-row items-center justify-between'}`}
+    >
+      <AppText weight="bold">{label}</AppText>
+      <View
+        className={`flex-row items-center gap-2 ${isCompact ? '' : 'w-2/3'}`}
+      >
         <IconButton
           label={`${label} earlier`}
           icon={faMinus}

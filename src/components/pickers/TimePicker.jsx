@@ -11,10 +11,9 @@ import {
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { formatTime, getDayPeriod } from '../../utils/times';
 import AppText from '../AppText';
-import Button from '../Button';
 import ChoiceGroup from '../ChoiceGroup';
-import Dialog from '../Dialog';
 import FieldError from '../form/FieldError';
+import PickerModal from './PickerModal';
 import StepperField from './StepperField';
 
 const MERIDIEM_OPTIONS = [
@@ -46,12 +45,17 @@ const TimePicker = ({ initialTime, onConfirm, onCancel }) => {
   };
 
   return (
-    <Dialog title="Choose a time" onClose={onCancel}>
-      <View className="min-h-[88px] justify-center rounded-[20px] bg-blue-tint px-3 py-2">
-        <AppText variant="title" color="blue" className="text-center">
+    <PickerModal
+      title="Choose a time"
+      confirmLabel="Use this time"
+      onConfirm={handleConfirm}
+      onCancel={onCancel}
+    >
+      <View className="max-h-44 grow justify-center rounded-3xl bg-blue-tint px-3 py-1">
+        <AppText variant="display" color="blue" className="text-center">
           {time ? formatTime(time) : '--:--'}
         </AppText>
-        <AppText color="blue" maxScale={1.4} className="text-center">
+        <AppText variant="notice" color="blue" className="text-center">
           {time ? describeTime(time) : 'no time yet'}
         </AppText>
       </View>
@@ -75,13 +79,7 @@ const TimePicker = ({ initialTime, onConfirm, onCancel }) => {
         minColumnWidth={70}
         onChange={meridiem => setEntry(chooseMeridiem(entry, meridiem))}
       />
-      <Button
-        label="Use this time"
-        debounce="confirm"
-        onPress={handleConfirm}
-      />
-      <Button label="Cancel" variant="secondary" onPress={onCancel} />
-    </Dialog>
+    </PickerModal>
   );
 };
 
