@@ -13,9 +13,10 @@ module.exports = [
       await app.checkState('first day', 'Some suggestions');
       await app.pressButton('Add Eat a good meal');
       await app.checkState('one item', 'Edit routine');
+      await app.openTab('Progress');
       await app.pressButton(/^Your garden/);
       await app.checkState('garden', 'Next to bloom');
-      await app.pressButton('Back');
+      await app.openTab('Today');
       await app.pressButton('Add item');
       await app.checkState('new item', 'Or add a suggestion');
     },
@@ -65,9 +66,15 @@ module.exports = [
     query: { scenario: 'sample', simplified: true },
     run: async app => {
       await app.checkState('filled', 'Coming up');
-      await app.pressButton('Progress');
+    },
+  },
+  {
+    name: 'garden large',
+    query: { scenario: 'large' },
+    run: async app => {
+      await app.openTab('Progress');
       await app.pressButton(/^Your garden/);
-      await app.checkState('garden', 'Next to bloom');
+      await app.checkState('all kinds', /hydrangeas/);
     },
   },
   {

@@ -1,11 +1,13 @@
+import { memo } from 'react';
 import Afternoon from '../../assets/images/porch/afternoon.svg';
 import Evening from '../../assets/images/porch/evening.svg';
 import Morning from '../../assets/images/porch/morning.svg';
 import Night from '../../assets/images/porch/night.svg';
 
 const createScene = (Picture, skyColor, isSkyDark = false) => ({
-  Picture,
-  isSkyDark,
+  // The porch renders each minute.
+  Picture: memo(Picture),
+  barStyle: isSkyDark ? 'light-content' : 'dark-content',
   colors: { page: skyColor, foreground: isSkyDark ? '#FFFFFF' : '#111827' },
 });
 

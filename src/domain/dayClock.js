@@ -8,10 +8,10 @@ const GREETINGS = {
 };
 
 /** Tells whether `localTime` is in the part of the night that follows midnight. */
-export const isAfterMidnight = localTime =>
+export const isLateNight = localTime =>
   getDayPeriod(localTime) === 'night' && localTime < '12:00';
 
 export const getGreeting = localTime =>
-  isAfterMidnight(localTime)
+  isLateNight(localTime)
     ? "It's nighttime"
     : GREETINGS[getDayPeriod(localTime)];

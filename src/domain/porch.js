@@ -1,5 +1,34 @@
 import { TEXT_SCALES } from '../constants/settings';
 
+// Estimated heights on Today. `FRAME` is the porch, the session card, the
+// headings above a dose and the tab bar. `e2e/today.spec.js` checks the result.
+const FRAME = { fixedHeight: 420, textHeight: 180 };
+const DOSE_ROW = { fixedHeight: 30, textHeight: 50 };
+
+const estimateHeight = ({ fixedHeight, textHeight }, textScale) =>
+  fixedHeight + textHeight * textScale;
+
 /** The porch is decoration, so it is hidden wherever text needs its space or contrast. */
 export const isPorchVisible = ({ isHighContrast, isShortScreen, textScale }) =>
   !isHighContrast && !isShortScreen && textScale <= TEXT_SCALES.large;
+
+/** Tells whether the first open dose is on the first screen below the whole porch. */
+export const hasRoomForScenery = ({
+  doseGroups,
+  safeAreaHeight,
+  textScale,
+}) => {
+  const isOpen = row => !row.tick;
+  const groupIndex = doseGroups.findIndex(group => group.rows.some(isOpen));
+  if (groupIndex === -1) {
+    return true;
+  }
+  // Each earlier group is collapsed to one row.
+  const rowCount =
+    groupIndex + doseGroups[groupIndex].rows.findIndex(isOpen) + 1;
+  return (
+    estimateHeight(FRAME, textScale) +
+      rowCount * estimateHeight(DOSE_ROW, textScale) <=
+    safeAreaHeight
+  );
+};

@@ -27,7 +27,7 @@ const Today = ({ navigation }) => {
     currentDate,
   });
   const screenRef = useRef(null);
-  // They remain after a failed query, because they replace three tabs.
+  // The links remain after a failed query, because they replace three tabs.
   const hasLinks = simplified && !isLoading;
 
   useEffect(() => screenRef.current.scrollToTop(), [currentDate]);
@@ -36,7 +36,12 @@ const Today = ({ navigation }) => {
     <DayClock isCondensed={!hasPorch} hasSafetyButton={!simplified} />
   );
   const porch = hasPorch && (
-    <TodayPorch playedDayCount={data?.playedDayCount}>{dayClock}</TodayPorch>
+    <TodayPorch
+      playedDayCount={data?.playedDayCount}
+      doseRecords={data?.doseRecords}
+    >
+      {dayClock}
+    </TodayPorch>
   );
 
   return (

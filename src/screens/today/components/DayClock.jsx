@@ -4,7 +4,7 @@ import Heading from '../../../components/Heading';
 import { TEXT_VARIANTS } from '../../../constants/theme';
 import { useAppearance } from '../../../context/AppearanceContext';
 import { useCurrentDateTime } from '../../../context/ClockContext';
-import { getGreeting, isAfterMidnight } from '../../../domain/dayClock';
+import { getGreeting, isLateNight } from '../../../domain/dayClock';
 import {
   formatLocalDate,
   formatMonthDay,
@@ -17,7 +17,7 @@ import SafetyButton from './SafetyButton';
 const WEEKDAY_FONT_SIZE = 40;
 // The width of "Wednesday", the longest word, divided by its font size.
 const WEEKDAY_WIDTH_RATIO = 5.6;
-const SAFETY_BUTTON_WIDTH = 126;
+const SAFETY_BUTTON_WIDTH = 134;
 
 /**
  * The greeting, weekday, date and time. With `isCondensed`, "Friday morning"
@@ -30,7 +30,7 @@ const DayClock = ({ isCondensed = false, hasSafetyButton }) => {
   const date = getDatePart(currentDateTime);
   const time = getTimePart(currentDateTime);
   const weekday = formatLocalDate(date, 'EEEE');
-  const hasGreeting = !isCondensed || isAfterMidnight(time);
+  const hasGreeting = !isCondensed || isLateNight(time);
   const isButtonBeside = hasSafetyButton && !isCompact;
   const weekdayFontSize = Math.min(
     WEEKDAY_FONT_SIZE,

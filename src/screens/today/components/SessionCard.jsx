@@ -10,7 +10,7 @@ import DetailText from '../../../components/DetailText';
 import Icon from '../../../components/Icon';
 import { ROUTES } from '../../../constants/routes';
 import { useCurrentDateTime } from '../../../context/ClockContext';
-import { isAfterMidnight } from '../../../domain/dayClock';
+import { isLateNight } from '../../../domain/dayClock';
 import { selectSessionGames } from '../../../domain/sessionSelection';
 import { formatStreak } from '../../../domain/streak';
 import { useOperation } from '../../../hooks/useOperation';
@@ -82,7 +82,7 @@ const SessionCard = ({
       <Button
         label="Start daily session"
         icon={faPlay}
-        variant={isDone || isAfterMidnight(currentTime) ? 'tinted' : 'primary'}
+        variant={isDone || isLateNight(currentTime) ? 'tinted' : 'primary'}
         onPress={handleStart}
       />
     </Frame>

@@ -6,14 +6,16 @@ import { ROUTES } from '../../../constants/routes';
 import { useAppearance } from '../../../context/AppearanceContext';
 import { formatGarden, listRecentPlants } from '../../../domain/garden';
 import { joinLabelParts } from '../../../utils/text';
+import { useSceneryVisibility } from './useSceneryVisibility';
 
 // In a narrower column, the longest date at text scale 1 reaches the sun.
 const MIN_WIDTH_BESIDE_SUN = 350;
 
-/** The porch with the user's garden. `playedDayCount` is undefined while it loads. */
-const TodayPorch = ({ playedDayCount, children }) => {
+/** The porch with the user's garden. Its data is undefined while Today loads. */
+const TodayPorch = ({ playedDayCount, doseRecords, children }) => {
   const navigation = useNavigation();
   const { contentWidth, textScale } = useAppearance();
+  const hasScenery = useSceneryVisibility(doseRecords);
 
   const gardenButton = playedDayCount !== undefined && (
     <AppPressable
@@ -27,6 +29,7 @@ const TodayPorch = ({ playedDayCount, children }) => {
   return (
     <Porch
       plants={gardenButton}
+      hasScenery={hasScenery}
       isTextWide={contentWidth / textScale < MIN_WIDTH_BESIDE_SUN}
     >
       {children}
