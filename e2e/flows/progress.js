@@ -33,7 +33,7 @@ module.exports = [
     run: async app => {
       await app.openTab('Progress');
       await app.checkState('overview', 'You played on 18 of');
-      await app.pressButton(/^Spatial reasoning/);
+      await app.pressButton(/^Attention/);
       await app.checkState('chart', 'Games for this score');
     },
   },
@@ -69,7 +69,6 @@ module.exports = [
     name: 'progress simplified',
     query: { scenario: 'sample', simplified: true },
     run: async app => {
-      await app.pressButton('Settings');
       await app.pressButton('Progress');
       await app.checkState('overview', 'You played on 18 of');
       await app.updateDevice({ failingCalls: ['database.read'] });

@@ -4,7 +4,8 @@ import { selectRows } from './rows';
 export const listCompletedResults = (transaction, { startDate, endDate }) =>
   selectRows(
     transaction,
-    `SELECT gameId, sessionId, accuracy, playedDate FROM gameResults
+    `SELECT gameId, sessionId, accuracy, longestSpan, playedDate
+     FROM gameResults
      WHERE skipped = 0 AND playedDate BETWEEN ? AND ?`,
     [startDate, endDate],
   );

@@ -1,4 +1,4 @@
-// `results` are completed games: `{ gameId, sessionId, accuracy, playedDate }`.
+// `results` are completed games, as `listCompletedResults` resolves them.
 import { DOMAIN_IDS_BY_GAME_ID } from '../constants/games';
 import { MAX_DOMAIN_SCORE, WINDOW_DAY_COUNT } from '../constants/progress';
 import { sumBy } from '../utils/arrays';
@@ -44,5 +44,20 @@ export const calculateDailyScores = results =>
 export const countSessions = results =>
   new Set(results.map(result => result.sessionId).filter(Boolean)).size;
 
-export const countPlays = (results, gameId) =>
-  results.filter(result => result.gameId === gameId).length;
+const findLongestSpan = results =>
+  Math.max(0, ...results.map(result => result.longestSpan ?? 0));
+
+/**
+ * Adds `playCount`, `longestSpan` and `previousLongestSpan` to a game's status.
+ * A span is 0 without a fully correct round.
+ */
+export const summarizeGame = (status, { results, previousResults }) => {
+  const isOfGame = result => result.gameId === status.gameId;
+  const gameResults = results.filter(isOfGame);
+  return {
+    ...status,
+    playCount: gameResults.length,
+    longestSpan: findLongestSpan(gameResults),
+    previousLongestSpan: findLongestSpan(previousResults.filter(isOfGame)),
+  };
+};

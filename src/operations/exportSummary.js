@@ -1,21 +1,21 @@
 import { displayName } from '../../app.json';
-import { listMedications } from '../database/medications';
-import { createSummaryHtml } from '../domain/summaryHtml';
-import { loadProgress } from '../queries/progress';
-import { getLocalDate } from '../utils/dates';
+import { createSummaryHtml } from '../domain/pdf/summaryHtml';
+import { loadSummary } from '../queries/summary';
+import { getDatePart, getLocalDateTime } from '../utils/dates';
 import { sharePdf } from './sharePdf';
 
 /** Creates the PDF summary and opens the share sheet. */
-export const exportSummary = ({ includesMedications }) => {
-  const currentDate = getLocalDate();
+export const exportSummary = ({ includesMedications, includesIdentity }) => {
+  const currentDateTime = getLocalDateTime();
   return sharePdf({
-    fileName: `${displayName} summary ${currentDate}.pdf`,
+    fileName: `${displayName} summary ${getDatePart(currentDateTime)}.pdf`,
     createHtml: async transaction =>
-      createSummaryHtml({
-        progress: await loadProgress(transaction, { currentDate }),
-        medications: includesMedications
-          ? await listMedications(transaction)
-          : null,
-      }),
+      createSummaryHtml(
+        await loadSummary(transaction, {
+          currentDateTime,
+          includesMedications,
+          includesIdentity,
+        }),
+      ),
   });
 };

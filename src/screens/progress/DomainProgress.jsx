@@ -9,11 +9,12 @@ import SectionHeader from '../../components/SectionHeader';
 import { DOMAINS } from '../../constants/progress';
 import { SCORE_NOTE } from '../../constants/text';
 import { useCurrentDate } from '../../context/ClockContext';
+import { formatPlayCount } from '../../domain/progressTexts';
 import { useQuery } from '../../hooks/useQuery';
 import { loadDomainProgress } from '../../queries/progress';
+import LongestSpanList from './components/LongestSpanList';
 import NoScoreCard from './components/NoScoreCard';
 import ScoreCard from './components/ScoreCard';
-import { describePlayCount } from './labels';
 
 const DomainProgress = ({ route }) => {
   const { domainId } = route.params;
@@ -32,11 +33,12 @@ const DomainProgress = ({ route }) => {
       {progress && (
         <>
           {progress.score === null ? (
-            <NoScoreCard accent={accent} />
+            <NoScoreCard domain={progress} accent={accent} />
           ) : (
             <>
               <ScoreCard progress={progress} accent={accent} />
               <DetailText>{SCORE_NOTE}</DetailText>
+              <LongestSpanList games={progress.games} />
             </>
           )}
           <SectionHeader title="Games for this score" />
@@ -45,7 +47,7 @@ const DomainProgress = ({ route }) => {
               <GameRow
                 key={game.gameId}
                 gameId={game.gameId}
-                detail={describePlayCount(game)}
+                detail={formatPlayCount(game)}
                 isLocked={game.isLocked}
               />
             ))}

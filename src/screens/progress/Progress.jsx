@@ -1,18 +1,21 @@
+import AppText from '../../components/AppText';
 import DetailText from '../../components/DetailText';
+import GardenCard from '../../components/GardenCard';
 import QueryError from '../../components/QueryError';
 import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
+import SectionHeader from '../../components/SectionHeader';
 import { WINDOW_DAY_COUNT } from '../../constants/progress';
 import { SCORE_NOTE } from '../../constants/text';
 import { useCurrentDate } from '../../context/ClockContext';
 import { useQuery } from '../../hooks/useQuery';
 import { loadProgress } from '../../queries/progress';
+import { formatCount } from '../../utils/text';
 import DomainRow from './components/DomainRow';
 import ExportCard from './components/ExportCard';
 import NoResultsCard from './components/NoResultsCard';
 import PlayedDaysCard from './components/PlayedDaysCard';
-import Statistics from './components/Statistics';
 
 const Progress = () => {
   const currentDate = useCurrentDate();
@@ -24,25 +27,23 @@ const Progress = () => {
   const hasResults = progress?.playedDates.length > 0;
 
   return (
-    <Screen
-      header={
-        <ScreenHeader
-          title="Progress"
-          subtitle={`Your last ${WINDOW_DAY_COUNT}\u00A0days`}
-        />
-      }
-    >
+    <Screen header={<ScreenHeader title="Progress" />}>
       {error && <QueryError onRetry={retry} />}
       {progress && (
         <>
-          <Statistics
-            sessionCount={progress.sessionCount}
-            streak={progress.streak}
+          <GardenCard playedDayCount={progress.playedDayCount} />
+          <SectionHeader
+            title={`Last ${WINDOW_DAY_COUNT} days`}
+            action={
+              <AppText color="foreground-muted">
+                {formatCount(progress.sessionCount, 'session')}
+              </AppText>
+            }
           />
           {!hasResults && <NoResultsCard />}
           <RowGroup>
-            {progress.domainScores.map(({ domainId, score }) => (
-              <DomainRow key={domainId} domainId={domainId} score={score} />
+            {progress.domains.map(domain => (
+              <DomainRow key={domain.domainId} domain={domain} />
             ))}
           </RowGroup>
           <DetailText>{SCORE_NOTE}</DetailText>
@@ -50,9 +51,10 @@ const Progress = () => {
             <PlayedDaysCard
               startDate={progress.dateWindow.startDate}
               playedDates={progress.playedDates}
+              streak={progress.streak}
             />
           )}
-          <ExportCard />
+          <ExportCard emergencyCard={progress.emergencyCard} />
         </>
       )}
     </Screen>

@@ -9,20 +9,21 @@ import ProgressBar from '../../../components/ProgressBar';
 import { DOMAINS, MAX_DOMAIN_SCORE } from '../../../constants/progress';
 import { ROUTES } from '../../../constants/routes';
 import { useAppearance } from '../../../context/AppearanceContext';
+import { formatDomainScore } from '../../../domain/progressTexts';
 import { joinLabelParts } from '../../../utils/text';
-import { describeScore } from '../labels';
 
 /** Opens a domain's chart. `score` is `null` for a domain without a result. */
-const DomainRow = ({ domainId, score }) => {
+const DomainRow = ({ domain }) => {
   const navigation = useNavigation();
   const { isCompact } = useAppearance();
+  const { domainId, score } = domain;
   const { name, accent } = DOMAINS[domainId];
   const hasScore = score !== null;
   const isScoreInline = hasScore && !isCompact;
 
   return (
     <AppPressable
-      label={joinLabelParts(name, describeScore(score))}
+      label={joinLabelParts(name, formatDomainScore(domain))}
       onPress={() => navigation.navigate(ROUTES.DOMAIN_PROGRESS, { domainId })}
       minHeight={72}
       className="flex-row items-center gap-3.5 px-4 py-2.5"
@@ -34,7 +35,7 @@ const DomainRow = ({ domainId, score }) => {
           </AppText>
           {isScoreInline && <AppText weight="bold">{score}</AppText>}
         </View>
-        {!isScoreInline && <DetailText>{describeScore(score)}</DetailText>}
+        {!isScoreInline && <DetailText>{formatDomainScore(domain)}</DetailText>}
         {hasScore && (
           <View className="py-1">
             <ProgressBar fraction={score / MAX_DOMAIN_SCORE} accent={accent} />

@@ -1,6 +1,7 @@
 import { faArrowUpFromBracket } from '@fortawesome/free-solid-svg-icons/faArrowUpFromBracket';
+import { useNavigation } from '@react-navigation/native';
 import Clipboard from 'fluentui-emoji/icons/flat/clipboard.svg';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
@@ -15,27 +16,31 @@ import { exportSummary } from '../../../operations/exportSummary';
 const BUSY_LABEL = 'Making your PDF';
 const ERROR_MESSAGE = "Couldn't create the file. Please try again.";
 
-const ExportCard = () => {
-  const { isStacked, textScale } = useAppearance();
-  const [includesMedications, setIncludesMedications] = useState(false);
-  const [runExport, isExporting] = useOperation(exportSummary, ERROR_MESSAGE);
+const DEFAULT_OPTIONS = { includesMedications: false, includesIdentity: false };
 
+const ExportCard = ({ emergencyCard }) => {
+  const navigation = useNavigation();
+  const { isStacked, textScale } = useAppearance();
+  const [options, setOptions] = useState(DEFAULT_OPTIONS);
+  const [runExport, isExporting] = useOperation(exportSummary, ERROR_MESSAGE);
+  const hasIdentity = Boolean(emergencyCard?.name || emergencyCard?.allergies);
   useAnnouncement(isExporting ? BUSY_LABEL : null);
 
-  // During an export, the checkbox keeps showing what the file contains.
-  const handleToggle = () => {
-    if (!isExporting) {
-      setIncludesMedications(!includesMedications);
-    }
-  };
+  // The tab stays mounted, and a later export may be for another reader.
+  useEffect(
+    () => navigation.addListener('blur', () => setOptions(DEFAULT_OPTIONS)),
+    [navigation],
+  );
 
-  const handleExport = async () => {
-    const { status } = await runExport({ includesMedications });
-    // A failure keeps the choice, so that a retry exports the same content.
-    if (status === 'succeeded') {
-      setIncludesMedications(false);
-    }
-  };
+  const renderOption = (optionName, title) => (
+    <CheckboxRow
+      title={title}
+      isChecked={options[optionName]}
+      onPress={() =>
+        setOptions({ ...options, [optionName]: !options[optionName] })
+      }
+    />
+  );
 
   return (
     <Card className="py-4">
@@ -52,17 +57,15 @@ const ExportCard = () => {
           detail="A PDF to print or bring to an appointment"
         />
       </View>
-      <CheckboxRow
-        title="Include my medications"
-        isChecked={includesMedications}
-        onPress={handleToggle}
-      />
+      {renderOption('includesMedications', 'Include my medications')}
+      {hasIdentity &&
+        renderOption('includesIdentity', 'Include my name and allergies')}
       <Button
         label={isExporting ? BUSY_LABEL : 'Export summary'}
         icon={faArrowUpFromBracket}
         isBusy={isExporting}
         className="mx-4"
-        onPress={handleExport}
+        onPress={() => runExport(options)}
       />
     </Card>
   );

@@ -1,12 +1,12 @@
 import { faChartLine } from '@fortawesome/free-solid-svg-icons/faChartLine';
 import NoticeCard from '../../../components/NoticeCard';
-import { NOT_PLAYED_LABEL } from '../../../constants/progress';
+import { formatDomainScore } from '../../../domain/progressTexts';
 
-const NoScoreCard = ({ accent }) => (
+const NoScoreCard = ({ domain, accent }) => (
   <NoticeCard
     icon={faChartLine}
     accent={accent}
-    message={`${NOT_PLAYED_LABEL}. Play a game below to start your chart.`}
+    message={`${formatDomainScore(domain)}. Play a game below to start your chart.`}
   />
 );
 

@@ -3,13 +3,14 @@ import Card from '../../../components/Card';
 import DetailText from '../../../components/DetailText';
 import Grid from '../../../components/Grid';
 import Heading from '../../../components/Heading';
+import StreakChip from '../../../components/StreakChip';
 import { WINDOW_DAY_COUNT } from '../../../constants/progress';
 import { createRange } from '../../../utils/arrays';
 import { addLocalDays } from '../../../utils/dates';
 import { formatWindowDate } from '../labels';
 import PlayedDayCell from './PlayedDayCell';
 
-const PlayedDaysCard = ({ startDate, playedDates }) => {
+const PlayedDaysCard = ({ startDate, playedDates, streak }) => {
   const dates = createRange(WINDOW_DAY_COUNT).map(dayIndex =>
     addLocalDays(startDate, dayIndex),
   );
@@ -19,6 +20,7 @@ const PlayedDaysCard = ({ startDate, playedDates }) => {
       <Heading variant="body">
         {`You played on ${playedDates.length} of the last ${WINDOW_DAY_COUNT}\u00A0days`}
       </Heading>
+      {streak > 1 && <StreakChip dayCount={streak} className="self-start" />}
       <View aria-hidden className="gap-1">
         <DetailText>{formatWindowDate(startDate)}</DetailText>
         <Grid columnCount={10} gap={4}>
