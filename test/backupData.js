@@ -1,57 +1,70 @@
-// Builds, saves, opens and compares backups without the user interface.
-import { DEFAULT_SETTINGS } from '../src/constants/settings';
-import { serializeBackup } from '../src/domain/backup/serializeBackup';
-import { TABLE_NAMES } from '../src/domain/records';
+// Saves, opens, restores and compares backups without the user interface.
+import { getFileBytes, listPathsBelow } from '../dev/fakes/fileSystem';
+import { BACKUP_LIMITS } from '../src/constants/backup';
+import { PHOTO_TABLE_NAMES, RECORD_TYPES } from '../src/domain/records';
 import { openBackup, pickBackupFile } from '../src/operations/openBackup';
 import { restoreBackup } from '../src/operations/restoreBackup';
+import { saveBackup } from '../src/operations/saveBackup';
 
-/** Returns `records` with an empty list for each table that it omits. */
-export const fillTables = records => ({
-  ...Object.fromEntries(TABLE_NAMES.map(table => [table, []])),
-  ...records,
+const completeOptions = ({ limits, ...options } = {}) => ({
+  onProgress: () => {},
+  limits: { ...BACKUP_LIMITS, ...limits },
+  ...options,
 });
 
-/** Returns the backup file of a scenario, dated January 2, 2027. */
-export const buildBackupText = ({ settings, records, photos = {} } = {}) =>
-  serializeBackup(
-    {
-      createdDate: '2027-01-02',
-      settings: { ...DEFAULT_SETTINGS, ...settings },
-      records: fillTables(records),
-    },
-    new Map(Object.entries(photos)),
+/** Resolves the `status`, with the `fileName` and `bytes` of the last saved file. */
+export const saveBackupFile = async ({ store, device }, options) => {
+  const status = await store.dispatch(
+    saveBackup({ includesPhotos: true, ...completeOptions(options) }),
   );
-
-export const openBackupText = async ({ store, device }, text) => {
-  device.pickedDocumentText = text;
-  return store.dispatch(openBackup(await store.dispatch(pickBackupFile())));
+  return { status, ...device.savedDocuments.at(-1) };
 };
 
-export const restoreBackupText = async (context, text) => {
-  const { backup, ...result } = await openBackupText(context, text);
+export const openBackupFile = async ({ store, device }, bytes, options) => {
+  device.pickedDocument = bytes;
+  const pickedFile = await store.dispatch(pickBackupFile());
+  return store.dispatch(
+    openBackup({ pickedFile, ...completeOptions(options) }),
+  );
+};
+
+export const restoreBackupFile = async (context, bytes, options) => {
+  const { backup, ...result } = await openBackupFile(context, bytes);
   if (!backup) {
     throw new Error(`openBackup resolved ${JSON.stringify(result)}`);
   }
-  return context.store.dispatch(restoreBackup(backup));
+  return context.store.dispatch(
+    restoreBackup({ backup, ...completeOptions(options) }),
+  );
 };
 
-/** Resolves all tables, with each generated `photoUri` replaced by its base64 `photo`. */
-export const readTablesWithPhotos = async ({ services, readTables }) => {
-  const { fileSystem } = services;
+/**
+ * Resolves all tables, with each generated photo name replaced by its base64
+ * content as `photo`. Rejects if a photo file is missing.
+ */
+export const readTablesWithPhotos = async ({
+  device,
+  services,
+  readTables,
+}) => {
+  const readPhoto = name =>
+    Buffer.from(
+      getFileBytes(device, services.fileSystem.getPhotoPath(name)),
+    ).toString('base64');
   const tables = await readTables();
-  const people = await Promise.all(
-    tables.people.map(async ({ photoUri, ...person }) => ({
-      ...person,
-      photo:
-        photoUri &&
-        (await fileSystem.readFile(
-          fileSystem.getPhotoPath(photoUri),
-          'base64',
-        )),
-    })),
-  );
-  return { ...tables, people };
+  for (const table of PHOTO_TABLE_NAMES) {
+    tables[table] = tables[table].map(
+      ({ [RECORD_TYPES[table].photoField]: name, ...record }) => ({
+        ...record,
+        photo: name && readPhoto(name),
+      }),
+    );
+  }
+  return tables;
 };
+
+export const listTemporaryPaths = device =>
+  listPathsBelow(device, '/temporary');
 
 /** Returns a list that collects the name of each later service call. */
 export const recordCallNames = device => {

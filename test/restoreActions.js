@@ -2,10 +2,10 @@
 import { openTab, pressButton } from './actions';
 import { renderApp } from './renderApp';
 
-/** Launches the app with `options` and picks a file with `text` from Settings. */
-export const renderWithPickedFile = async (text, options) => {
+/** Launches the app with `options` and picks a file with `bytes` from Settings. */
+export const renderWithPickedFile = async (bytes, options) => {
   const context = await renderApp(options);
-  context.device.pickedDocumentText = text;
+  context.device.pickedDocument = bytes;
   await openTab('Settings');
   await pressButton(/^Restore a backup/);
   await pressButton('Choose a file');

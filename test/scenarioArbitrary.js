@@ -1,161 +1,96 @@
-// Generates any data set that the app can store, as a scenario for `createTestStore`.
+// Generates data sets that the record definitions call storable, as scenarios for
+// `createTestStore`. Each field draws from the sample values that it accepts, so
+// a new field needs a change here only for a new kind of value.
 import fc from 'fast-check';
-import { GAME_IDS, MAX_LEVEL, MIN_LEVEL } from '../src/constants/games';
+import { GAME_IDS } from '../src/constants/games';
 import { ROUTINE_CATEGORIES } from '../src/constants/routine';
-import { SESSION_LENGTHS_MIN, TEXT_SCALES } from '../src/constants/settings';
-import { parseRecord } from '../src/domain/fieldRules';
-import * as recordRules from '../src/domain/recordRules';
+import { RECORD_TYPES, TABLE_NAMES } from '../src/domain/records';
+import { FREQUENCIES } from '../src/domain/schedule';
 
-const SPECIAL_TEXTS = ['__proto__', 'null', `"'\\`, 'a\r\nb\u2028c\uFEFFd'];
+const PHOTO_NAMES = ['first.jpg', 'second.jpg'];
+const SPECIAL_TEXTS = [
+  '+1 202 555 0143',
+  '',
+  '__proto__',
+  `"'\\`,
+  'a\r\nb\u2028c\uFEFF\uFFFD',
+];
 
-const createRecord = fields => fc.record(fields, { noNullPrototype: true });
-
-const id = fc.noShrink(fc.noBias(fc.uuid()));
-const flag = fc.boolean();
-const count = fc.nat();
-const text = fc.oneof(
-  fc.string({ unit: 'binary', maxLength: 40, size: 'max' }),
-  fc.string({ unit: 'grapheme' }),
-  fc.constantFrom(...SPECIAL_TEXTS),
-);
 const timestamp = fc
   .date({ min: new Date(0), max: new Date('2200-01-01'), noInvalidDate: true })
   .map(instant => instant.toISOString());
-const date = timestamp.map(value => value.slice(0, 10));
-const time = timestamp.map(value => value.slice(11, 16));
-const gameId = fc.constantFrom(...GAME_IDS);
-const level = fc.integer({ min: MIN_LEVEL, max: MAX_LEVEL });
+const sliceTimestamp = (start, end) =>
+  timestamp.map(value => value.slice(start, end));
+const time = sliceTimestamp(11, 16);
 const accuracy = fc.nat(97).map(correctCount => correctCount / 97);
-const lengthMin = fc.constantFrom(...SESSION_LENGTHS_MIN);
-const photo = fc.base64String({ minLength: 4, maxLength: 200 });
 
-const RECALL_FIELDS = {
-  lastAskedAt: fc.option(timestamp),
-  wasMissed: flag,
-  createdAt: timestamp,
-  updatedAt: timestamp,
+const SAMPLE_VALUES = [
+  ...[null, true, false, 0, 1, 5, 7, 10, 180, -300],
+  ...[...SPECIAL_TEXTS, ...GAME_IDS, ...ROUTINE_CATEGORIES, ...FREQUENCIES],
+  ...[
+    fc.uuid(),
+    fc.string({ unit: 'binary', maxLength: 40, size: 'max' }),
+    fc.string({ unit: 'grapheme' }),
+    timestamp,
+    sliceTimestamp(0, 10),
+    sliceTimestamp(0, 16),
+    sliceTimestamp(5, 10),
+    time,
+    accuracy,
+    ...[time, accuracy, fc.nat(6)].map(item =>
+      fc.uniqueArray(item, { maxLength: 4 }),
+    ),
+  ].flatMap(arbitrary => fc.sample(arbitrary, { numRuns: 12 })),
+];
+
+const createObjectArbitrary = (keys, createArbitrary) =>
+  fc.record(Object.fromEntries(keys.map(key => [key, createArbitrary(key)])), {
+    noNullPrototype: true,
+  });
+
+const createTableArbitrary = table => {
+  const { fields, photoField, isStorableRecord } = RECORD_TYPES[table];
+  const record = createObjectArbitrary(Object.keys(fields), name =>
+    name === photoField
+      ? fc.constantFrom(null, ...PHOTO_NAMES)
+      : fc.constantFrom(
+          ...SAMPLE_VALUES.filter(value => fields[name].isStorable(value)),
+        ),
+  );
+  return fc.array(record.filter(isStorableRecord ?? Boolean), { maxLength: 4 });
 };
 
-const createTable = fields =>
-  fc.array(createRecord({ id, ...fields }), { maxLength: 4 });
+const assignParents = (records, { field }, parents) =>
+  records
+    .slice(0, parents.length)
+    .map((record, index) => ({ ...record, [field]: parents[index].id }));
 
-/** Keeps the records that an editor with `rules` saves, in their saved form. */
-const createEditedTable = (rules, fields) =>
-  createTable(fields).map(rows =>
-    rows.flatMap(row => {
-      const { record, errors } = parseRecord(rules, row);
-      return Object.keys(errors).length === 0 ? [{ ...row, ...record }] : [];
-    }),
-  );
+const removeDuplicates = (records, keyNames) => [
+  ...new Map(
+    records.map(record => [keyNames.map(name => record[name]).join(), record]),
+  ).values(),
+];
 
-const listIds = records => records.map(record => record.id);
+const applyConstraints = candidatesByTable => {
+  const tables = {};
+  for (const table of TABLE_NAMES) {
+    const { foreignKey, uniqueKeys = [['id']] } = RECORD_TYPES[table];
+    const candidates = candidatesByTable[table];
+    tables[table] = uniqueKeys.reduce(
+      removeDuplicates,
+      foreignKey
+        ? assignParents(candidates, foreignKey, tables[foreignKey.parentTable])
+        : candidates,
+    );
+  }
+  return tables;
+};
 
-const createTickTable = (parentField, parents, fields) =>
-  parents.length === 0
-    ? fc.constant([])
-    : fc.uniqueArray(
-        createRecord({
-          id,
-          [parentField]: fc.constantFrom(...listIds(parents)),
-          date: fc.oneof(date, fc.constant('2027-01-08')),
-          tickedAt: timestamp,
-          ...fields,
-        }),
-        { selector: tick => tick.date + tick[parentField] + tick.doseTime },
-      );
-
-const independentTables = createRecord({
-  people: createEditedTable(recordRules.PERSON_RULES, {
-    name: text,
-    relationship: text,
-    notes: text,
-    photoUri: fc.constantFrom(null, 'first.jpg', 'second.jpg'),
-    useInGames: flag,
-    ...RECALL_FIELDS,
-  }),
-  objectPlaces: createEditedTable(recordRules.OBJECT_PLACE_RULES, {
-    item: text,
-    location: text,
-    ...RECALL_FIELDS,
-  }),
-  medications: createEditedTable(recordRules.MEDICATION_RULES, {
-    name: text,
-    dose: text,
-    times: fc.array(time),
-    notes: text,
-    showOnToday: flag,
-    updatedAt: timestamp,
-  }),
-  appointments: createEditedTable(recordRules.APPOINTMENT_RULES, {
-    title: text,
-    startsAt: timestamp.map(value => value.slice(0, 16)),
-    place: text,
-    notes: text,
-  }),
-  notes: createEditedTable(recordRules.NOTE_RULES, {
-    title: text,
-    body: text,
-    updatedAt: timestamp,
-  }),
-  emergencyContacts: createEditedTable(recordRules.EMERGENCY_CONTACT_RULES, {
-    name: text,
-    relationship: text,
-    phone: fc.stringMatching(/^\+?[0-9 ()-]{3,24}$/),
-    order: count,
-  }),
-  routineItems: createEditedTable(recordRules.ROUTINE_ITEM_RULES, {
-    label: text,
-    category: fc.constantFrom(...ROUTINE_CATEGORIES),
-    order: count,
-    active: flag,
-    keepWithDoses: flag,
-    createdDate: date,
-  }),
-  gameLevels: fc.uniqueArray(
-    createRecord({
-      gameId,
-      level,
-      recentAccuracies: fc.array(accuracy, { maxLength: 5 }),
-    }),
-    { selector: gameLevel => gameLevel.gameId },
+export const scenarioArbitrary = fc.record({
+  records: createObjectArbitrary(TABLE_NAMES, createTableArbitrary).map(
+    applyConstraints,
   ),
-  sessions: createTable({
-    lengthMin,
-    startedAt: timestamp,
-    endedAt: fc.option(timestamp),
-    gamesCompleted: count,
-  }),
-});
-
-const addDependentTables = tables =>
-  createRecord({
-    doseTicks: createTickTable('medicationId', tables.medications, {
-      doseTime: time,
-    }),
-    routineTicks: createTickTable('itemId', tables.routineItems),
-    gameResults: createTable({
-      gameId,
-      sessionId: fc.constantFrom(null, ...listIds(tables.sessions)),
-      level,
-      accuracy,
-      durationSec: count,
-      playedAt: timestamp,
-      playedDate: date,
-      skipped: flag,
-    }),
-  }).map(dependentTables => ({ ...tables, ...dependentTables }));
-
-export const scenarioArbitrary = createRecord({
-  records: independentTables.chain(addDependentTables),
-  photos: createRecord({ 'first.jpg': photo, 'second.jpg': photo }),
-  settings: createRecord({
-    defaultLengthMin: lengthMin,
-    reminderEnabled: flag,
-    reminderTime: time,
-    textScale: fc.constantFrom(...Object.values(TEXT_SCALES)),
-    highContrast: flag,
-    gentlePace: flag,
-    simplified: flag,
-    voiceGuidance: flag,
-  }),
+  photos: createObjectArbitrary(PHOTO_NAMES, () =>
+    fc.base64String({ minLength: 4, maxLength: 200 }),
+  ),
 });

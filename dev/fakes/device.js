@@ -23,8 +23,8 @@ export const createDevice = overrides => ({
   dialerStatus: 'opened',
   imagePickerStatus: 'picked',
   saveDocumentStatus: 'saved',
-  // The text of the document to pick. `null` cancels the picker.
-  pickedDocumentText: null,
+  // The bytes of the document to pick. `null` cancels the picker.
+  pickedDocument: null,
   randomSeed: 1,
 
   // Names of calls that throw or never settle, such as 'fileSystem.copyFile'.
@@ -33,6 +33,8 @@ export const createDevice = overrides => ({
   pendingCalls: [],
   // The duration of each asynchronous call.
   callDelayMs: 0,
+  // Each file read and write awaits this.
+  waitForDisk: () => {},
 
   // Effects of the app
   announcements: [],

@@ -2,8 +2,9 @@
 import portraits from '../scenarios/portraits.json';
 import { injectAsyncFaults } from './faults';
 import {
+  decodeText,
   encodeContent,
-  readFile,
+  getFileBytes,
   setFile,
   TEMPORARY_DIRECTORY,
 } from './fileSystem';
@@ -14,10 +15,17 @@ const writeTemporaryFile = (device, fileName, bytes) => {
   return path;
 };
 
+/** Like the real pickers, this names a copy with a UUID. */
+const writePickerCopy = (device, suffix, bytes) => {
+  const serial = String(device.modifiedTimes.size).padStart(12, '0');
+  const name = `ffffffff-0000-4000-8000-${serial}${suffix}`;
+  return writeTemporaryFile(device, name, bytes);
+};
+
 const exportFile = (device, path) => {
   const file = {
     fileName: path.split('/').pop(),
-    text: readFile(device, path, 'utf8'),
+    bytes: getFileBytes(device, path),
   };
   device.onFileExport(file);
   return file;
@@ -32,11 +40,7 @@ export const createFakeImagePicker = device =>
       const bytes = encodeContent(portraits[0], 'base64');
       return {
         status: 'picked',
-        path: writeTemporaryFile(
-          device,
-          `picked-${device.files.size}.jpg`,
-          bytes,
-        ),
+        path: writePickerCopy(device, '.jpg', bytes),
       };
     },
   });
@@ -45,21 +49,15 @@ export const createFakeDocumentPicker = device =>
   injectAsyncFaults(device, 'documentPicker', {
     pickDocument: async () => {
       // The preview sets a promise here, which its file dialog resolves.
-      const text = await device.pickedDocumentText;
-      return text === null
+      const bytes = await device.pickedDocument;
+      return bytes === null
         ? { status: 'canceled' }
-        : {
-            status: 'picked',
-            uri: 'content://picked',
-            size: encodeContent(text, 'utf8').length,
-          };
+        : { status: 'picked', uri: 'content://picked', size: bytes.length };
     },
-    copyDocument: async () =>
-      writeTemporaryFile(
-        device,
-        'backup.json',
-        encodeContent(await device.pickedDocumentText, 'utf8'),
-      ),
+    copyDocument: async () => ({
+      status: 'copied',
+      path: writePickerCopy(device, '/backup', await device.pickedDocument),
+    }),
     saveDocument: path => {
       if (device.saveDocumentStatus === 'saved') {
         device.savedDocuments.push(exportFile(device, path));
@@ -78,6 +76,7 @@ export const createFakePdfGenerator = device =>
 export const createFakeShareSheet = device =>
   injectAsyncFaults(device, 'shareSheet', {
     sharePdf: path => {
-      device.sharedFiles.push(exportFile(device, path));
+      const { fileName, bytes } = exportFile(device, path);
+      device.sharedFiles.push({ fileName, text: decodeText(bytes) });
     },
   });

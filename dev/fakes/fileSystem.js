@@ -3,7 +3,7 @@ import { injectAsyncFaults } from './faults';
 
 export const TEMPORARY_DIRECTORY = '/temporary';
 
-const getFileBytes = (device, path) => {
+export const getFileBytes = (device, path) => {
   if (!device.files.has(path)) {
     throw new Error(`ENOENT: no file at path=${path}`);
   }
@@ -16,35 +16,54 @@ export const setFile = (device, path, bytes) => {
   device.onStorageChange();
 };
 
-/** `encoding` is 'utf8' or 'base64'. Like the phone, this keeps a byte-order mark. */
-export const readFile = (device, path, encoding) => {
-  const bytes = getFileBytes(device, path);
-  return encoding === 'utf8'
-    ? new TextDecoder('utf-8', { ignoreBOM: true }).decode(bytes)
-    : Buffer.from(bytes).toString('base64');
-};
+export const listPathsBelow = (device, directory) =>
+  [...device.files.keys()].filter(path => path.startsWith(`${directory}/`));
 
+/** Like the phone, this keeps a byte-order mark. */
+export const decodeText = bytes =>
+  new TextDecoder('utf-8', { ignoreBOM: true }).decode(bytes);
+
+/** `encoding` is 'utf8' or 'base64'. */
 export const encodeContent = (content, encoding) =>
-  Buffer.from(
-    encoding === 'utf8' ? new TextEncoder().encode(content) : content,
-    encoding,
-  );
+  encoding === 'utf8'
+    ? new TextEncoder().encode(content)
+    : Buffer.from(content, encoding);
 
-/** `device.files` maps paths to bytes. Like iOS, a copy refuses to overwrite. */
+const getParentPath = path => path.slice(0, path.lastIndexOf('/'));
+
+/**
+ * `device.files` maps paths to bytes. As on both phones, a write needs its
+ * parent directory. As on iOS, a copy refuses to overwrite.
+ */
 export const createFakeFileSystem = device => {
-  const getPhotoPath = fileName =>
-    `${device.documentsDirectory}/photos/${fileName}`;
-  const listPaths = prefix =>
-    [...device.files.keys()].filter(path => path.startsWith(prefix));
+  const getPhotoDirectory = () => `${device.documentsDirectory}/photos`;
+  const getPhotoPath = fileName => `${getPhotoDirectory()}/${fileName}`;
+  const directories = new Set([TEMPORARY_DIRECTORY]);
+
   const listNames = directory => [
     ...new Set(
-      listPaths(`${directory}/`).map(
+      listPathsBelow(device, directory).map(
         path => path.slice(directory.length + 1).split('/')[0],
       ),
     ),
   ];
+  const createDirectory = path => {
+    if (path && !directories.has(path)) {
+      directories.add(path);
+      device.modifiedTimes.set(path, Date.now());
+      createDirectory(getParentPath(path));
+    }
+  };
+  const writeBytes = async (path, bytes) => {
+    const parentPath = getParentPath(path);
+    if (parentPath !== getPhotoDirectory() && !directories.has(parentPath)) {
+      throw new Error(`ENOENT: no directory at parentPath=${parentPath}`);
+    }
+    setFile(device, path, bytes);
+    await device.waitForDisk();
+  };
   const deleteFile = path => {
-    for (const filePath of [path, ...listPaths(`${path}/`)]) {
+    for (const filePath of [path, ...listPathsBelow(device, path)]) {
       device.files.delete(filePath);
     }
     device.onStorageChange();
@@ -53,7 +72,7 @@ export const createFakeFileSystem = device => {
     if (device.files.has(targetPath)) {
       throw new Error(`EEXIST: a file exists at targetPath=${targetPath}`);
     }
-    setFile(device, targetPath, getFileBytes(device, sourcePath));
+    return writeBytes(targetPath, getFileBytes(device, sourcePath));
   };
 
   return {
@@ -65,26 +84,31 @@ export const createFakeFileSystem = device => {
     },
     ...injectAsyncFaults(device, 'fileSystem', {
       prepareDirectories: () => {},
-      listPhotoNames: () =>
-        listPaths(getPhotoPath('')).map(path => path.split('/').pop()),
+      listPhotoNames: () => listNames(getPhotoDirectory()),
       getFileSize: path => getFileBytes(device, path).length,
-      readFile: (path, encoding) => readFile(device, path, encoding),
+      findFileSize: path => device.files.get(path)?.length ?? null,
+      createDirectory,
+      readBytes: (path, offset, byteCount) =>
+        String.fromCharCode(
+          ...getFileBytes(device, path).subarray(offset, offset + byteCount),
+        ),
+      readTextFile: async path => {
+        await device.waitForDisk();
+        return decodeText(getFileBytes(device, path));
+      },
       writeFile: (path, content, encoding) =>
-        setFile(device, path, encodeContent(content, encoding)),
+        writeBytes(path, encodeContent(content, encoding)),
       copyFile,
-      moveFile: (sourcePath, targetPath) => {
-        copyFile(sourcePath, targetPath);
+      moveFile: async (sourcePath, targetPath) => {
+        await copyFile(sourcePath, targetPath);
         deleteFile(sourcePath);
       },
       deleteFile,
       listTemporaryEntries: () =>
         listNames(TEMPORARY_DIRECTORY).map(name => {
           const path = `${TEMPORARY_DIRECTORY}/${name}`;
-          return {
-            name,
-            path,
-            modifiedTime: device.modifiedTimes.get(path) ?? 0,
-          };
+          const modifiedTime = device.modifiedTimes.get(path) ?? 0;
+          return { name, path, modifiedTime };
         }),
     }),
   };

@@ -1,4 +1,5 @@
 import { createFakeAccessibility } from './accessibility';
+import { createFakeArchive } from './archive';
 import { createFakeDatabase } from './database';
 import { injectAsyncFaults, SimulatedFailure } from './faults';
 import {
@@ -15,6 +16,7 @@ import { createFakeTextStorage } from './textStorage';
 /** Returns the same services as `createNativeServices`, backed by `device`. */
 export const createFakeServices = (device, sqlJs) => ({
   accessibility: createFakeAccessibility(device),
+  archive: createFakeArchive(device),
   database: createFakeDatabase(device, sqlJs),
   dialer: injectAsyncFaults(device, 'dialer', {
     openDialer: url => {

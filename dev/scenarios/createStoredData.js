@@ -1,5 +1,6 @@
-import { replaceAllTables } from '../../src/database/allTables';
 import { migrateDatabase } from '../../src/database/migrateDatabase';
+import { insertRows } from '../../src/database/rows';
+import { TABLE_NAMES } from '../../src/domain/records';
 import { createFakeServices } from '../fakes';
 import { createDevice } from '../fakes/device';
 
@@ -17,7 +18,9 @@ export const createStoredData = async (
   await database.open();
   await migrateDatabase(database);
   await database.transaction(async transaction => {
-    await replaceAllTables(transaction, records);
+    for (const table of TABLE_NAMES) {
+      await insertRows(transaction, table, records[table] ?? []);
+    }
     if (schemaVersion) {
       await transaction.execute(`PRAGMA user_version = ${schemaVersion}`);
     }

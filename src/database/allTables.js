@@ -1,5 +1,5 @@
 import { TABLE_NAMES } from '../domain/records';
-import { insertRows, selectRows } from './rows';
+import { selectRows } from './rows';
 
 /** Resolves an object that maps each table name to its records. */
 export const readAllTables = async transaction => {
@@ -13,16 +13,36 @@ export const readAllTables = async transaction => {
   return recordsByTable;
 };
 
-export const clearAllTables = async transaction => {
-  for (const table of [...TABLE_NAMES].reverse()) {
+export const countAllRows = async transaction => {
+  const counts = TABLE_NAMES.map(table => `(SELECT count(*) FROM ${table})`);
+  const [{ rowCount }] = await transaction.execute(
+    `SELECT ${counts.join(' + ')} AS rowCount`,
+  );
+  return rowCount;
+};
+
+/** Resolves `records` in insertion order, and the `lastRowId` to continue after. */
+export const readTablePage = async (
+  transaction,
+  { table, afterRowId, limit },
+) => {
+  const rows = await selectRows(
+    transaction,
+    `SELECT rowid AS rowId, * FROM ${table} WHERE rowid > ? ORDER BY rowid LIMIT ?`,
+    [afterRowId, limit],
+  );
+  return {
+    records: rows.map(({ rowId: _, ...record }) => record),
+    lastRowId: rows.at(-1)?.rowId,
+  };
+};
+
+/** `tables` must be in the order of `TABLE_NAMES`. */
+export const clearTables = async (transaction, tables) => {
+  for (const table of [...tables].reverse()) {
     await transaction.execute(`DELETE FROM ${table}`);
   }
 };
 
-/** A table that `recordsByTable` omits ends up empty. */
-export const replaceAllTables = async (transaction, recordsByTable) => {
-  await clearAllTables(transaction);
-  for (const table of TABLE_NAMES) {
-    await insertRows(transaction, table, recordsByTable[table] ?? []);
-  }
-};
+export const clearAllTables = transaction =>
+  clearTables(transaction, TABLE_NAMES);

@@ -3,7 +3,7 @@
 const APP_ENTRY_PATTERNS = [
   // Exported PDFs, and the backup files of version 1.0.
   /\.(pdf|json)$/,
-  // Both pickers name their copies with a UUID.
+  // Backup directories and the copies of both pickers are named with a UUID.
   /^(rn_image_picker_lib_temp_)?[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/i,
   // iOS first copies a picked document to `<bundle id>-Inbox`.
   /-Inbox$/,

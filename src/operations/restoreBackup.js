@@ -1,46 +1,83 @@
-import { replaceAllTables } from '../database/allTables';
 import { generatePhotoName } from '../database/photos';
-import { commitWrite } from './commitWrite';
+import { restoreTables } from '../database/restoreTables';
+import { replacePhotoNames } from '../domain/backup/recordPhotos';
+import { selectSettings } from '../store/settingsSlice';
+import { getTimestamp } from '../utils/dates';
+import { scaleProgress } from '../utils/progress';
+import {
+  getBackupPhotoPath,
+  getPagePath,
+  readPage,
+} from './backupFiles/backupDirectory';
+import { commitExclusiveWrite, runExclusively } from './commitWrite';
 import { deleteUnusedPhotos } from './deleteUnusedPhotos';
 import { updateSettings } from './settings';
 
-/** Writes the base64 `photo` under a new name and resolves that name. */
-const writePhoto = async ({ database, fileSystem }, photo) => {
-  const photoName = await database.transaction(generatePhotoName);
-  const path = fileSystem.getPhotoPath(photoName);
-  await fileSystem.writeFile(path, photo, 'base64');
-  return photoName;
+/** Copies the photos under new names. Resolves a map from old to new names. */
+const importPhotos = async ({ database, fileSystem }, backup, onProgress) => {
+  const newNames = new Map();
+  for (const photoName of backup.photoSizes.keys()) {
+    const newName = await database.transaction(generatePhotoName);
+    await fileSystem.copyFile(
+      getBackupPhotoPath(backup.directory, photoName),
+      fileSystem.getPhotoPath(newName),
+    );
+    newNames.set(photoName, newName);
+    onProgress(newNames.size / backup.photoSizes.size);
+  }
+  return newNames;
 };
 
-const replaceRecords = records => async (dispatch, getState, services) => {
-  const people = [];
-  for (const { photo, ...person } of records.people) {
-    const photoUri = photo ? await writePhoto(services, photo) : null;
-    people.push({ ...person, photoUri });
-  }
-  await dispatch(
-    commitWrite(transaction =>
-      replaceAllTables(transaction, { ...records, people }),
-    ),
-  );
-};
+const restoreRecords =
+  (backup, onProgress) => async (dispatch, getState, services) => {
+    const { directory, pageCount } = backup;
+    const reportPhotoProgress = scaleProgress(onProgress, 0, 0.2);
+    const reportPageProgress = scaleProgress(onProgress, 0.2, 1);
+    const newNames = await importPhotos(services, backup, reportPhotoProgress);
+
+    const insertPages = async insertRecords => {
+      for (let pageNumber = 1; pageNumber <= pageCount; pageNumber++) {
+        const path = getPagePath(directory, pageNumber);
+        const tables = await readPage(services.fileSystem, path);
+        for (const { table, records } of tables) {
+          await insertRecords(
+            table,
+            replacePhotoNames(table, records, newNames),
+          );
+        }
+        reportPageProgress(pageNumber / pageCount);
+      }
+    };
+    await dispatch(
+      commitExclusiveWrite(transaction =>
+        restoreTables(transaction, insertPages),
+      ),
+    );
+  };
+
+const mergeSettings = (currentSettings, { settings, createdDate }) => ({
+  ...settings,
+  // The user must still be able to read the screen afterward.
+  textScale: Math.max(currentSettings.textScale, settings.textScale),
+  highContrast: currentSettings.highContrast || settings.highContrast,
+  reminderEnabled: false,
+  reminderPermissionDenied: false,
+  onboarded: true,
+  lastBackupDate: createdDate,
+  restoredAt: getTimestamp(),
+});
 
 /**
- * Applies the settings of `backup`, with the reminder off. Resolves the status
- * 'restored' or 'settingsFailed', and never rejects.
+ * Runs the steps after the commit: the settings, the draft and the reminder.
+ * Resolves the status 'restored' or 'settingsFailed', and never rejects.
  */
-export const restoreSettings =
+export const finishRestore =
   backup =>
-  async (dispatch, getState, { logger, notifications }) => {
+  async (dispatch, getState, { draftStorage, logger, notifications }) => {
     try {
+      draftStorage.clear();
       dispatch(
-        updateSettings({
-          ...backup.settings,
-          reminderEnabled: false,
-          reminderPermissionDenied: false,
-          onboarded: true,
-          lastBackupDate: backup.createdDate,
-        }),
+        updateSettings(mergeSettings(selectSettings(getState()), backup)),
       );
     } catch (error) {
       logger.logError(error);
@@ -52,18 +89,18 @@ export const restoreSettings =
   };
 
 /**
- * Replaces all data with a `backup` from `openBackup`. Rejects only if the stored
- * data is unchanged. Otherwise resolves the status of `restoreSettings`.
+ * Restores a `backup` from `openBackup`, and calls `onProgress` with 0 to 1.
+ * Rejects only if the stored data is unchanged. Otherwise resolves the status of
+ * `finishRestore`.
  */
-export const restoreBackup =
-  backup =>
-  async (dispatch, getState, { logger }) => {
+export const restoreBackup = ({ backup, onProgress }) =>
+  runExclusively('restoreBackup', async (dispatch, getState, { logger }) => {
     try {
-      await dispatch(replaceRecords(backup.records));
-      return await dispatch(restoreSettings(backup));
+      await dispatch(restoreRecords(backup, onProgress));
+      return await dispatch(finishRestore(backup));
     } finally {
       // Deletes the old photos after a commit and the new ones after a failure.
       // The next launch repeats this.
       await dispatch(deleteUnusedPhotos()).catch(logger.logError);
     }
-  };
+  });

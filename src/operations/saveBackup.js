@@ -1,84 +1,88 @@
-import { BACKUP_FILE_PREFIX, MAX_BACKUP_BYTES } from '../constants/backup';
-import { readAllTables } from '../database/allTables';
-import { serializeBackup } from '../domain/backup/serializeBackup';
+import { BACKUP_FILE_PREFIX, BACKUP_LIMITS } from '../constants/backup';
 import { selectSettings } from '../store/settingsSlice';
+import { sumBy } from '../utils/arrays';
 import { getLocalDate } from '../utils/dates';
-import { calculateBase64Length, countUtf8Bytes } from '../utils/encoding';
+import { scaleProgress } from '../utils/progress';
+import {
+  createTemporaryDirectory,
+  deleteTemporaryPath,
+} from './backupFiles/temporaryFiles';
+import { writeBackupDirectory } from './backupFiles/writeBackupDirectory';
+import { runExclusively } from './commitWrite';
 import { updateSettings } from './settings';
 
-const listExistingPhotoNames = async (fileSystem, people) => {
-  const existingNames = new Set(await fileSystem.listPhotoNames());
-  return people
-    .map(person => person.photoUri)
-    .filter(photoName => existingNames.has(photoName));
-};
-
-/** Resolves the bytes that the photos add to a backup, without reading them. */
-const measurePhotos = async (fileSystem, photoNames) => {
-  let byteCount = 0;
-  for (const photoName of photoNames) {
-    const path = fileSystem.getPhotoPath(photoName);
-    byteCount += calculateBase64Length(await fileSystem.getFileSize(path));
-  }
-  return byteCount;
-};
-
-const readPhotos = async (fileSystem, photoNames) => {
-  const photosByName = new Map();
-  for (const photoName of photoNames) {
-    const path = fileSystem.getPhotoPath(photoName);
-    photosByName.set(photoName, await fileSystem.readFile(path, 'base64'));
-  }
-  return photosByName;
-};
-
-const exportFile = async (services, fileName, text) => {
-  const { documentPicker, fileSystem, logger } = services;
-  const path = fileSystem.getTemporaryPath(fileName);
-  try {
-    await fileSystem.writeFile(path, text, 'utf8');
-    return await documentPicker.saveDocument(path);
-  } finally {
-    await fileSystem.deleteFile(path).catch(logger.logError);
+/** On iOS the library ignores a failed write within an entry, as on a full disk. */
+const assertArchiveSize = async (archive, archivePath, expectedByteCount) => {
+  const { entries = [] } = await archive.listEntries(archivePath);
+  const byteCount = sumBy(entries, entry => entry.size);
+  if (byteCount !== expectedByteCount) {
+    throw new Error(
+      `archivePath=${archivePath} lists byteCount=${byteCount}, not expectedByteCount=${expectedByteCount}`,
+    );
   }
 };
+
+const exportArchive = async (services, workDirectory, options) => {
+  const { archive, documentPicker } = services;
+  const { createdDate, onProgress } = options;
+  const directory = `${workDirectory}/content`;
+  const archivePath = `${workDirectory}/${BACKUP_FILE_PREFIX} ${createdDate}.zip`;
+
+  const byteCount = await writeBackupDirectory(services, {
+    ...options,
+    directory,
+    onProgress: scaleProgress(onProgress, 0, 0.7),
+  });
+  if (byteCount === null) {
+    return 'tooLarge';
+  }
+  await archive.packDirectory({
+    directory,
+    archivePath,
+    onProgress: scaleProgress(onProgress, 0.7, 1),
+  });
+  await assertArchiveSize(archive, archivePath, byteCount);
+  // This frees space for the picker's copy of the archive.
+  await deleteTemporaryPath(services, directory);
+  return (await documentPicker.saveDocument(archivePath)).status;
+};
+
+/** The file exists by now, so a failure here must not fail the save. */
+const storeBackupDate =
+  lastBackupDate =>
+  (dispatch, getState, { logger }) => {
+    try {
+      dispatch(updateSettings({ lastBackupDate }));
+    } catch (error) {
+      logger.logError(error);
+    }
+  };
 
 /**
- * Saves a backup where the user chooses. Resolves the status: 'saved',
- * 'canceled', 'photosTooLarge', or 'recordsTooLarge' if the file would exceed
- * the limit even without photos.
+ * Saves a backup where the user chooses, and calls `onProgress` with 0 to 1.
+ * Resolves the status 'saved', 'canceled' or 'tooLarge'.
  */
-export const saveBackup =
-  ({ includesPhotos }) =>
-  async (dispatch, getState, services) => {
-    const { database, fileSystem, logger } = services;
+export const saveBackup = ({
+  includesPhotos,
+  onProgress,
+  limits = BACKUP_LIMITS,
+}) =>
+  runExclusively('saveBackup', async (dispatch, getState, services) => {
     const createdDate = getLocalDate();
-    const records = await database.transaction(readAllTables);
-    const data = { createdDate, settings: selectSettings(getState()), records };
-
-    const freeBytes = MAX_BACKUP_BYTES - countUtf8Bytes(serializeBackup(data));
-    if (freeBytes < 0) {
-      return 'recordsTooLarge';
-    }
-    const photoNames = includesPhotos
-      ? await listExistingPhotoNames(fileSystem, records.people)
-      : [];
-    if ((await measurePhotos(fileSystem, photoNames)) > freeBytes) {
-      return 'photosTooLarge';
-    }
-
-    const { status } = await exportFile(
-      services,
-      `${BACKUP_FILE_PREFIX} ${createdDate}.json`,
-      serializeBackup(data, await readPhotos(fileSystem, photoNames)),
-    );
-    if (status === 'saved') {
-      try {
-        dispatch(updateSettings({ lastBackupDate: createdDate }));
-      } catch (error) {
-        // The file exists, so the save must not be reported as failed.
-        logger.logError(error);
+    const workDirectory = await createTemporaryDirectory(services);
+    try {
+      const status = await exportArchive(services, workDirectory, {
+        createdDate,
+        settings: selectSettings(getState()),
+        includesPhotos,
+        limits,
+        onProgress,
+      });
+      if (status === 'saved') {
+        dispatch(storeBackupDate(createdDate));
       }
+      return status;
+    } finally {
+      await deleteTemporaryPath(services, workDirectory);
     }
-    return status;
-  };
+  });

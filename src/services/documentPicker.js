@@ -22,7 +22,7 @@ export const documentPicker = {
    */
   pickDocument: async () => {
     try {
-      // An Android provider can label a JSON file as binary or plain text, and
+      // An Android provider can label a ZIP or JSON file as binary, and
       // a type filter would then disable it. The caller validates the content.
       const [{ uri, size }] = await pick({ type: [types.allFiles] });
       return { status: 'picked', uri, size };
@@ -31,25 +31,31 @@ export const documentPicker = {
     }
   },
 
-  /** Copies a picked document to a temporary file and resolves its path. */
+  /**
+   * Copies a picked document to a temporary file. Resolves the status 'copied'
+   * with its `path`, or 'empty' on Android, which refuses to copy zero bytes.
+   */
   copyDocument: async uri => {
     const [copy] = await keepLocalCopy({
-      files: [{ uri, fileName: 'backup.json' }],
+      files: [{ uri, fileName: 'backup' }],
       destination: 'cachesDirectory',
     });
+    if (copy.copyError?.startsWith('No data was copied')) {
+      return { status: 'empty' };
+    }
     if (copy.status === 'error') {
       throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
     }
-    return convertUriToPath(copy.localUri);
+    return { status: 'copied', path: convertUriToPath(copy.localUri) };
   },
 
-  /** Saves a copy of the JSON file at `path`. The status is 'saved' or 'canceled'. */
+  /** Saves a copy of the ZIP file at `path`. The status is 'saved' or 'canceled'. */
   saveDocument: async path => {
     try {
       const [savedFile] = await saveDocuments({
         sourceUris: [convertPathToUri(path)],
         fileName: path.split('/').pop(),
-        mimeType: 'application/json',
+        mimeType: 'application/zip',
         copy: true,
       });
       if (savedFile.error) {

@@ -10,8 +10,8 @@ const nativeModule = {
 NativeModules.RNDocumentPicker = nativeModule;
 const { documentPicker } = require('./documentPicker');
 
-const BACKUP_PATH = '/cache/My backup.json';
-const BACKUP_URI = 'file:///cache/My%20backup.json';
+const BACKUP_PATH = '/cache/My backup.zip';
+const BACKUP_URI = 'file:///cache/My%20backup.zip';
 
 const createNativeError = code => Object.assign(new Error(code), { code });
 
@@ -23,15 +23,15 @@ describe.each([
   },
   {
     platform: 'ios',
-    uri: 'file:///tmp/com.memoryporch.app-Inbox/backup.json',
+    uri: 'file:///tmp/com.memoryporch.app-Inbox/backup.zip',
     saveDialogMethod: 'writeDocuments',
   },
 ])('on $platform', ({ platform, uri, saveDialogMethod }) => {
   const metadata = {
     uri,
-    name: 'backup.json',
+    name: 'backup.zip',
     size: 512,
-    type: 'application/json',
+    type: 'application/zip',
     error: null,
   };
 
@@ -73,8 +73,8 @@ describe.each([
     expect(result).toEqual({ status: 'saved' });
     expect(nativeModule[saveDialogMethod]).toHaveBeenCalledWith({
       sourceUris: [BACKUP_URI],
-      fileName: 'My backup.json',
-      mimeType: 'application/json',
+      fileName: 'My backup.zip',
+      mimeType: 'application/zip',
       copy: true,
     });
   });
@@ -118,7 +118,23 @@ test('resolves the decoded path of a local copy', async () => {
     { status: 'success', sourceUri: 'content://42', localUri: BACKUP_URI },
   ]);
 
-  expect(await documentPicker.copyDocument('content://42')).toBe(BACKUP_PATH);
+  expect(await documentPicker.copyDocument('content://42')).toEqual({
+    status: 'copied',
+    path: BACKUP_PATH,
+  });
+});
+
+test('reports the empty file that Android refuses to copy', async () => {
+  nativeModule.keepLocalCopy.mockResolvedValue([
+    {
+      status: 'error',
+      copyError: 'No data was copied to the destination file',
+    },
+  ]);
+
+  expect(await documentPicker.copyDocument('content://42')).toEqual({
+    status: 'empty',
+  });
 });
 
 test('rejects a copy that the provider denies', async () => {

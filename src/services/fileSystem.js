@@ -6,8 +6,8 @@ import {
   exists,
   mkdir,
   moveFile,
+  read,
   readDir,
-  readFile,
   stat,
   unlink,
   writeFile,
@@ -33,8 +33,8 @@ export const fileSystem = {
   getPhotoPath,
 
   /**
-   * Android can share a file only from the cache directory. `fileName` must end
-   * in `.pdf` for `deleteTemporaryFiles` to delete it.
+   * Android can share a file only from the cache directory. `fileName` must be
+   * a UUID or end in `.pdf` for `deleteTemporaryFiles` to delete it.
    */
   getTemporaryPath: fileName => `${CachesDirectoryPath}/${fileName}`,
 
@@ -59,10 +59,22 @@ export const fileSystem = {
 
   getFileSize: async path => (await stat(path)).size,
 
-  /** `encoding` is 'utf8' or 'base64'. */
-  readFile: (path, encoding) =>
-    encoding === 'utf8' ? readTextFile(path) : readFile(path, encoding),
+  /** Resolves the size of the file at `path`, or `null` if there is none. */
+  findFileSize: async path => {
+    const entry = (await exists(path)) ? await stat(path) : null;
+    return entry?.isFile() ? entry.size : null;
+  },
 
+  /** Also creates the missing parents of `path`. */
+  createDirectory: path => mkdir(path),
+
+  /** Resolves one character a byte. Android rejects an `offset` at the file's end. */
+  readBytes: (path, offset, byteCount) =>
+    read(path, byteCount, offset, 'ascii'),
+
+  readTextFile,
+
+  /** `encoding` is 'utf8' or 'base64'. */
   writeFile: (path, content, encoding) =>
     encoding === 'utf8'
       ? writeTextFile(path, content)

@@ -1,4 +1,5 @@
 import { accessibility } from './accessibility';
+import { archive } from './archive';
 import { createDatabase } from './database';
 import { dialer } from './dialer';
 import { documentPicker } from './documentPicker';
@@ -14,6 +15,7 @@ import { createTextStorage } from './textStorage';
 
 export const createNativeServices = () => ({
   accessibility,
+  archive,
   database: createDatabase(),
   dialer,
   documentPicker,

@@ -1,7 +1,3 @@
-export const countUtf8Bytes = text => new TextEncoder().encode(text).length;
-
-export const calculateBase64Length = byteCount => 4 * Math.ceil(byteCount / 3);
-
 /**
  * Searches for one invalid character. A pattern that repeats over the whole of a
  * long `value` can overflow the backtracking stack of Hermes.

@@ -1,21 +1,7 @@
 import fc from 'fast-check';
-import { calculateBase64Length, countUtf8Bytes, isBase64 } from './encoding';
+import { isBase64 } from './encoding';
 
 const encodeBase64 = bytes => Buffer.from(bytes).toString('base64');
-
-test('counts UTF-8 bytes, not characters', () => {
-  expect(['a', 'é', '阿', '🌷'].map(countUtf8Bytes)).toEqual([1, 2, 3, 4]);
-});
-
-test('calculates the base64 length of any byte count', () => {
-  fc.assert(
-    fc.property(fc.uint8Array(), bytes => {
-      expect(calculateBase64Length(bytes.length)).toBe(
-        encodeBase64(bytes).length,
-      );
-    }),
-  );
-});
 
 test('accepts the base64 of any bytes', () => {
   fc.assert(

@@ -1,105 +1,96 @@
-import { SCENARIOS } from '../../../dev/scenarios';
-import { buildBackupText } from '../../../test/backupData';
-import { COLUMNS_BY_TABLE, TABLE_NAMES } from '../../database/tables';
+import {
+  buildGameLevel,
+  buildGameResult,
+  buildMedication,
+  buildNote,
+  buildPerson,
+  buildRoutineItem,
+  buildRoutineTick,
+  buildSession,
+} from '../../../dev/scenarios/records';
+import { createRecordValidator } from './createRecordValidator';
 import { parseTables } from './parseTables';
-import { RULES_BY_TABLE } from './tableRules';
 
-const TABLES = JSON.parse(buildBackupText(SCENARIOS.sample())).records;
+const NOTE = buildNote();
+const SESSION = buildSession();
+const ITEM = buildRoutineItem();
 
-const editFirstRow = (table, changes) => {
-  const [firstRow, ...otherRows] = TABLES[table];
-  return { ...TABLES, [table]: [{ ...firstRow, ...changes }, ...otherRows] };
+/** Parses and validates the `records` of each page, and returns their tables. */
+const readPages = (...pages) => {
+  const validateRecords = createRecordValidator();
+  const tables = pages.flatMap(records =>
+    parseTables({ formatVersion: 2, records }),
+  );
+  tables.forEach(({ table, records }) => validateRecords(table, records));
+  return tables;
 };
 
-const copyFirstRow = (table, changes) => ({
-  ...TABLES,
-  [table]: [...TABLES[table], { ...TABLES[table][0], ...changes }],
+test('gives a missing or null field its default', () => {
+  const person = buildPerson({ notes: undefined, useInGames: null });
+
+  const [{ records }] = readPages({ people: [person] });
+
+  expect(records).toEqual([{ ...person, notes: '', useInGames: true }]);
 });
 
-describe.each(TABLE_NAMES)('the table %s', table => {
-  test('has a rule for each database column', () => {
-    const expectedFields = COLUMNS_BY_TABLE[table].map(column =>
-      column === 'photoUri' ? 'photo' : column,
-    );
+test('ignores unknown fields', () => {
+  const row = JSON.parse(
+    JSON.stringify(NOTE).replace('{', '{"__proto__":{"a":1},"rowid":7,'),
+  );
 
-    expect(Object.keys(RULES_BY_TABLE[table]).sort()).toEqual(
-      expectedFields.sort(),
-    );
-  });
-
-  test('is damaged if it is missing', () => {
-    expect(parseTables({ ...TABLES, [table]: undefined })).toEqual({
-      damagedTable: table,
-    });
-  });
-
-  test('is damaged if a row is repeated', () => {
-    expect(parseTables(copyFirstRow(table))).toEqual({ damagedTable: table });
-  });
+  expect(readPages({ notes: [row] })[0].records).toStrictEqual([NOTE]);
 });
 
-test.each([[null], ['Trash day'], [7], [[]]])('rejects the row %j', row => {
-  expect(parseTables({ ...TABLES, notes: [row] })).toEqual({
-    damagedTable: 'notes',
-  });
-});
-
-test.each(['doseTicks', 'routineTicks'])(
-  'rejects a second tick of the same box and date in %s',
-  table => {
-    expect(parseTables(copyFirstRow(table, { id: 'other' }))).toEqual({
-      damagedTable: table,
-    });
+test.each([[null], [7], ['notes'], [{}], [{ notes: [], sqlite_master: [] }]])(
+  'refuses the records %j',
+  records => {
+    expect(() => readPages(records)).toThrow('status=damaged');
   },
 );
 
 test.each([
-  ['people', { name: ' ' }],
-  ['people', { relationship: 'x'.repeat(41) }],
-  ['people', { id: 'a\0b' }],
-  ['people', { photo: '../rosa.jpg' }],
-  ['objectPlaces', { updatedAt: 'January 2, 2027' }],
-  ['medications', { times: ['8 AM'] }],
-  ['medications', { showOnToday: 'false' }],
-  ['doseTicks', { medicationId: 'constructor' }],
-  ['doseTicks', { doseTime: '24:00' }],
-  ['appointments', { startsAt: '2027-02-30T10:30' }],
-  ['emergencyContacts', { phone: 'Call Rosa' }],
-  ['emergencyContacts', { order: 0.5 }],
-  ['routineItems', { category: 'toString' }],
-  ['routineTicks', { itemId: '__proto__' }],
-  ['gameLevels', { level: 11 }],
-  ['gameLevels', { recentAccuracies: [1, 1, 1, 1, 1, 1] }],
-  ['sessions', { lengthMin: 6 }],
-  ['gameResults', { gameId: 'chess' }],
-  ['gameResults', { sessionId: 'unknown' }],
-  ['gameResults', { accuracy: 1.01 }],
-  ['gameResults', { durationSec: -1 }],
-])('rejects a row of %s with %j', (table, changes) => {
-  expect(parseTables(editFirstRow(table, changes))).toEqual({
-    damagedTable: table,
-  });
+  ['notes', 'is no array', { 0: NOTE }],
+  ['notes', 'has a null row', [NOTE, null]],
+  ['notes', 'repeats an id', [NOTE, NOTE]],
+  [
+    'people',
+    'has a text over its limit',
+    [buildPerson(), buildPerson({ name: 'x'.repeat(61) })],
+  ],
+  ['people', 'has a path as a photo', [buildPerson({ photoUri: '../a.jpg' })]],
+  [
+    'medications',
+    'has an interval without a start',
+    [buildMedication({ frequency: 'interval', intervalDays: 2 })],
+  ],
+  [
+    'gameLevels',
+    'repeats a game',
+    [buildGameLevel(), buildGameLevel({ level: 2 })],
+  ],
+  [
+    'gameResults',
+    'names an unknown session',
+    [buildGameResult(), buildGameResult({ sessionId: 'constructor' })],
+  ],
+])('refuses a table of %s that %s', (table, _, rows) => {
+  expect(() => readPages({ [table]: rows })).toThrow(`damagedPart=${table}`);
 });
 
-test.each([
-  ['people', 'useInGames', true],
-  ['people', 'photo', null],
-  ['objectPlaces', 'lastAskedAt', null],
-  ['medications', 'showOnToday', false],
-  ['routineItems', 'active', true],
-  ['gameLevels', 'recentAccuracies', []],
-  ['sessions', 'gamesCompleted', 0],
-  ['gameResults', 'sessionId', null],
-])('gives a missing %s.%s the default %j', (table, field, expectedValue) => {
-  const { records } = parseTables(editFirstRow(table, { [field]: undefined }));
+test('refuses a second tick of one item and date on a later page', () => {
+  const buildPage = () => ({
+    routineTicks: [buildRoutineTick({ itemId: ITEM.id })],
+  });
 
-  expect(records[table][0][field]).toEqual(expectedValue);
+  expect(() =>
+    readPages({ routineItems: [ITEM] }, buildPage(), buildPage()),
+  ).toThrow('damagedPart=routineTicks');
 });
 
-test('drops unknown tables and fields', () => {
-  const tables = editFirstRow('people', { photoUri: '../database', age: 80 });
+test('accepts a reference to an earlier page', () => {
+  const gameResults = [buildGameResult({ sessionId: SESSION.id })];
 
-  expect(parseTables({ ...tables, sqlite_master: [{}] })).toEqual({
-    records: TABLES,
-  });
+  expect(
+    readPages({ sessions: [SESSION] }, { gameResults })[1].records,
+  ).toEqual(gameResults);
 });

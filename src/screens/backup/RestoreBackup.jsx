@@ -1,68 +1,87 @@
-import { usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
-import { useOperation } from '../../hooks/useOperation';
-import { restoreBackup, restoreSettings } from '../../operations/restoreBackup';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { usePreventLeave } from '../../hooks/usePreventLeave';
 import NoticeScreen from './components/NoticeScreen';
 import PreviewStep from './components/PreviewStep';
 import RestoredStep from './components/RestoredStep';
 import { getFileNotice } from './fileNotices';
 import { RESTORE_NOTICES } from './restoreNotices';
 import { useBackupFile } from './useBackupFile';
+import { useBackupRestore } from './useBackupRestore';
+import { useBackupSave } from './useBackupSave';
 
 const TITLE = 'Restore a backup';
 
 const RestoreBackup = () => {
-  const [runRestore, isRestoringAll] = useOperation(restoreBackup, null);
-  const [runSettingsRestore, isRestoringSettings] =
-    useOperation(restoreSettings);
-  const [file, chooseFile] = useBackupFile();
-  const [status, setStatus] = useState('preview');
-  const isRestoring = isRestoringAll || isRestoringSettings;
+  const navigation = useNavigation();
+  const { file, percent, chooseFile, closeFile } = useBackupFile();
+  const restore = useBackupRestore(file.backup);
+  const save = useBackupSave();
+  const [isSaveStep, setIsSaveStep] = useState(false);
+  const isLeavePrevented =
+    isSaveStep || file.status === 'checking' || restore.status === 'restoring';
 
-  usePreventRemove(isRestoring, () => {});
-
-  const handleRestore = async () => {
-    // After the commit only the settings are retried, because the notice for
-    // 'failed' says that nothing has changed.
-    const runOperation =
-      status === 'settingsFailed' ? runSettingsRestore : runRestore;
-    const result = await runOperation(file.backup);
-    setStatus(result.status === 'succeeded' ? result.value : 'failed');
+  const handleReturnToPreview = () => {
+    if (!save.isSaving) {
+      setIsSaveStep(false);
+    }
   };
+
+  usePreventLeave(isLeavePrevented, handleReturnToPreview);
+
+  useEffect(() => {
+    if (!isLeavePrevented) {
+      return navigation.addListener('beforeRemove', closeFile);
+    }
+  }, [navigation, isLeavePrevented, closeFile]);
 
   if (file.status !== 'valid') {
     return (
       <NoticeScreen
         title={TITLE}
         notice={getFileNotice(file)}
+        percent={percent}
         onPress={chooseFile}
       />
     );
   }
-  if (isRestoring) {
-    return <NoticeScreen title={TITLE} notice={RESTORE_NOTICES.restoring} />;
+  if (isSaveStep) {
+    return (
+      <NoticeScreen
+        title="Save a backup"
+        notice={save.isSaved ? RESTORE_NOTICES.savedFirst : save.notice}
+        percent={save.percent}
+        onPress={save.isSaved ? handleReturnToPreview : save.startSave}
+      />
+    );
   }
-  if (status === 'preview') {
+  if (restore.status === 'idle') {
     return (
       <PreviewStep
         title={TITLE}
         backup={file.backup}
-        lossSummary={file.lossSummary}
-        onConfirm={handleRestore}
+        effects={file.effects}
+        isPhoneSaved={save.isSaved}
+        onSaveFirst={() => setIsSaveStep(true)}
+        onConfirm={restore.startRestore}
         onChooseFile={chooseFile}
       />
     );
   }
-  if (status === 'restored') {
+  if (restore.status === 'restored') {
     return (
-      <RestoredStep title={TITLE} disablesReminder={file.disablesReminder} />
+      <RestoredStep
+        title={TITLE}
+        disablesReminder={file.effects.disablesReminder}
+      />
     );
   }
   return (
     <NoticeScreen
       title={TITLE}
-      notice={RESTORE_NOTICES[status]}
-      onPress={handleRestore}
+      notice={RESTORE_NOTICES[restore.status]}
+      percent={restore.percent}
+      onPress={restore.startRestore}
     />
   );
 };

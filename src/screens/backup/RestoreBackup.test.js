@@ -1,110 +1,123 @@
 import { screen } from '@testing-library/react-native';
-import { SCENARIOS } from '../../../dev/scenarios';
-import { buildGameResult, buildPerson } from '../../../dev/scenarios/records';
+import {
+  buildMedication,
+  buildPerson,
+  buildRoutineItem,
+} from '../../../dev/scenarios/records';
 import { pressAndroidBack, pressButton } from '../../../test/actions';
-import { buildBackupText, recordCallNames } from '../../../test/backupData';
+import { listTemporaryPaths, recordCallNames } from '../../../test/backupData';
+import { buildBackupFile } from '../../../test/backupFiles';
+import { renderApp } from '../../../test/renderApp';
 import {
   confirmReplacement,
   renderWithPickedFile,
 } from '../../../test/restoreActions';
 
-const BACKUP_TEXT = buildBackupText(SCENARIOS.sample());
+const BACKUP_FILE = buildBackupFile({
+  settings: { simplified: true },
+  records: {
+    medications: [buildMedication({ name: 'Warfarin', dose: '5 mg' })],
+    routineItems: [buildRoutineItem({ label: 'Feed the cat' })],
+  },
+});
 
 const renderPreview = () =>
-  renderWithPickedFile(BACKUP_TEXT, SCENARIOS.sample());
-
-const failThirdCall = (device, failingName) => {
-  let callCount = 0;
-  device.onCall = callName => {
-    if (callName === failingName) {
-      callCount++;
-      device.failingCalls = callCount === 3 ? [failingName] : [];
-    }
-  };
-};
-
-test('names the stored records that will be lost', async () => {
-  await renderWithPickedFile(BACKUP_TEXT, {
-    records: { people: [buildPerson()], gameResults: [buildGameResult()] },
+  renderWithPickedFile(BACKUP_FILE, {
+    records: { people: [buildPerson()], medications: [buildMedication()] },
   });
 
+/** Only Today shows the routine as checkboxes. */
+const getRestoredCheckbox = () =>
+  screen.getByRole('checkbox', { name: /^Feed the cat/ });
+
+test('shows the date, the medications and the records that would be lost', async () => {
+  await renderPreview();
+
+  const texts = screen
+    .getAllByText(/^(Saved on|Will be|\w+, \d+\smg$|0 people|This phone has)/)
+    .map(element => element.props.children.replace(/\s/g, ' '));
+  expect(texts).toEqual([
+    'Saved on January 2, 2027',
+    'Will be removed',
+    'Metformin, 500 mg',
+    'Will be added',
+    'Warfarin, 5 mg',
+    '0 people',
+    'This phone has 1 now',
+  ]);
+});
+
+test('restores the same file after saving a backup first', async () => {
+  const { device } = await renderPreview();
+  await pressButton('Save a backup first');
+  await pressButton('Back');
+  await pressButton('Save a backup first');
+  await pressButton('Choose where to save');
+  await pressButton('Continue');
+
+  await confirmReplacement();
+  await pressButton('Go to Today');
+
+  expect(device.savedDocuments).toHaveLength(1);
+  expect(getRestoredCheckbox()).toBeOnTheScreen();
+});
+
+test('opens Today on Android back after a restore from the welcome screen', async () => {
+  await renderApp({
+    settings: { onboarded: false },
+    device: { pickedDocument: BACKUP_FILE },
+  });
+  await pressButton(/^Restore a backup/);
+  await pressButton('Choose a file');
   await pressButton('Restore this backup');
+
+  await pressAndroidBack();
+
+  expect(getRestoredCheckbox()).toBeOnTheScreen();
+});
+
+test('deletes the unpacked files when the preview is left', async () => {
+  const { device } = await renderPreview();
+
+  await pressButton('Back');
+
+  expect(listTemporaryPaths(device)).toEqual([]);
+});
+
+test('replaces the open backup with the problem of another file', async () => {
+  const { device } = await renderPreview();
+  device.pickedDocument = buildBackupFile({ records: { medications: [{}] } });
+
+  await pressButton('Choose another file');
 
   expect(
-    screen.getByText(
-      'You will lose what is here now:\n1 person\n1 game result',
-    ),
+    screen.getByText(/your medications couldn't be read/),
   ).toBeOnTheScreen();
+  expect(listTemporaryPaths(device)).toEqual([]);
 });
 
-test('keeps the stored records if the user declines the second question', async () => {
-  const { readTables } = await renderPreview();
-  const expectedTables = await readTables();
-
-  await pressButton('Restore this backup');
-  await pressButton('Continue');
-  await pressButton('Keep my data');
-
-  expect(await readTables()).toEqual(expectedTables);
-});
-
-test('cannot be left while it restores', async () => {
+test('keeps restoring when Android back is pressed', async () => {
   const { device } = await renderPreview();
-  device.pendingCalls = ['fileSystem.writeFile'];
+  device.pendingCalls = ['fileSystem.readTextFile'];
   await confirmReplacement();
 
   await pressAndroidBack();
 
-  expect(screen.getByText('Restoring your backup.')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
-});
-
-test.each(['database.write', 'fileSystem.writeFile'])(
-  'keeps the data and photos, and says so, if the third %s fails',
-  async callName => {
-    const { device, readTables } = await renderPreview();
-    const expectedTables = await readTables();
-    const expectedFiles = new Map(device.files);
-    failThirdCall(device, callName);
-
-    await confirmReplacement();
-
-    expect(screen.getByText(/Nothing has been changed/)).toBeOnTheScreen();
-    expect(await readTables()).toEqual(expectedTables);
-    expect(device.files).toEqual(expectedFiles);
-  },
-);
-
-test.each(['database.write', 'settingsStorage.write'])(
-  'restores on "Try again" after %s failed',
-  async callName => {
-    const { device } = await renderPreview();
-    device.failingCalls = [callName];
-    await confirmReplacement();
-    device.failingCalls = [];
-
-    await pressButton('Try again');
-
-    expect(screen.getByText('Your backup is restored.')).toBeOnTheScreen();
-  },
-);
-
-test('says that the records are restored if only the settings fail', async () => {
-  const { device } = await renderPreview();
-  device.failingCalls = ['settingsStorage.write'];
-
-  await confirmReplacement();
-
-  expect(screen.getByText(/restored except your settings/)).toBeOnTheScreen();
+  expect(
+    screen.getByRole('progressbar', { name: 'Restoring your backup.' }),
+  ).toBeOnTheScreen();
+  expect(listTemporaryPaths(device)).toHaveLength(3);
 });
 
 test('does not replace the records again when it retries the settings', async () => {
   const { device } = await renderPreview();
   device.failingCalls = ['settingsStorage.write'];
   await confirmReplacement();
+  device.failingCalls = [];
   const callNames = recordCallNames(device);
 
   await pressButton('Try again');
 
-  expect(callNames).toEqual(['settingsStorage.write']);
+  expect(screen.getByText('Your backup is restored.')).toBeOnTheScreen();
+  expect(callNames).not.toContain('database.write');
 });

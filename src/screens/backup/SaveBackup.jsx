@@ -1,39 +1,21 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
-import { useOperation } from '../../hooks/useOperation';
-import { saveBackup } from '../../operations/saveBackup';
+import { useNavigation } from '@react-navigation/native';
+import { usePreventLeave } from '../../hooks/usePreventLeave';
 import NoticeScreen from './components/NoticeScreen';
-import { SAVE_NOTICES } from './saveNotices';
-
-const FINAL_STATUSES = ['saved', 'savedWithoutPhotos', 'recordsTooLarge'];
+import { useBackupSave } from './useBackupSave';
 
 const SaveBackup = () => {
   const navigation = useNavigation();
-  const [runSave, isSaving] = useOperation(saveBackup, null);
-  const [status, setStatus] = useState('intro');
+  const { notice, percent, isSaving, isSaved, startSave } = useBackupSave();
 
   // The system's picker must not open over another screen or a dialog.
-  usePreventRemove(isSaving, () => {});
-
-  const handleSave = async () => {
-    const includesPhotos = status !== 'photosTooLarge';
-    const { status: operationStatus, value } = await runSave({
-      includesPhotos,
-    });
-    if (operationStatus !== 'succeeded') {
-      setStatus('failed');
-    } else if (value === 'saved' && !includesPhotos) {
-      setStatus('savedWithoutPhotos');
-    } else if (value !== 'canceled') {
-      setStatus(value);
-    }
-  };
+  usePreventLeave(isSaving);
 
   return (
     <NoticeScreen
       title="Save a backup"
-      notice={SAVE_NOTICES[isSaving ? 'saving' : status]}
-      onPress={FINAL_STATUSES.includes(status) ? navigation.goBack : handleSave}
+      notice={notice}
+      percent={percent}
+      onPress={isSaved ? navigation.goBack : startSave}
     />
   );
 };

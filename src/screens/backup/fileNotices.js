@@ -1,28 +1,14 @@
 import {
   BACKUP_FILE_PREFIX,
-  MAX_BACKUP_MEGABYTES,
+  MAX_UNPACKED_GIGABYTES,
 } from '../../constants/backup';
-import { BACKUP_TILE, PROBLEM_TILE } from './noticeTiles';
+import { NOUNS_BY_PART } from '../../domain/backup/recordCounts';
+import { BACKUP_BAND, PROBLEM_BAND } from './noticeBands';
 
 const FILE_NAME_HINT = `Look for a name that starts with “${BACKUP_FILE_PREFIX}.”`;
 
-const LABELS_BY_TABLE = {
-  people: 'list of people',
-  objectPlaces: 'objects',
-  medications: 'medications',
-  doseTicks: 'medication history',
-  appointments: 'appointments',
-  notes: 'notes',
-  emergencyContacts: 'emergency contacts',
-  routineItems: 'daily routine',
-  routineTicks: 'routine history',
-  gameLevels: 'game history',
-  sessions: 'game history',
-  gameResults: 'game history',
-};
-
 const createProblemNotice = (headline, explanation) => ({
-  tile: PROBLEM_TILE,
+  band: PROBLEM_BAND,
   headline,
   paragraphs: [explanation, 'Nothing has been changed.'],
   buttonLabel: 'Choose another file',
@@ -30,7 +16,7 @@ const createProblemNotice = (headline, explanation) => ({
 
 const NOTICES = {
   intro: {
-    tile: BACKUP_TILE,
+    band: BACKUP_BAND,
     headline: 'Choose your backup file.',
     paragraphs: [
       FILE_NAME_HINT,
@@ -39,15 +25,31 @@ const NOTICES = {
     buttonLabel: 'Choose a file',
   },
   checking: {
-    tile: BACKUP_TILE,
+    band: BACKUP_BAND,
     headline: 'Checking the file.',
-    paragraphs: ['This can take a moment.'],
+    paragraphs: ['Nothing changes until you say so.'],
     buttonLabel: 'Please wait',
     isBusy: true,
   },
   wrongFormat: createProblemNotice(
     "This file isn't a Memory Porch backup.",
     FILE_NAME_HINT,
+  ),
+  empty: createProblemNotice(
+    'This file is empty.',
+    'It may not have finished saving or downloading.',
+  ),
+  archiveEntry: createProblemNotice(
+    'This is only one piece of a backup.',
+    'Choose the ZIP file next to the backup folder. If there is none, press and hold that folder in your Files app and choose “Compress.”',
+  ),
+  nested: createProblemNotice(
+    'The backup is inside this file.',
+    'Open this file in your Files app first. Then choose the backup that comes out.',
+  ),
+  encrypted: createProblemNotice(
+    'This file is locked with a password.',
+    'Please choose the original backup, which has none.',
   ),
   truncated: createProblemNotice(
     'Part of this file is missing.',
@@ -63,22 +65,27 @@ const NOTICES = {
   ),
   tooLarge: createProblemNotice(
     'This file is too large.',
-    `A backup is never over ${MAX_BACKUP_MEGABYTES}\u00A0MB.`,
+    `A backup never holds more than ${MAX_UNPACKED_GIGABYTES}\u00A0GB.`,
   ),
   failed: {
     ...createProblemNotice(
       "Couldn't open the file.",
-      'If it is stored online, download it to this phone first.',
+      'Check that your phone has free space. If the file is stored online, download it first.',
     ),
     buttonLabel: 'Try again',
   },
 };
 
+const describePart = part =>
+  part in NOUNS_BY_PART
+    ? `The part with your ${NOUNS_BY_PART[part].plural}`
+    : 'Some of it';
+
 /** Returns what `NoticeScreen` shows for a `file` of `useBackupFile`. */
-export const getFileNotice = ({ status, damagedTable }) =>
+export const getFileNotice = ({ status, damagedPart }) =>
   status === 'damaged'
     ? createProblemNotice(
         'This backup is damaged.',
-        `The ${LABELS_BY_TABLE[damagedTable] ?? 'information'} in it couldn't be read.`,
+        `${describePart(damagedPart)} couldn't be read. Try another copy, or an earlier backup.`,
       )
     : NOTICES[status];

@@ -1,22 +1,27 @@
-import { BACKUP_TILE, PROBLEM_TILE, SUCCESS_TILE } from './noticeTiles';
+import { BACKUP_BAND, PROBLEM_BAND, SUCCESS_BAND } from './noticeBands';
 
 const RESTORED_NOTICE = {
-  tile: SUCCESS_TILE,
+  band: SUCCESS_BAND,
   headline: 'Your backup is restored.',
   paragraphs: ['Everything in it is now on this phone.'],
   buttonLabel: 'Go to Today',
   isBackHidden: true,
 };
 
-/** What `NoticeScreen` shows once the user has confirmed a restore. */
+/** What `NoticeScreen` shows once a valid backup is open. */
 export const RESTORE_NOTICES = {
+  savedFirst: {
+    band: SUCCESS_BAND,
+    headline: 'What is on this phone is saved.',
+    paragraphs: ['Nothing has been restored yet.'],
+    buttonLabel: 'Continue',
+  },
   restoring: {
-    tile: BACKUP_TILE,
+    band: BACKUP_BAND,
     headline: 'Restoring your backup.',
     paragraphs: ['Please keep Memory Porch open.'],
     buttonLabel: 'Please wait',
     isBusy: true,
-    isBackHidden: true,
   },
   restored: RESTORED_NOTICE,
   restoredWithoutReminder: {
@@ -26,7 +31,7 @@ export const RESTORE_NOTICES = {
     ],
   },
   failed: {
-    tile: PROBLEM_TILE,
+    band: PROBLEM_BAND,
     headline: "Couldn't restore the backup.",
     paragraphs: [
       'Your phone may be out of space.',
@@ -35,7 +40,7 @@ export const RESTORE_NOTICES = {
     buttonLabel: 'Try again',
   },
   settingsFailed: {
-    tile: PROBLEM_TILE,
+    band: PROBLEM_BAND,
     headline: 'Everything is restored except your settings.',
     paragraphs: [
       "Settings such as text size couldn't be saved.",

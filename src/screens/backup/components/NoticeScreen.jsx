@@ -1,23 +1,24 @@
-import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
+import EmptyState from '../../../components/EmptyState';
 import Heading from '../../../components/Heading';
-import NoticeCard from '../../../components/NoticeCard';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
 import { TEXT_VARIANTS } from '../../../constants/theme';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import PercentBar from './PercentBar';
 
 // The paragraphs stop growing with the headline, so they stay smaller than it.
 const MAX_PARAGRAPH_SCALE = TEXT_VARIANTS.button.maxScale;
 
 /**
  * One state of saving or restoring: an announced `notice` above one button. A
- * notice has `headline`, `paragraphs`, `buttonLabel`, the `tile` props of
- * `NoticeCard` and the optional flags `isBusy` and `isBackHidden`.
+ * notice has `headline`, `paragraphs`, `buttonLabel`, the picture and accent of
+ * its `band`, and the optional flags `isBusy` and `isBackHidden`. A busy one
+ * shows `percent`.
  */
-const NoticeScreen = ({ title, notice, onPress }) => {
-  const { tile, headline, paragraphs, buttonLabel, isBusy, isBackHidden } =
+const NoticeScreen = ({ title, notice, percent, onPress }) => {
+  const { band, headline, paragraphs, buttonLabel, isBusy, isBackHidden } =
     notice;
 
   useAnnouncement([headline, ...paragraphs].join(' '));
@@ -27,31 +28,31 @@ const NoticeScreen = ({ title, notice, onPress }) => {
     <Screen
       key={headline}
       header={
-        isBackHidden ? (
+        isBusy || isBackHidden ? (
           <Heading variant="title">{title}</Heading>
         ) : (
           <ScreenHeader title={title} />
         )
       }
       footer={<Button label={buttonLabel} isBusy={isBusy} onPress={onPress} />}
+      hasMoreButton
     >
-      <View className="grow justify-center">
-        <NoticeCard
-          {...tile}
-          message={<AppText variant="button">{headline}</AppText>}
-        >
-          {paragraphs.map(paragraph => (
-            <AppText
-              key={paragraph}
-              color="foreground-muted"
-              maxScale={MAX_PARAGRAPH_SCALE}
-              className="text-center"
-            >
-              {paragraph}
-            </AppText>
-          ))}
-        </NoticeCard>
-      </View>
+      <EmptyState
+        {...band}
+        message={<AppText variant="button">{headline}</AppText>}
+      >
+        {isBusy && <PercentBar label={headline} percent={percent} />}
+        {paragraphs.map(paragraph => (
+          <AppText
+            key={paragraph}
+            color="foreground-muted"
+            maxScale={MAX_PARAGRAPH_SCALE}
+            className="text-center"
+          >
+            {paragraph}
+          </AppText>
+        ))}
+      </EmptyState>
     </Screen>
   );
 };

@@ -1,38 +1,59 @@
 import { faRotateLeft } from '@fortawesome/free-solid-svg-icons/faRotateLeft';
 import { useState } from 'react';
 import Button from '../../../components/Button';
-import DetailText from '../../../components/DetailText';
 import DoubleConfirmDialog from '../../../components/DoubleConfirmDialog';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
+import SectionHeader from '../../../components/SectionHeader';
+import { useCurrentDate } from '../../../context/ClockContext';
+import { compareRecordCounts } from '../../../domain/backup/recordCounts';
+import { sumBy } from '../../../utils/arrays';
+import { formatLocalDate } from '../../../utils/dates';
+import { formatCount } from '../../../utils/text';
+import { describeMedicationChanges } from '../describeMedicationChanges';
 import ContentsCard from './ContentsCard';
+import MedicationChangesCard from './MedicationChangesCard';
+import ReplacementCard from './ReplacementCard';
 
-const createQuestions = lossSummary => [
+const createConfirmations = (dateText, changeCount) => [
   {
-    title: 'Replace your data?',
-    message: [
-      'You will lose what is here now:',
-      ...lossSummary.map(({ text }) => text),
-    ].join('\n'),
+    title: 'Replace your records?',
+    message: `The records from ${dateText} will replace the ones on this phone.`,
     confirmLabel: 'Continue',
   },
   {
     title: 'Are you sure?',
-    message: "This can't be undone.",
+    message:
+      changeCount > 0
+        ? `This makes ${formatCount(changeCount, 'change')} to your medications. It can't be undone.`
+        : "This can't be undone.",
     confirmLabel: 'Replace everything',
   },
 ];
 
-/** Shows `backup` for confirmation. If stored records would be lost, it asks twice more. */
+/** Shows `backup` and its `effects`. If it replaces any record, it asks twice more. */
 const PreviewStep = ({
   title,
   backup,
-  lossSummary,
+  effects,
+  isPhoneSaved,
+  onSaveFirst,
   onConfirm,
   onChooseFile,
 }) => {
+  const currentDate = useCurrentDate();
   const [isConfirming, setIsConfirming] = useState(false);
-  const hasStoredRecords = lossSummary.length > 0;
+  const dateText = formatLocalDate(backup.createdDate, 'MMMM\u00A0d, yyyy');
+  const changeGroups = describeMedicationChanges(
+    effects.medicationChanges,
+    currentDate,
+  );
+  const changeCount = sumBy(changeGroups, group => group.changes.length);
+  const counts = compareRecordCounts(
+    backup.recordCounts,
+    effects.replacedCounts,
+  );
+  const hasStoredRecords = counts.some(count => count.replacedCount > 0);
 
   return (
     <Screen
@@ -43,13 +64,20 @@ const PreviewStep = ({
           onPress={hasStoredRecords ? () => setIsConfirming(true) : onConfirm}
         />
       }
+      hasMoreButton
     >
-      <ContentsCard backup={backup} />
-      {hasStoredRecords && (
-        <DetailText>
-          Restoring replaces everything you have saved in Memory Porch.
-        </DetailText>
-      )}
+      <ReplacementCard
+        dateText={dateText}
+        hasStoredRecords={hasStoredRecords}
+        isPhoneSaved={isPhoneSaved}
+        onSaveFirst={onSaveFirst}
+      />
+      {changeCount > 0 && <SectionHeader title="Medications" />}
+      {changeGroups.map(group => (
+        <MedicationChangesCard key={group.kind} {...group} />
+      ))}
+      <SectionHeader title="In this backup" />
+      <ContentsCard counts={counts} />
       <Button
         label="Choose another file"
         variant="link"
@@ -59,8 +87,8 @@ const PreviewStep = ({
       {isConfirming && (
         <DoubleConfirmDialog
           icon={faRotateLeft}
-          questions={createQuestions(lossSummary)}
-          cancelLabel="Keep my data"
+          questions={createConfirmations(dateText, changeCount)}
+          cancelLabel="Keep my records"
           onCancel={() => setIsConfirming(false)}
           onConfirm={onConfirm}
         />

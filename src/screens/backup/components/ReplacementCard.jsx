@@ -1,0 +1,53 @@
+import { View } from 'react-native';
+import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
+import Card from '../../../components/Card';
+import Heading from '../../../components/Heading';
+import Picture from '../../../components/Picture';
+import { useAppearance } from '../../../context/AppearanceContext';
+import { useAccessibilityFocus } from '../../../hooks/useAccessibilityFocus';
+import { BACKUP_BAND } from '../noticeBands';
+
+/** The backup's date and, if the phone has records, the offer to save those first. */
+const ReplacementCard = ({
+  dateText,
+  hasStoredRecords,
+  isPhoneSaved,
+  onSaveFirst,
+}) => {
+  const { isStacked } = useAppearance();
+  const headingRef = useAccessibilityFocus();
+
+  return (
+    <Card className="gap-3 p-4">
+      <View className="flex-row items-center gap-3">
+        {!isStacked && <Picture source={BACKUP_BAND.picture} size={72} />}
+        <Heading ref={headingRef} variant="button" className="flex-1">
+          {`Saved on\n${dateText}`}
+        </Heading>
+      </View>
+      {hasStoredRecords && (
+        <>
+          <AppText>
+            The records from that day will replace the ones on this phone. Doses
+            you checked off are kept.
+          </AppText>
+          {isPhoneSaved ? (
+            <AppText weight="bold" color="primary">
+              You saved a backup of this phone first.
+            </AppText>
+          ) : (
+            <Button
+              label="Save a backup first"
+              variant="secondary"
+              isSmall
+              onPress={onSaveFirst}
+            />
+          )}
+        </>
+      )}
+    </Card>
+  );
+};
+
+export default ReplacementCard;

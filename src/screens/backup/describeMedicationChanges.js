@@ -1,0 +1,52 @@
+import { formatMedicationName } from '../../domain/medications';
+import { formatSchedule } from '../../domain/schedule';
+import { formatList, joinLabelParts } from '../../utils/text';
+
+const LABELS_BY_UNLISTED_FIELD = { notes: 'notes', photoUri: 'photo' };
+
+const describeChange = ({ stored, restored, changedFields }, currentDate) => {
+  const [storedText, restoredText] = [stored, restored].map(medication =>
+    joinLabelParts(
+      changedFields.includes('name') && medication.name,
+      medication.dose,
+      formatSchedule(medication, currentDate),
+    ),
+  );
+  const labels = formatList(
+    changedFields.map(name => LABELS_BY_UNLISTED_FIELD[name]).filter(Boolean),
+  );
+  if (storedText === restoredText) {
+    return [{ text: `Its ${labels || 'details'} will change.` }];
+  }
+  return [
+    { label: 'Now', text: storedText },
+    { label: 'After', text: restoredText },
+    ...(labels ? [{ text: `Its ${labels} will change too.` }] : []),
+  ];
+};
+
+/**
+ * Returns `{ kind, changes }` for each non-empty list of `compareMedications`.
+ * A change has an `id`, a `title` and `details` of `text` and an optional `label`.
+ */
+export const describeMedicationChanges = (
+  { added, removed, changed },
+  currentDate,
+) => {
+  const describeMedication = medication => ({
+    id: medication.id,
+    title: formatMedicationName(medication),
+    details: [{ text: formatSchedule(medication, currentDate) }],
+  });
+  const describePair = pair => ({
+    id: pair.stored.id,
+    title: pair.stored.name,
+    details: describeChange(pair, currentDate),
+  });
+
+  return [
+    { kind: 'changed', changes: changed.map(describePair) },
+    { kind: 'removed', changes: removed.map(describeMedication) },
+    { kind: 'added', changes: added.map(describeMedication) },
+  ].filter(({ changes }) => changes.length > 0);
+};

@@ -1,0 +1,27 @@
+import { buildMedication } from '../../../dev/scenarios/records';
+import { compareMedications } from '../../domain/backup/compareMedications';
+import { describeMedicationChanges } from './describeMedicationChanges';
+
+const STORED = buildMedication({ frequency: 'asNeeded', times: [] });
+
+test.each([
+  [{ dose: '250 mg' }, ['500 mg, As needed', '250 mg, As needed']],
+  [
+    { name: 'Aspirin' },
+    ['Metformin, 500 mg, As needed', 'Aspirin, 500 mg, As needed'],
+  ],
+  [{ notes: 'With food', photoUri: 7 }, ['Its notes and photo will change.']],
+  [
+    { dose: '', notes: 'With food' },
+    ['500 mg, As needed', 'As needed', 'Its notes will change too.'],
+  ],
+  [{ startDate: '2026-05-01' }, ['Its details will change.']],
+])('describes the change %j', (changes, expectedTexts) => {
+  const comparison = compareMedications([STORED], [{ ...STORED, ...changes }]);
+
+  const [group] = describeMedicationChanges(comparison, '2027-01-08');
+
+  expect(group.changes[0].details.map(detail => detail.text)).toEqual(
+    expectedTexts,
+  );
+});
