@@ -67,16 +67,23 @@ module.exports = [
     run: async app => {
       await openMedications(app);
       await app.checkState('list', 'does not ring');
-      await app.pressButton(/^Alendronate/);
-      await app.pressButton(/^Change 7:00/);
+    },
+  },
+  {
+    name: 'medications edit',
+    query: { scenario: 'single' },
+    run: async app => {
+      await openMedications(app);
+      await app.pressButton(/^Metformin/);
+      await app.pressButton(/^Change 8:00/);
       await app.pressButton('Hour later');
       await app.pressButton('Use this time');
       await app.checkState('editor', 'Add a different dose');
       await app.pressButton('Add a different dose');
       await app.pressButton('Leave');
-      await app.pressControl('radio', 'Instead of 70 mg');
-      await app.checkState('different dose', 'ends before this day');
-      await app.pressControl('radio', 'As well as 70 mg');
+      await app.pressControl('radio', 'Instead of 500 mg');
+      await app.checkState('different dose', 'ends the day before');
+      await app.pressControl('radio', 'As well as 500 mg');
       await app.pressButton('Save');
       await app.checkState('duplicate', 'You already have');
     },

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useAppearance } from '../context/AppearanceContext';
 import { useAnimatedNumber } from '../hooks/useAnimatedNumber';
+import { useSpareWidth } from '../hooks/useSpareWidth';
 import { joinLabelParts } from '../utils/text';
 import AppPressable from './AppPressable';
 import Icon from './Icon';
@@ -12,33 +13,29 @@ const CHECK_SIZE = 26;
 
 // The row's padding and border, the box and the gap after it.
 const NON_TEXT_WIDTH = 94;
-// An upper estimate of the mean letter width of bold body text at scale 1.
-const LETTER_WIDTH = 11.5;
-// Leaves room for the words that a tick adds, so that a tick moves no box.
-const MIN_WORD_LENGTH = 9;
-
-const getLongestWordLength = text =>
-  Math.max(MIN_WORD_LENGTH, ...text.split(' ').map(word => word.length));
+// The widest `trailing` element and the gap before it.
+const TRAILING_WIDTH = 78;
 
 /**
  * A checkbox whose whole row is the target. The box stays beside `title` while
- * its longest word fits. `trailing` is decorative. A row with `children` passes
- * a `label` that covers them.
+ * its longest word fits. `trailing` is hidden if it does not fit, or with
+ * `isTrailingEssential` follows the text. A row with `children` passes a `label`
+ * that covers them.
  */
 const CheckboxRow = ({
   title,
   detail,
   label = joinLabelParts(title, detail),
   trailing,
+  isTrailingEssential = false,
   isChecked,
   onPress,
   children,
 }) => {
-  const { contentWidth, textScale, isStacked, isReduceMotionEnabled } =
-    useAppearance();
-  const isBoxAbove =
-    getLongestWordLength(title) * LETTER_WIDTH * textScale >
-    contentWidth - NON_TEXT_WIDTH;
+  const { isStacked, isReduceMotionEnabled } = useAppearance();
+  const spareWidth = useSpareWidth(title) - NON_TEXT_WIDTH;
+  const isBoxAbove = spareWidth < 0;
+  const isTrailingBeside = !isStacked && spareWidth >= TRAILING_WIDTH;
   const progress = useAnimatedNumber(isChecked ? 1 : 0, 'tick');
   const checkStyle = useAnimatedStyle(() => ({
     overflow: 'hidden',
@@ -53,8 +50,8 @@ const CheckboxRow = ({
       aria-checked={isChecked}
       onPress={onPress}
       // Fits a `detail` line, so the row keeps its height when it gains one.
-      minHeight={80}
-      className={`px-4 py-3.5 ${isBoxAbove ? 'gap-2' : 'flex-row items-center gap-3.5'}`}
+      minHeight={76}
+      className={`px-4 py-3 ${isBoxAbove ? 'gap-2' : 'flex-row items-center gap-3.5'}`}
     >
       <View
         className={`h-11 w-11 justify-center rounded-[14px] border-[3px] pl-1.5 ${isChecked ? 'border-primary bg-primary' : 'border-outline bg-surface'}`}
@@ -71,8 +68,9 @@ const CheckboxRow = ({
         className={isBoxAbove ? '' : 'flex-1'}
       >
         {children}
+        {!isTrailingBeside && isTrailingEssential && trailing}
       </RowText>
-      {!isStacked && trailing}
+      {isTrailingBeside && trailing}
     </AppPressable>
   );
 };

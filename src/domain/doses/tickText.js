@@ -95,16 +95,16 @@ export const formatAsNeededSummary = (
   if (!latestTick) {
     return 'Not checked off yet.';
   }
+  // The row's own amount before the count would read as a dosing instruction.
+  const otherDose = latestTick.dose === dose ? '' : latestTick.dose;
   const isTimeSufficient =
-    isAsNeededTick(latestTick) &&
-    latestTick.date === clock.date &&
-    latestTick.dose === dose;
+    isAsNeededTick(latestTick) && latestTick.date === clock.date && !otherDose;
   const latestText = isTimeSufficient
     ? joinLabelParts(
         `Last at ${formatTickTime(latestTick)}`,
         formatClockChange(latestTick, clock),
       )
-    : formatLatestTick(latestTick, clock);
+    : formatLatestTick({ ...latestTick, dose: otherDose }, clock);
   const countText =
     COUNT_WORDS[recentTicks.length] ?? `${recentTicks.length} times`;
   return `${latestText}. ${countText} in 24\u00A0hours.`;

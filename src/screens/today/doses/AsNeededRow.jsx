@@ -3,15 +3,18 @@ import Button from '../../../components/Button';
 import NotePreview from '../../../components/NotePreview';
 import Photo from '../../../components/Photo';
 import RowText from '../../../components/RowText';
-import { useAppearance } from '../../../context/AppearanceContext';
 import { formatAsNeededSummary } from '../../../domain/doses/tickText';
 import { formatMedicationTitle } from '../../../domain/medications';
+import { useSpareWidth } from '../../../hooks/useSpareWidth';
 import { createPreview } from '../../../utils/text';
 
+// The row's padding and border, the photo and the gap before it.
+const NON_TEXT_WIDTH = 110;
+
 const AsNeededRow = ({ row, clock, onPress }) => {
-  const { isStacked } = useAppearance();
   const { notes, photoUri } = row.medication;
   const title = formatMedicationTitle(row);
+  const isStacked = useSpareWidth(title) < NON_TEXT_WIDTH;
 
   return (
     <View className="gap-2.5 px-4 pb-4 pt-3">
@@ -23,7 +26,7 @@ const AsNeededRow = ({ row, clock, onPress }) => {
         >
           <NotePreview text={createPreview(notes)} />
         </RowText>
-        {photoUri && <Photo photoUri={photoUri} size={isStacked ? 96 : 52} />}
+        {photoUri && <Photo photoUri={photoUri} size={64} />}
       </View>
       <Button
         label="I took this now"

@@ -9,7 +9,7 @@ import DoseRow from './DoseRow';
 import FinishedGroupHeader from './FinishedGroupHeader';
 import GroupHeader from './GroupHeader';
 import { formatGroupTitle, formatOpenNote } from './labels';
-import { useVisitFlag } from './useVisitFlag';
+import { useVisitState } from './useVisitState';
 
 const PERIOD_ICONS = {
   morning: faCloudSun,
@@ -18,22 +18,32 @@ const PERIOD_ICONS = {
   night: faMoon,
 };
 
-/** The doses of one time. A finished group collapses on the next visit, unless it `isLast`. */
+const NO_PRESSED_ROWS = {};
+
+/**
+ * The doses of one time. A tick moves nothing until the next visit. Then open
+ * rows come first, and a finished group is collapsed unless it `isLast`.
+ */
 const DoseGroup = ({
   group: { dateTime, status, rows },
   clock,
   isLast,
   onPressRow,
 }) => {
-  const [wasTicked, setWasTicked] = useVisitFlag();
-  const [isExpanded, setIsExpanded] = useVisitFlag();
-  const isCollapsible = status === 'finished' && !isLast && !wasTicked;
+  // Whether each row that was pressed in this visit was ticked before it, by key.
+  const [initialStates, setInitialStates] = useVisitState(NO_PRESSED_ROWS);
+  const [isExpanded, setIsExpanded] = useVisitState(false);
+  const wasTicked = row => initialStates[row.key] ?? row.tick !== null;
+  const isCollapsible =
+    status === 'finished' && !isLast && rows.every(wasTicked);
+  const orderedRows = [
+    ...rows.filter(row => !wasTicked(row)),
+    ...rows.filter(wasTicked),
+  ];
   const title = formatGroupTitle(dateTime, clock);
 
   const handlePressRow = row => {
-    if (!row.tick) {
-      setWasTicked(true);
-    }
+    setInitialStates({ ...initialStates, [row.key]: wasTicked(row) });
     onPressRow(row);
   };
 
@@ -53,7 +63,7 @@ const DoseGroup = ({
         />
       )}
       {(!isCollapsible || isExpanded) &&
-        rows.map(row => (
+        orderedRows.map(row => (
           <DoseRow
             key={row.key}
             row={row}

@@ -3,7 +3,6 @@ import CheckboxRow from '../../../components/CheckboxRow';
 import DetailText from '../../../components/DetailText';
 import NotePreview from '../../../components/NotePreview';
 import Photo from '../../../components/Photo';
-import { useAppearance } from '../../../context/AppearanceContext';
 import {
   formatLatestTick,
   formatRowTick,
@@ -14,14 +13,13 @@ import { formatTime } from '../../../utils/times';
 
 /** The checkbox of a row of `listDoseRows`. */
 const DoseRow = ({ row, clock, onPress }) => {
-  const { isStacked } = useAppearance();
   const { medication, tick, latestTick } = row;
   const title = formatMedicationTitle(row);
   const notes = createPreview(medication?.notes ?? '');
   const tickText = tick && formatRowTick(tick, clock);
   const latestTickText = latestTick && formatLatestTick(latestTick, clock);
   const photo = medication?.photoUri && (
-    <Photo photoUri={medication.photoUri} size={isStacked ? 96 : 52} />
+    <Photo photoUri={medication.photoUri} size={64} />
   );
 
   return (
@@ -35,6 +33,7 @@ const DoseRow = ({ row, clock, onPress }) => {
         notes,
       )}
       trailing={photo}
+      isTrailingEssential
       isChecked={tick !== null}
       onPress={() => onPress(row)}
     >
@@ -45,7 +44,6 @@ const DoseRow = ({ row, clock, onPress }) => {
       )}
       <NotePreview text={notes} />
       {tickText && <DetailText>{tickText}</DetailText>}
-      {isStacked && photo}
     </CheckboxRow>
   );
 };

@@ -6,7 +6,6 @@ import {
 import {
   advanceTime,
   listControlNames,
-  openTab,
   pressButton,
   pressControl,
   resumeAppAt,
@@ -93,23 +92,28 @@ test('a question that stays open past 4 AM unticks the dose that it named', asyn
   expect((await readTables()).doseTicks).toEqual([ticks[1]]);
 });
 
-test.each([
-  ['another tab', () => openTab('Settings').then(() => openTab('Today'))],
-  ['the background', () => resumeAppAt('2027-01-08T09:50')],
-])(
-  'a finished group collapses only after a visit to %s, and opens on a tap',
-  async (_, leaveAndReturn) => {
-    await renderDoses([METFORMIN]);
-    await pressDose(/^8:00 AM/);
-    expect(countTickedRows()).toBe(1);
+test('a finished group collapses only on the next visit, and opens on a tap', async () => {
+  await renderDoses([METFORMIN]);
+  await pressDose(/^8:00 AM/);
+  expect(countTickedRows()).toBe(1);
 
-    await leaveAndReturn();
-    expect(countTickedRows()).toBe(0);
+  await pressButton('History');
+  await pressButton('Back');
+  expect(countTickedRows()).toBe(0);
 
-    await pressButton('8:00 AM: all checked off');
-    expect(countTickedRows()).toBe(1);
-  },
-);
+  await pressButton('8:00 AM: all checked off');
+  expect(countTickedRows()).toBe(1);
+});
+
+test('a ticked row moves below the open ones only on the next visit', async () => {
+  await renderDoses([ASPIRIN, METFORMIN]);
+  await pressDose('8:00 AM, Aspirin');
+  expect(listControlNames('checkbox')[0]).toMatch(/Aspirin/);
+
+  await resumeAppAt('2027-01-08T09:50');
+
+  expect(listControlNames('checkbox')[0]).toBe('8:00 AM, Metformin');
+});
 
 test("at 2:10 AM Friday's list shows its last group, its open group and the next dose", async () => {
   const tick = buildDoseTick(METFORMIN, { doseTime: '18:00' });

@@ -22,7 +22,7 @@ const FrequencyField = () => {
         options={OPTIONS}
         value={value}
         columnCount={2}
-        minColumnWidth={130}
+        minColumnWidth={160}
         onChange={setValue}
       />
     </FieldFrame>

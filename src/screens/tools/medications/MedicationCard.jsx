@@ -17,10 +17,12 @@ const getScheduleColor = ({ frequency }, isFinished) => {
   return frequency === null ? 'amber' : 'primary';
 };
 
+const breakBeforeTimes = text => text.replace(/ (?=\d+:\d\d)/, '\n');
+
 const MedicationCard = ({ medication, isFinished }) => {
   const navigation = useNavigation();
   const currentDate = useCurrentDate();
-  const { id, photoUri, notes } = medication;
+  const { id, photoUri, times, notes } = medication;
   const title = formatMedicationTitle(medication);
   const scheduleText = formatSchedule(medication, currentDate);
   const preview = createPreview(notes);
@@ -44,7 +46,7 @@ const MedicationCard = ({ medication, isFinished }) => {
           weight="semibold"
           color={getScheduleColor(medication, isFinished)}
         >
-          {scheduleText}
+          {times.length > 1 ? breakBeforeTimes(scheduleText) : scheduleText}
         </AppText>
         <NotePreview text={preview} />
       </ListRow>

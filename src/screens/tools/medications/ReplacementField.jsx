@@ -4,6 +4,7 @@ import FieldFrame from '../../../components/form/FieldFrame';
 import { useFormField } from '../../../components/form/useFormField';
 import { useCurrentDate } from '../../../context/ClockContext';
 import { createReplacementSchedule } from '../../../domain/medications';
+import { changeFormValues } from './changeFormValues';
 import { getScheduleValues } from './medicationForm';
 
 const LABEL = 'This dose is';
@@ -24,15 +25,10 @@ const ReplacementField = ({ otherDose }) => {
     const defaults = getScheduleValues(
       createReplacementSchedule(otherDose, currentDate),
     );
-    const changes = {
+    changeFormValues(form, {
       ...(frequency === null && times.length === 0 ? defaults : {}),
       startDate: startDate ?? defaults.startDate,
-    };
-    form.batch(() =>
-      Object.entries(changes).forEach(([name, value]) =>
-        form.change(name, value),
-      ),
-    );
+    });
   };
 
   const handleChange = nextAnswer => {

@@ -2,9 +2,14 @@ import { useForm } from 'react-final-form';
 import Button from '../../../components/Button';
 import TextField from '../../../components/form/TextField';
 import { useFormField } from '../../../components/form/useFormField';
+import { changeFormValues } from './changeFormValues';
 import DateField from './DateField';
 import FrequencyField from './FrequencyField';
-import { isReplacement, isStartDateRequired } from './medicationForm';
+import {
+  getScheduleValues,
+  isReplacement,
+  isStartDateRequired,
+} from './medicationForm';
 import NextDates from './NextDates';
 import TimesField from './TimesField';
 import WeekdaysField from './WeekdaysField';
@@ -16,10 +21,7 @@ const ScheduleFields = ({ otherDose }) => {
   const { value: replacedId } = useFormField('replacedId');
   const needsStartDate = isStartDateRequired({ frequency, replacedId });
 
-  const handleClear = () => {
-    form.change('frequency', null);
-    form.change('times', []);
-  };
+  const handleClear = () => changeFormValues(form, getScheduleValues({}));
 
   const startDateField = (
     <DateField

@@ -1,14 +1,14 @@
 import { listNextDates } from '../../../domain/schedule';
 import {
   countDaysBetween,
-  formatFullDate,
+  formatMonthDay,
   formatLocalDate,
 } from '../../../utils/dates';
 
 const formatDay = (date, currentDate) => {
   const dayCount = countDaysBetween(currentDate, date);
   if (dayCount >= 7) {
-    return formatFullDate(date, currentDate);
+    return formatMonthDay(date, currentDate);
   }
   return ['today', 'tomorrow'][dayCount] ?? formatLocalDate(date, 'EEEE');
 };

@@ -107,10 +107,7 @@ describe('the time rows', () => {
 test.each([
   [{}, 'Next: today, then tomorrow'],
   [{ frequency: 'weekly', weekdays: [1, 3, 5] }, 'Next: today, then Monday'],
-  [
-    { frequency: 'weekly', weekdays: [5] },
-    'Next: today, then Friday, January 15',
-  ],
+  [{ frequency: 'weekly', weekdays: [5] }, 'Next: today, then January 15'],
   [{ startDate: '2027-01-09', endDate: '2027-01-09' }, 'Only tomorrow'],
   [{ endDate: '2027-01-07' }, 'No days are left'],
 ])('the next dates of %j read "%s"', (fields, expected) => {
