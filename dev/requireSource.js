@@ -14,7 +14,7 @@ const evaluateModule = filePath => {
       : requirePackage(specifier);
   const { code } = transformFileSync(filePath, {
     configFile: false,
-    presets: [['module:@react-native/babel-preset', { dev: false }]],
+    plugins: [require.resolve('@babel/plugin-transform-modules-commonjs')],
   });
   const moduleExports = {};
   vm.compileFunction(code, ['exports', 'require'], { filename: filePath })(

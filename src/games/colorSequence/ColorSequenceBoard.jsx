@@ -42,6 +42,7 @@ const ColorSequenceBoard = ({
       <SequenceStrip
         sequence={items}
         answer={answer}
+        filledCount={phase === 'showing' ? stepIndex + 1 : answer.length}
         isRevealed={phase === 'feedback'}
       />
       <BoardArea minHeight={210}>{renderPads}</BoardArea>

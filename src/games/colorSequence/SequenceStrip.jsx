@@ -3,17 +3,17 @@ import { useAppearance } from '../../context/AppearanceContext';
 import { calculateCellSize } from '../common/calculateCellSize';
 import CellGrid from '../common/CellGrid';
 import ColorChip from './ColorChip';
-import TapSlot from './TapSlot';
+import ColorSlot from './ColorSlot';
 
 const GAP = 8;
 const MAX_CHIP_SIZE = 56;
 const MAX_COLUMN_COUNT = 7;
 
 /**
- * Counts the taps in slots, which the correct colors replace once `isRevealed`.
+ * A slot for each color of `sequence`, which replaces them once `isRevealed`.
  * Both layers stay mounted, so the last tap changes only their opacity.
  */
-const SequenceStrip = ({ sequence, answer, isRevealed }) => {
+const SequenceStrip = ({ sequence, answer, filledCount, isRevealed }) => {
   const { contentWidth, isShortScreen } = useAppearance();
   const height = isShortScreen ? 72 : 92;
   const rowCount = Math.ceil(sequence.length / MAX_COLUMN_COUNT);
@@ -37,7 +37,7 @@ const SequenceStrip = ({ sequence, answer, isRevealed }) => {
   return (
     <View aria-hidden style={{ height }}>
       {renderLayer(!isRevealed, (_, index) => (
-        <TapSlot key={index} size={cellSize} isFilled={index < answer.length} />
+        <ColorSlot key={index} size={cellSize} isFilled={index < filledCount} />
       ))}
       {renderLayer(isRevealed, (colorName, index) => (
         <ColorChip

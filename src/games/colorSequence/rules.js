@@ -4,7 +4,7 @@ import { SEQUENCE_RULES } from '../span/rules';
 
 // Indexed by level - 1.
 const START_LENGTHS = [2, 2, 3, 3, 4, 4, 5, 6, 7, 8];
-const ROUND_COUNTS = [6, 7, 5, 6, 5, 6, 5, 5, 4, 4];
+const ROUND_COUNTS = [6, 7, 5, 6, 5, 6, 5, 5, 5, 3];
 
 const MIN_LENGTH = 2;
 const MAX_LENGTH = 12;

@@ -6,7 +6,7 @@ import CheckBadge from '../common/CheckBadge';
 import { usePieceStyle } from '../common/usePieceStyle';
 
 /** A piece of `tone` that holds `digit`, or an outline without a digit. */
-const DigitSlot = ({ digit, tone, isActive, isDense }) => {
+const DigitSlot = ({ digit, tone, width, isActive, isDense }) => {
   const { colors, isShortScreen } = useAppearance();
   const pieceStyle = usePieceStyle(tone);
   const emptyStyle = {
@@ -16,12 +16,13 @@ const DigitSlot = ({ digit, tone, isActive, isDense }) => {
   };
   const slotStyle = {
     ...(digit === undefined ? emptyStyle : pieceStyle),
+    width,
     borderRadius: isDense ? 10 : 16,
   };
 
   return (
     <View
-      className={`max-w-20 flex-1 items-center justify-center ${isShortScreen ? 'h-14' : 'h-20'}`}
+      className={`items-center justify-center ${isShortScreen ? 'h-14' : 'h-20'}`}
       style={slotStyle}
     >
       <AppText

@@ -7,7 +7,7 @@ const MAX_LINE_LENGTH = 5;
 const formatDigits = digits => {
   const lineCount = Math.ceil(digits.length / MAX_LINE_LENGTH);
   return splitIntoChunks(digits, Math.ceil(digits.length / lineCount))
-    .map(lineDigits => lineDigits.join(' '))
+    .map(lineDigits => lineDigits.join(''))
     .join('\n');
 };
 
@@ -22,7 +22,7 @@ const SolutionCard = ({ digits }) => (
     <AppText color="on-piece-muted" maxScale={1.4}>
       The numbers were
     </AppText>
-    <AppText variant="word" color="piece-accent" className="text-center">
+    <AppText variant="word" color="piece-accent" className="pl-5 text-center tracking-[20px]">
       {formatDigits(digits)}
     </AppText>
   </Piece>

@@ -19,7 +19,7 @@ const getFeedbackProps = (word, wasShown, isChosen) => {
       ? { tone: 'correct', isChecked: true, label: `${word}, You found it` }
       : { tone: 'chosen', caption: 'On the list' };
   }
-  return { tone: 'plain', caption: isChosen ? 'Not on it' : undefined };
+  return isChosen ? { tone: 'muted', caption: 'Not on it' } : { tone: 'plain' };
 };
 
 const WordRecallBoard = ({ turn, phase, stepIndex, answer, onInput }) => {

@@ -32,7 +32,7 @@ const GameCard = ({ gameId, detail, isLocked }) => {
           </View>
         )}
       </View>
-      <View className="px-3 pb-3 pt-2">
+      <View className="pb-3 pl-3 pr-1 pt-2">
         <AppText weight="bold">{name}</AppText>
         <DetailText>{caption}</DetailText>
       </View>
