@@ -14,7 +14,7 @@ const evaluateModule = filePath => {
       : requirePackage(specifier);
   const { code } = transformFileSync(filePath, {
     configFile: false,
-    plugins: [require.resolve('@babel/plugin-transform-modules-commonjs')],
+    presets: [[require.resolve('@react-native/babel-preset'), { dev: false }]],
   });
   const moduleExports = {};
   vm.compileFunction(code, ['exports', 'require'], { filename: filePath })(

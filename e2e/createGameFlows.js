@@ -1,4 +1,4 @@
-const { getGameName } = require('./players');
+const { GAMES } = require('./players');
 
 /**
  * Returns a flow for each of `scenarios`, which starts the game and calls
@@ -14,7 +14,7 @@ const createGameFlows = (
     query: { scenario },
     run: async app => {
       await app.openTab('Games');
-      await app.pressButton(new RegExp(`^${getGameName(gameId)},`));
+      await app.pressButton(new RegExp(`^${GAMES[gameId].name},`));
       if (index === 0) {
         await app.checkState('instructions', /^Start$/);
       }

@@ -3,9 +3,7 @@
 // - `findPressTarget(page, pressIndex)`, the locator of a press that changes the board.
 const { requireSource } = require('../../dev/requireSource');
 
-const { GAME_IDS } = requireSource('src/constants/games');
-
-const getGameName = gameId => requireSource(`src/games/${gameId}`).default.name;
+const { GAMES } = requireSource('src/games/registry');
 
 // Longer than any feedback that ends by itself.
 const FEEDBACK_DURATION_MS = 5000;
@@ -24,7 +22,7 @@ const leaveTurn = async app => {
 const playGame = async app => {
   await app.findControl('button', 'Start').waitFor();
   const gameName = await app.page.getByRole('heading').textContent();
-  const gameId = GAME_IDS.find(id => getGameName(id) === gameName);
+  const gameId = Object.keys(GAMES).find(id => GAMES[id].name === gameName);
   const isPlaying = async () => {
     await app.page.evaluate(
       () => new Promise(resolve => window.nativeSetTimeout(resolve, 25)),
@@ -41,4 +39,4 @@ const playGame = async app => {
   }
 };
 
-module.exports = { getGameName, loadPlayer, playGame };
+module.exports = { GAMES, loadPlayer, playGame };
