@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { applyAccuracy } from './difficulty';
+import { applyAccuracy, applyLevelOffer, findLevelOffer } from './difficulty';
 
 const applyAccuracies = (level, accuracies) =>
   accuracies.reduce(applyAccuracy, { level, recentAccuracies: [] });
@@ -26,6 +26,18 @@ test.each([
   expect(applyAccuracies(5, accuracies).level).toBe(expectedLevel);
 });
 
+test.each([
+  [[0, 0, 1, 1], 1, 6],
+  [[1, 1, 0.4, 0.4], 0.4, 4],
+])(
+  'the level follows the last three of %j and %d',
+  (recentAccuracies, accuracy, expectedLevel) => {
+    const { level } = applyAccuracy({ level: 5, recentAccuracies }, accuracy);
+
+    expect(level).toBe(expectedLevel);
+  },
+);
+
 test('the level stays from 1 to 10', () => {
   fc.assert(
     fc.property(
@@ -49,4 +61,24 @@ test('the history holds the last five accuracies', () => {
       );
     }),
   );
+});
+
+test.each([
+  [9, 1, 'harder'],
+  [5, 0.99, null],
+  [5, 0.5, null],
+  [2, 0.49, 'easier'],
+  [10, 1, null],
+  [1, 0, null],
+])('level %i with accuracy %d offers %s', (level, accuracy, expectedOffer) => {
+  expect(findLevelOffer(level, accuracy)).toBe(expectedOffer);
+});
+
+test.each([
+  [5, 'harder', 7],
+  [5, 'easier', 3],
+  [9, 'harder', 10],
+  [2, 'easier', 1],
+])('level %i made %s is %i', (level, direction, expectedLevel) => {
+  expect(applyLevelOffer(level, direction).level).toBe(expectedLevel);
 });

@@ -6,8 +6,19 @@ const buildStatuses = getFields =>
     gameId,
     lastOfferedAt: null,
     isLocked: false,
+    isPlayable: true,
     ...getFields?.(gameId),
   }));
+
+test.each([
+  [5, 2],
+  [7, 3],
+  [10, 4],
+])('%i minutes are %i games', (lengthMin, expectedCount) => {
+  expect(selectSessionGames(buildStatuses(), lengthMin)).toHaveLength(
+    expectedCount,
+  );
+});
 
 test('breaks ties in the fixed order', () => {
   expect(selectSessionGames(buildStatuses(), 10)).toEqual([
@@ -18,13 +29,16 @@ test('breaks ties in the fixed order', () => {
   ]);
 });
 
-test('leaves out a locked game', () => {
-  const statuses = buildStatuses(gameId => ({
-    isLocked: gameId === 'objectRecall',
-  }));
+test.each([{ isLocked: true }, { isPlayable: false }])(
+  'leaves out a game with %j',
+  fields => {
+    const statuses = buildStatuses(
+      gameId => gameId === 'objectRecall' && fields,
+    );
 
-  expect(selectSessionGames(statuses, 10).at(-1)).toBe('wordRecall');
-});
+    expect(selectSessionGames(statuses, 10).at(-1)).toBe('wordRecall');
+  },
+);
 
 test('takes a game that was never offered, then the oldest', () => {
   const overrides = {

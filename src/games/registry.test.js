@@ -1,72 +1,36 @@
-import { createSampleScenario } from '../../dev/scenarios/areas';
-import { checkGeneratedTurns, LEVELS } from '../../test/gameProperties';
+import { createSeededRandom } from '../../dev/fakes/random';
+import { LEVELS } from '../../test/gameProperties';
+import { loadRules } from '../../test/loadRules';
+import { playRules } from '../../test/playRules';
+import { loadSolver } from '../../test/solvers';
+import { RECORDS_BY_GAME_ID } from '../../test/solvers/records';
 import { GAME_IDS } from '../constants/games';
-import { calculateAccuracy, sumScores } from '../domain/scoring';
-import { findPartnerIndex } from './memoryMatch/rules';
 import { GAMES } from './registry';
 
-/** Opens unseen cards from left to right, and takes a pair as soon as it is known. */
-const listCardInputs = ({ cards }) => {
-  const inputs = [];
-  let unseenIndex = 0;
-  while (unseenIndex < cards.length) {
-    const firstIndex = unseenIndex++;
-    const partnerIndex = findPartnerIndex(cards, firstIndex);
-    const secondIndex =
-      partnerIndex < firstIndex ? partnerIndex : unseenIndex++;
-    inputs.push(firstIndex, secondIndex);
-    if (findPartnerIndex(cards, secondIndex) < firstIndex) {
-      inputs.push(findPartnerIndex(cards, secondIndex), secondIndex);
-    }
-  }
-  return inputs;
-};
-
-const PERFECT_INPUTS = {
-  memoryMatch: listCardInputs,
-  wordRecall: turn => turn.words,
-  numberSequence: turn => turn.digits,
-  patternRecognition: turn => turn.filledIndexes,
-  colorSequence: turn => turn.sequence,
-  categorySort: turn => [turn.correctBinName],
-  facesAndNames: turn => [turn.record.name],
-  objectRecall: turn => [turn.record.location],
-};
-
-const { people, objectPlaces } = createSampleScenario().records;
-const RECORDS = { facesAndNames: people, objectRecall: objectPlaces };
-
-const scorePerfectTurn = (gameId, turn) => {
-  const { applyInput, emptyAnswer, scoreTurn } = GAMES[gameId];
-  const inputs = PERFECT_INPUTS[gameId](turn);
-  return scoreTurn(
-    turn,
-    inputs.reduce(
-      (answer, input) => applyInput(turn, answer, input),
-      emptyAnswer,
-    ),
-  );
-};
+const playEachLevel = gameId =>
+  LEVELS.map(level => {
+    const records = RECORDS_BY_GAME_ID[gameId];
+    const setup = { level, records, random: createSeededRandom(level) };
+    return playRules(loadRules(gameId), setup, loadSolver(gameId));
+  });
 
 test('defines every game id', () => {
   expect(Object.keys(GAMES).sort()).toEqual([...GAME_IDS].sort());
 });
 
-describe.each(GAME_IDS)('%s', gameId => {
-  test.each(LEVELS)(
-    'scores exactly 1 for perfect memory at level %i',
-    level => {
-      checkGeneratedTurns(
-        GAMES[gameId].createTurns,
-        { level, records: RECORDS[gameId] },
-        turns => {
-          const score = sumScores(
-            turns.map(turn => scorePerfectTurn(gameId, turn)),
-          );
+describe.each(Object.keys(GAMES))('%s without a mistake', gameId => {
+  test('earns every mark at every level', () => {
+    const marks = playEachLevel(gameId).flatMap(outcome => outcome.marks);
 
-          expect(calculateAccuracy(score)).toBe(1);
-        },
-      );
-    },
-  );
+    expect(new Set(marks)).toEqual(new Set([true]));
+  });
+
+  test('takes at most 180 seconds, and 100 or more unless it is personal', () => {
+    const durations = playEachLevel(gameId).map(outcome => outcome.durationSec);
+
+    expect(Math.max(...durations)).toBeLessThanOrEqual(180);
+    expect(Math.min(...durations)).toBeGreaterThanOrEqual(
+      GAMES[gameId].unlock ? 0 : 100,
+    );
+  });
 });

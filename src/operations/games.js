@@ -29,7 +29,12 @@ export const recordGameResult =
 
     const writeResult = async transaction => {
       const wasDatePlayed = await isPlayedDate(transaction, playedDate);
-      await insertGameResult(transaction, { ...result, accuracy, playedDate });
+      await insertGameResult(transaction, {
+        ...result,
+        accuracy,
+        playedDate,
+        skipped: false,
+      });
       const gameLevel = applyAccuracy(
         await findGameLevel(transaction, gameId),
         accuracy,

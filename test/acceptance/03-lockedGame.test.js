@@ -31,6 +31,6 @@ describe('Locked game', () => {
     await pressButton('Faces & Names, Not played yet');
     await pressButton('Start');
 
-    expect(screen.getByText('Who is this?')).toBeOnTheScreen();
+    expect(screen.getByText(/^This is (Rosa|Sam|Tom)/)).toBeOnTheScreen();
   });
 });

@@ -2,6 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { pressButton } from '../actions';
 import { playSessionGame } from '../players';
 import { renderApp } from '../renderApp';
+import { shortenGames } from '../shortenGames';
+
+shortenGames(['memoryMatch', 'colorSequence', 'categorySort']);
 
 describe('Session length', () => {
   test('a 7-minute session runs three games and starts a streak', async () => {

@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { pressButton } from '../actions';
-import { finishGame, getCards, playGame, startGame } from '../players';
+import { finishGame, playGame, startGame } from '../players';
 import { renderApp } from '../renderApp';
+import { shortenGames } from '../shortenGames';
+
+shortenGames(['memoryMatch']);
+
+const getCards = () => screen.getAllByLabelText(/^Card \d+,/);
 
 describe('Level up', () => {
   test('three perfect games of Memory Match lead silently to 4 pairs', async () => {

@@ -3,6 +3,9 @@ import { buildGameResult, getRelativeDate } from '../../dev/scenarios/records';
 import { openTab, resumeAppAt } from '../actions';
 import { playGame } from '../players';
 import { renderApp } from '../renderApp';
+import { shortenGames } from '../shortenGames';
+
+shortenGames(['wordRecall']);
 
 describe('Streak reset', () => {
   test('a game two days after a streak of 4 starts at 1, with no warning', async () => {

@@ -1,11 +1,11 @@
-import { recordGameResult } from '../../src/operations/games';
+import { changeGameLevel, recordGameResult } from '../../src/operations/games';
 import {
   endSession,
   skipGame,
   startSession,
 } from '../../src/operations/session';
-import { selectSession } from '../../src/store/sessionSlice';
-import { getTimestamp } from '../../src/utils/dates';
+import { advanceSession, selectSession } from '../../src/store/sessionSlice';
+import { buildGameOutcome } from '../buildGameOutcome';
 import { describeWriteFaults } from './describeWriteFaults';
 import { PERSON } from './scenario';
 
@@ -14,32 +14,40 @@ const completeGame =
   (gameId, recallOutcomes = []) =>
   (dispatch, getState) =>
     dispatch(
-      recordGameResult({
-        gameId,
-        sessionId: selectSession(getState()).id,
-        level: 1,
-        durationSec: 120,
-        playedAt: getTimestamp(),
-        score: { correctCount: 9, totalCount: 9 },
-        recallOutcomes,
-      }),
+      recordGameResult(
+        buildGameOutcome({
+          gameId,
+          sessionId: selectSession(getState()).id,
+          recallOutcomes,
+        }),
+      ),
     );
-
-const prepareSession = ({ store }) => store.dispatch(startSession(7));
 
 describeWriteFaults({
   'recording a game that raises the level': completeGame('memoryMatch'),
   'recording a game with recall outcomes': completeGame('facesAndNames', [
     { id: PERSON.id, wasMissed: false },
   ]),
+  'making a game harder': changeGameLevel('wordRecall', 'harder'),
   'starting a session': startSession(7),
 });
 
+const completeSessionGame = (dispatch, getState) => {
+  const { gameIds, gameIndex } = selectSession(getState());
+  return dispatch(completeGame(gameIds[gameIndex]));
+};
+
 describeWriteFaults(
   {
-    'recording a game of a session': completeGame('colorSequence'),
-    'skipping a game': skipGame(),
+    'recording the last game of a session': completeSessionGame,
+    'skipping the last game of a session': skipGame(),
     'ending a session': endSession(),
   },
-  { prepareContext: prepareSession },
+  {
+    prepareContext: async ({ store }) => {
+      await store.dispatch(startSession(5));
+      await store.dispatch(completeSessionGame);
+      store.dispatch(advanceSession());
+    },
+  },
 );

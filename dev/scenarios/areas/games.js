@@ -16,14 +16,30 @@ import { DECADE_DAY_COUNT, listPastDates, padRecords } from './generators';
 const LEVEL = 3;
 
 const PLAYED_DAY_OFFSETS = [
-  -29, -28, -26, -24, -23, -21, -20, -17, -16, -14, -12, -11, -9, -6, -5, -3,
-  -2, -1,
+  -52, -47, -41, -38, -33, -29, -28, -26, -24, -23, -21, -20, -17, -16, -14,
+  -12, -11, -9, -6, -5, -3, -2, -1,
 ];
+
+const SPANS_BY_GAME_ID = {
+  wordRecall: 4,
+  numberSequence: 5,
+  patternRecognition: 4,
+  colorSequence: 5,
+};
+
+// These games' spans were one shorter until 30 days ago.
+const IMPROVED_GAME_IDS = ['numberSequence', 'patternRecognition'];
+
+const getLongestSpan = (gameId, isRecent) => {
+  const span = SPANS_BY_GAME_ID[gameId] ?? null;
+  return !isRecent && IMPROVED_GAME_IDS.includes(gameId) ? span - 1 : span;
+};
 
 /** Returns the records of one complete session on each of `dates`. */
 export const buildGameHistory = (dates, lengthMin) => {
   const random = createSeededRandom(7);
   const gameCount = GAME_COUNT_BY_LENGTH_MIN[lengthMin];
+  const firstRecentDate = getRelativeDate(-29);
   const sessions = dates.map(date =>
     buildSession({
       lengthMin,
@@ -34,15 +50,18 @@ export const buildGameHistory = (dates, lengthMin) => {
     }),
   );
   const gameResults = dates.flatMap((playedDate, dateIndex) =>
-    createRange(gameCount).map(gameIndex =>
-      buildGameResult({
-        gameId: GAME_IDS[(dateIndex * gameCount + gameIndex) % GAME_IDS.length],
+    createRange(gameCount).map(gameIndex => {
+      const gameId =
+        GAME_IDS[(dateIndex * gameCount + gameIndex) % GAME_IDS.length];
+      return buildGameResult({
+        gameId,
         sessionId: sessions[dateIndex].id,
         level: LEVEL,
         accuracy: Math.round(62 + 34 * random()) / 100,
+        longestSpan: getLongestSpan(gameId, playedDate >= firstRecentDate),
         playedDate,
-      }),
-    ),
+      });
+    }),
   );
   const gameLevels = GAME_IDS.map(gameId =>
     buildGameLevel({

@@ -16,7 +16,10 @@ const DigitSlots = ({
   const { contentWidth } = useAppearance();
   const isDense = expectedDigits.length > MAX_WIDE_SLOT_COUNT;
   const gap = isDense ? 4 : 8;
-  const slotWidth = Math.min(MAX_SLOT_WIDTH, calculateCellSize(contentWidth, expectedDigits.length, gap));
+  const slotWidth = Math.min(
+    MAX_SLOT_WIDTH,
+    calculateCellSize(contentWidth, expectedDigits.length, gap),
+  );
 
   const getTone = index => {
     if (!isMarked) {
@@ -30,7 +33,8 @@ const DigitSlots = ({
       accessible
       role="img"
       aria-label={`Your answer: ${enteredDigits.join(', ') || 'empty'}`}
-      className="flex-row justify-center" style={{ gap }}
+      className="flex-row justify-center"
+      style={{ gap }}
     >
       {expectedDigits.map((_, index) => (
         <DigitSlot

@@ -22,7 +22,11 @@ const SolutionCard = ({ digits }) => (
     <AppText color="on-piece-muted" maxScale={1.4}>
       The numbers were
     </AppText>
-    <AppText variant="word" color="piece-accent" className="pl-5 text-center tracking-[20px]">
+    <AppText
+      variant="word"
+      color="piece-accent"
+      className="pl-5 text-center tracking-[20px]"
+    >
       {formatDigits(digits)}
     </AppText>
   </Piece>

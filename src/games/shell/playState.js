@@ -128,7 +128,8 @@ const ACTIVE_TRANSITIONS = {
 
 const PAUSED_TRANSITIONS = {
   resume: resumePlay,
-  showAgain: state => resumePlay(resetTurn(state)),
+  showAgain: state =>
+    canShowAgain(state) ? resumePlay(resetTurn(state)) : state,
 };
 
 /** `timeMs` is a monotonic time. An action that does not apply changes nothing. */

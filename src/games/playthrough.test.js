@@ -1,0 +1,34 @@
+import { buildObjectPlace, buildPerson } from '../../dev/scenarios/records';
+import { finishGame, startGame } from '../../test/players';
+import { renderApp } from '../../test/renderApp';
+import { GAMES } from './registry';
+
+const RECORDS = {
+  people: [
+    buildPerson({ name: 'Rosa Diaz', relationship: 'Daughter' }),
+    buildPerson({ name: 'Sam Lee', relationship: 'Neighbor' }),
+    buildPerson({ name: 'Tom Ward', relationship: 'Doctor' }),
+  ],
+  objectPlaces: [
+    buildObjectPlace({ item: 'Keys', location: 'Hall table' }),
+    buildObjectPlace({ item: 'Wallet', location: 'Coat pocket' }),
+    buildObjectPlace({ item: 'Stamps', location: 'Kitchen drawer' }),
+  ],
+};
+
+test.each(Object.keys(GAMES))(
+  '%s can be won with a screen reader alone',
+  async gameId => {
+    const { readTables } = await renderApp({
+      records: RECORDS,
+      device: { isScreenReaderEnabled: true },
+    });
+    await startGame(GAMES[gameId].name);
+
+    await finishGame(GAMES[gameId].name, RECORDS);
+
+    expect((await readTables()).gameResults).toMatchObject([
+      { gameId, level: 1, accuracy: 1 },
+    ]);
+  },
+);
