@@ -4,14 +4,14 @@ import AppText from './AppText';
 import Card from './Card';
 import Tile from './Tile';
 
-/** An empty or error state: a picture or icon, `message`, then the actions in `children`. */
+/** An empty or error state: an optional picture or icon, `message`, then the actions in `children`. */
 const NoticeCard = ({ picture, icon, accent, message, children }) => {
   const { isCompact } = useAppearance();
 
   return (
     <Card className={`gap-4 py-7 ${isCompact ? 'px-4' : 'px-6'}`}>
       <View className="items-center gap-4">
-        {!isCompact && (
+        {(picture || icon) && !isCompact && (
           <Tile
             picture={picture}
             icon={icon}

@@ -12,6 +12,7 @@ const GRID_TOOLS = [TOOLS.people, TOOLS.objects, TOOLS.health, TOOLS.notes];
 
 const Tools = ({ navigation }) => {
   const [query, setQuery] = useState('');
+  const [wasSearchFocused, setWasSearchFocused] = useState(false);
   const hasQuery = query.trim() !== '';
 
   // A forgotten search would otherwise hide every tool, Safety included.
@@ -20,10 +21,13 @@ const Tools = ({ navigation }) => {
     [navigation],
   );
 
+  useEffect(() => navigation.addListener('blur', () => setWasSearchFocused(false)), [navigation]);
+
   return (
     <Screen header={<ScreenHeader title="Memory Tools" />}>
-      <SearchField query={query} onChange={setQuery} />
-      {hasQuery && <SearchResults query={query} onClear={() => setQuery('')} />}
+      <SearchField query={query} onChange={setQuery} onFocus={() => setWasSearchFocused(true)} />
+{/* Mounting on focus loads the index while the keyboard opens. */}
+      {(hasQuery || wasSearchFocused) && <SearchResults query={query.trim()} onClear={() => setQuery('')} />}
       {!hasQuery && (
         <>
           <SafetyLink />

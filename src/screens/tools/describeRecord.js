@@ -32,7 +32,7 @@ const describeAppointment = (appointment, currentDateTime) => {
         label: 'Place',
         value: place,
         picture: Pushpin,
-        isInSearchResult: true,
+        searchResultText: place,
       },
     ],
     body: notes,
@@ -43,10 +43,11 @@ const DESCRIBERS = {
   people: ({ relationship, birthday, notes }) => ({
     summary: relationship,
     facts: [
-      {
+      birthday && {
         label: 'Birthday',
-        value: birthday && formatAnnualDate(birthday),
+        value: formatAnnualDate(birthday),
         picture: Cake,
+        searchResultText: `Birthday: ${formatAnnualDate(birthday)}`,
       },
     ],
     body: notes,
@@ -67,7 +68,7 @@ const DESCRIBERS = {
         label: 'Phone number',
         value: phone,
         picture: Telephone,
-        isInSearchResult: true,
+        searchResultText: phone,
       },
     ],
   }),
@@ -88,7 +89,7 @@ const DESCRIBERS = {
  * Returns what the record view and a search result show of `record`:
  * - `title`, and the `summary` that answers who, where or when.
  * - `status`, which marks a past appointment or a finished medication.
- * - `facts`, each `{ label, value, picture, isInSearchResult }`.
+ * - `facts`, each `{ label, value, picture }` with an optional `searchResultText`.
  * - `body`, the user's free text.
  * A text that does not apply is ''.
  */
@@ -100,6 +101,6 @@ export const describeRecord = (table, record, currentDateTime) => {
     status: '',
     body: '',
     ...texts,
-    facts: facts.filter(fact => fact.value),
+    facts: facts.filter(fact => fact?.value),
   };
 };

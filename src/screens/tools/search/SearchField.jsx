@@ -8,7 +8,7 @@ import { useAppearance } from '../../../context/AppearanceContext';
 
 const LABEL = 'Find anything you saved';
 
-const SearchField = ({ query, onChange }) => {
+const SearchField = ({ query, onChange, onFocus }) => {
   const { textScale } = useAppearance();
 
   return (
@@ -19,6 +19,7 @@ const SearchField = ({ query, onChange }) => {
           placeholder={textScale > 1 ? 'Search' : LABEL}
           value={query}
           onChangeText={onChange}
+onFocus={onFocus}
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="search"

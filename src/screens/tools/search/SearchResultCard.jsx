@@ -1,70 +1,49 @@
 import { useNavigation } from '@react-navigation/native';
-import Clipboard from 'fluentui-emoji/icons/flat/clipboard.svg';
-import Calendar from 'fluentui-emoji/icons/flat/spiral-calendar.svg';
-import { memo } from 'react';
-import Avatar from '../../../components/Avatar';
+import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
-import ListRow from '../../../components/ListRow';
-import NotePreview from '../../../components/NotePreview';
-import Tile from '../../../components/Tile';
+import DetailText from '../../../components/DetailText';
 import { ROUTES } from '../../../constants/routes';
-import { TOOLS } from '../../../constants/tools';
-import { useCurrentDate } from '../../../context/ClockContext';
-import { formatAppointmentTime } from '../../../domain/appointments';
+import { useCurrentDateTime } from '../../../context/ClockContext';
+import { createEmergencyCardExcerpt, createExcerpt } from '../../../domain/search/excerpts';
 import { joinLabelParts } from '../../../utils/text';
-import { formatTime } from '../../../utils/times';
+import RecordRow from '../components/RecordRow';
+import StatusBadge from '../components/StatusBadge';
+import { describeRecord } from '../describeRecord';
 
-const RECORD_TYPES = {
-  person: { ...TOOLS.people, route: ROUTES.PERSON_EDITOR },
-  object: { ...TOOLS.objects, route: ROUTES.OBJECT_EDITOR },
-  medication: { ...TOOLS.health, route: ROUTES.MEDICATION_EDITOR },
-  note: { ...TOOLS.notes, route: ROUTES.NOTE_EDITOR },
-  // Someone who looks up a contact wants its "Call" button, not its editor.
-  contact: TOOLS.safety,
-  appointment: {
-    picture: Calendar,
-    accent: 'blue',
-    route: ROUTES.APPOINTMENT_EDITOR,
-  },
-  routineItem: {
-    picture: Clipboard,
-    accent: 'primary',
-    route: ROUTES.ROUTINE_ITEM_EDITOR,
-    caption: 'In your daily routine',
-  },
-};
-
-const SearchResultCard = ({ record, excerpt }) => {
+/** A match with its answer, which opens the read-only view. */
+const SearchResultCard = ({ table, record, terms }) => {
   const navigation = useNavigation();
-  const currentDate = useCurrentDate();
-  const { id, type, title, startsAt, times, photoUri } = record;
-  const { picture, accent, route, caption } = RECORD_TYPES[type];
-  const detail = joinLabelParts(
-    caption,
-    startsAt && formatAppointmentTime(startsAt, currentDate),
-    record.detail,
-    ...times.map(formatTime),
-  );
+  const currentDateTime = useCurrentDateTime();
+  const { title, status, summary, facts, body } = describeRecord(table, record, currentDateTime);
+  const isEmergencyCard = table === 'emergencyCards';
+  const answer = isEmergencyCard ? createEmergencyCardExcerpt(record, terms) : summary;
+  const details = [...facts.map(fact => fact.searchResultText), createExcerpt(body, terms)].filter(Boolean);
+
+  const handlePress = () =>
+    isEmergencyCard
+      ? navigation.navigate(ROUTES.EMERGENCY_CARD)
+      : navigation.navigate(ROUTES.RECORD_VIEW, { table, id: record.id });
 
   return (
-    <Card>
-      <ListRow
+    <Card isMuted={status !== ''}>
+      <RecordRow
+        table={table}
+        record={record}
+        thumbnailSize={record.photoUri ? 80 : 56}
         title={title}
-        detail={detail}
-        label={joinLabelParts(title, detail, excerpt)}
-        leading={
-          type === 'person' ? (
-            <Avatar name={title} photoUri={photoUri} size={56} />
-          ) : (
-            <Tile picture={picture} accent={accent} size={56} />
-          )
-        }
-        onPress={() => navigation.navigate(route, { id })}
+        label={joinLabelParts(title, status, answer, ...details)}
+        onPress={handlePress}
       >
-        <NotePreview text={excerpt} />
-      </ListRow>
+        <StatusBadge status={status} />
+        {answer !== '' && (
+          <AppText weight="semibold" maxScale={1.7} color={status ? 'foreground-muted' : 'primary'}>
+            {answer}
+          </AppText>
+        )}
+        {details.length > 0 && <DetailText>{details.join('\n')}</DetailText>}
+      </RecordRow>
     </Card>
   );
 };
 
-export default memo(SearchResultCard);
+export default SearchResultCard;

@@ -1,0 +1,86 @@
+import { formatLocalDate } from '../../utils/dates';
+import { getMonthDay } from '../../utils/monthDays';
+import { compareText } from '../../utils/text';
+import { RECORD_TYPES } from '../records';
+import { createKeywordGetter } from './keywords';
+import { createSearchText } from './searchText';
+
+/** The searched tables, in the order of equally good matches. */
+export const SEARCH_TABLES = [
+  'appointments',
+  'objectPlaces',
+  'people',
+  'emergencyContacts',
+  'emergencyCards',
+  'medications',
+  'routineItems',
+  'notes',
+];
+
+/** Returns the labeled fields of the emergency card, allergies first. */
+export const listEmergencyCardLines = card =>
+  Object.entries({
+    Allergies: card.allergies || 'Not entered',
+    Conditions: card.conditions,
+    Doctor: card.doctor,
+    'Home address': card.address,
+    Name: card.name,
+    Born: card.birthDate && formatLocalDate(card.birthDate, 'MMMM d, yyyy'),
+  })
+    .filter(([, value]) => value)
+    .map(([label, value]) => `${label}: ${value}`);
+
+const getRecordTexts = (table, record) => {
+  const { nouns, nameField, getSearchTexts } = RECORD_TYPES[table];
+  return table === 'emergencyCards'
+    ? { name: nouns.singular, texts: listEmergencyCardLines(record) }
+    : { name: record[nameField], texts: getSearchTexts(record) };
+};
+
+/** Puts the next birthday first, and people without a birthday last. */
+const sortByNextBirthday = (people, currentDate) => {
+  const currentMonthDay = getMonthDay(currentDate);
+  const peopleWithBirthdays = people
+    .filter(person => person.birthday !== null)
+    .sort((first, second) => compareText(first.birthday, second.birthday));
+  return [
+    ...peopleWithBirthdays.filter(person => person.birthday >= currentMonthDay),
+    ...peopleWithBirthdays.filter(person => person.birthday < currentMonthDay),
+    ...people.filter(person => person.birthday === null),
+  ];
+};
+
+/**
+ * Folds each record's text once, so that a keystroke only compares. Returns the
+ * `entries`, and the `vocabulary` of their distinct words.
+ */
+export const createSearchIndex = (recordsByTable, currentDate) => {
+  const { appointments, people, emergencyCards } = recordsByTable;
+  const orderedRecords = {
+    ...recordsByTable,
+    appointments: [...appointments].sort((first, second) =>
+      compareText(first.startsAt, second.startsAt),
+    ),
+    people: sortByNextBirthday(people, currentDate),
+    // "allergies" leads to the emergency card even before one is saved.
+    emergencyCards: emergencyCards.length > 0 ? emergencyCards : [{}],
+  };
+  const getKeywords = createKeywordGetter(currentDate);
+  const vocabulary = new Set();
+
+  const createEntry = (table, record) => {
+    const { name, texts } = getRecordTexts(table, record);
+    const nameText = createSearchText(name);
+    const bodyText = createSearchText(texts.join(' '));
+    const keywordText = createSearchText(getKeywords(table, record));
+    const words = `${nameText}${bodyText}${keywordText}`.split(' ');
+    words.forEach(word => vocabulary.add(word));
+    const joinedText = words.join('');
+    return { table, record, nameText, bodyText, keywordText, joinedText };
+  };
+
+  const entries = SEARCH_TABLES.flatMap(table =>
+    orderedRecords[table].map(record => createEntry(table, record)),
+  );
+  return { entries, vocabulary: [...vocabulary] };
+};

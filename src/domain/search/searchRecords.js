@@ -1,0 +1,156 @@
+import { sumBy } from '../../utils/arrays';
+import { isPastAppointment } from '../appointments';
+import { isFinishedMedication } from '../schedule';
+import { parseQuery } from './parseQuery';
+import { FILLER_WORDS } from './queryWords';
+import { correctSpelling, findMatchType, isShortText } from './terms';
+
+const NAME_SCORES = { whole: 12, prefix: 10, infix: 6 };
+const BODY_SCORES = { whole: 8, prefix: 4, infix: 2 };
+const KEYWORD_SCORES = { whole: 8, prefix: 4 };
+// Lifts a whole word in the preferred table's text above one in another's name.
+const PREFERRED_TABLE_SCORE = 5;
+
+const mayMatch = (entry, term) =>
+  term.spellings.some(spelling => entry.joinedText.includes(spelling));
+
+const scoreName = (entry, term) =>
+  NAME_SCORES[findMatchType(term, entry.nameText)] ??
+  // The start of a joined spelling: "checkb" for "Check book".
+  (entry.joinedText.startsWith(term.text) ? NAME_SCORES.prefix : 0);
+
+const scoreUserText = (entry, term) =>
+  scoreName(entry, term) || (BODY_SCORES[findMatchType(term, entry.bodyText)] ?? 0);
+
+const scoreKeywords = (entry, term) => {
+  const matchType = findMatchType(term, entry.keywordText);
+  return matchType === 'prefix' && isShortText(term.text)
+    ? 0
+    : (KEYWORD_SCORES[matchType] ?? 0);
+};
+
+const scoreTerm = (entry, term) =>
+  mayMatch(entry, term)
+    ? Math.max(scoreUserText(entry, term), scoreKeywords(entry, term))
+    : 0;
+
+const scoreEveryTerm = (entry, terms) => {
+  let totalScore = 0;
+  for (const term of terms) {
+    const score = scoreTerm(entry, term);
+    if (score === 0) {
+      return 0;
+    }
+    totalScore += score;
+  }
+  return totalScore;
+};
+
+/** Counts only the user's own words: a type, a date or a number alone is no answer. */
+const scoreSomeTerms = (entry, terms) =>
+  sumBy(terms, term => {
+    const isWord = !isShortText(term.text) && !/\d/.test(term.text);
+    const score = isWord && mayMatch(entry, term) ? scoreUserText(entry, term) : 0;
+    return score >= BODY_SCORES.whole ? score : 0;
+  });
+
+const scoreNameStart = (entry, [term]) =>
+  entry.nameText.startsWith(` ${term.text}`) ? scoreName(entry, term) : 0;
+
+const findMatches = (entries, terms, scoreEntry) =>
+  entries
+    .map((entry, index) => ({ entry, index, score: scoreEntry(entry, terms) }))
+    .filter(({ score }) => score > 0);
+
+/** Returns the first of the attempts, from strict to lenient, that has a match. */
+const findBestAttempt = ({ entries, vocabulary }, { terms, isFillerOnly }) => {
+  const runAttempt = (status, attemptTerms, scoreEntry) => {
+    const matches = findMatches(entries, attemptTerms, scoreEntry);
+    return matches.length > 0 ? { status, terms: attemptTerms, matches } : null;
+  };
+  const incompleteAttempt = { status: 'incomplete', terms, matches: [] };
+
+  if (terms.length === 0) {
+    return incompleteAttempt;
+  }
+  if (isFillerOnly) {
+    return runAttempt('exact', terms, scoreNameStart) ?? incompleteAttempt;
+  }
+  const exactAttempt = runAttempt('exact', terms, scoreEveryTerm);
+  if (exactAttempt) {
+    return exactAttempt;
+  }
+  // A half-typed "where" is neither a misspelling nor a failed search.
+  if (terms.every(term => FILLER_WORDS.some(word => word.startsWith(term.text)))) {
+    return incompleteAttempt;
+  }
+  // A word that occurs in any record is never corrected: drug names differ by few letters.
+  const correctedTerms = terms.map(term =>
+    entries.some(entry => scoreTerm(entry, term) > 0)
+      ? term
+      : correctSpelling(term, vocabulary),
+  );
+  return (
+    runAttempt('similar', correctedTerms, scoreEveryTerm) ??
+    runAttempt('partial', terms, scoreSomeTerms) ??
+    runAttempt('similar', correctedTerms, scoreSomeTerms) ?? {
+      status: 'none',
+      terms,
+      matches: [],
+    }
+  );
+};
+
+const hasEnded = ({ table, record }, currentDateTime) =>
+  (table === 'appointments' && isPastAppointment(record, currentDateTime)) ||
+  (table === 'medications' && isFinishedMedication(record, currentDateTime));
+
+/**
+ * Upcoming appointments share their best score, so that the soonest is first.
+ * The later ones lose a point, so that a weekly visit does not bury a person.
+ */
+const scoreByDate = appointmentMatches => {
+  const bestScore = Math.max(...appointmentMatches.map(({ score }) => score));
+  return appointmentMatches.map((match, index) => ({
+    ...match,
+    score: index === 0 ? bestScore : bestScore - 1,
+  }));
+};
+
+const rankMatches = (matches, preferredTables, currentDateTime) => {
+  const endedMatches = [];
+  const appointmentMatches = [];
+  const otherMatches = [];
+  for (const match of matches) {
+    if (hasEnded(match.entry, currentDateTime)) {
+      endedMatches.push(match);
+    } else if (match.entry.table === 'appointments') {
+      appointmentMatches.push(match);
+    } else if (preferredTables.includes(match.entry.table)) {
+      otherMatches.push({ ...match, score: match.score + PREFERRED_TABLE_SCORE });
+    } else {
+      otherMatches.push(match);
+    }
+  }
+  return [...scoreByDate(appointmentMatches), ...otherMatches]
+    .sort((first, second) => second.score - first.score || first.index - second.index)
+    .concat(endedMatches.reverse())
+    .map(({ entry }) => entry);
+};
+
+/**
+ * Returns the `matches` of `query`, each with its `table` and `record`, best
+ * first, and the `terms` that found them. `status` is:
+ * - 'exact' if they match every term, or 'partial' if they match only some.
+ * - 'similar' if they match after a spelling correction.
+ * - 'incomplete' if the query has no word to search for yet, or else 'none'.
+ */
+export const searchRecords = (searchIndex, query, currentDateTime) => {
+  const parsedQuery = parseQuery(query, searchIndex.vocabulary);
+  const { status, terms, matches } = findBestAttempt(searchIndex, parsedQuery);
+  return {
+    status,
+    terms,
+    matches: rankMatches(matches, parsedQuery.preferredTables, currentDateTime),
+  };
+};
