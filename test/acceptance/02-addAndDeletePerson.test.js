@@ -18,7 +18,7 @@ describe('Add and delete a person', () => {
     ).toBeOnTheScreen();
   });
 
-  test('a confirmed deletion brings the empty line back', async () => {
+  test('a confirmed deletion shows the empty state again', async () => {
     await pressButton('Rosa, daughter');
     await pressButton('Delete this person');
     expect(

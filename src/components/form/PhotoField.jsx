@@ -10,6 +10,7 @@ import Button from '../Button';
 import Photo from '../Photo';
 import FieldFrame from './FieldFrame';
 import PhotoSourceButtons from './PhotoSourceButtons';
+import { useEditor } from './useEditor';
 import { useFormField } from './useFormField';
 
 const DENIAL_MESSAGES = {
@@ -23,6 +24,7 @@ const DENIAL_MESSAGES = {
  */
 const PhotoField = ({ hint }) => {
   const { accessibility } = useServices();
+  const { runBusyTask } = useEditor();
   const isSideBySide = useColumnCount(160, 2) === 2;
   const { value: photoUri, setValue: setPhotoUri } = useFormField('photoUri');
   const [isChanging, setIsChanging] = useState(false);
@@ -38,7 +40,7 @@ const PhotoField = ({ hint }) => {
     accessibility.announce(newPhotoUri ? 'Photo added' : 'Photo removed');
   };
 
-  const handlePick = async source => {
+  const pickPhoto = async source => {
     hideMessage();
     const { value: result } = await runImport(source);
     if (result?.status === 'picked') {
@@ -49,6 +51,8 @@ const PhotoField = ({ hint }) => {
       showErrorMessage("The camera isn't available on this device.");
     }
   };
+
+  const handlePick = source => runBusyTask(() => pickPhoto(source));
 
   return (
     <FieldFrame name="photoUri" label="Photo" hint={hint} isOptional>

@@ -3,14 +3,17 @@ import { listEmergencyCardLines } from './searchIndex';
 import { createSearchText } from './searchText';
 import { findMatchType } from './terms';
 
-// Up to 60 characters that end with a word, or exactly 60 in text without spaces.
-const CHUNK = /\S[^]{0,59}(?:\s+|$)|\S{60}/gu;
-const EXCERPT_CHUNK_COUNT = 3;
+// Up to 45 characters that end with a word, or exactly 45 in text without spaces.
+const CHUNK = /\S[^]{0,44}(?:\s+|$)|\S{45}/gu;
+const EXCERPT_CHUNK_COUNT = 4;
 const MATCH_SCORES = { whole: 3, prefix: 2, infix: 1 };
 
 const scoreText = (text, terms) => {
   const searchText = createSearchText(text);
-  return sumBy(terms, term => MATCH_SCORES[findMatchType(term, searchText)] ?? 0);
+  return sumBy(
+    terms,
+    term => MATCH_SCORES[findMatchType(term, searchText)] ?? 0,
+  );
 };
 
 /**
@@ -22,7 +25,10 @@ export const createExcerpt = (text, terms) => {
   if (chunks.length <= EXCERPT_CHUNK_COUNT) {
     return text;
   }
-  const scores = chunks.map(chunk => scoreText(chunk, terms));
+  // A match can span two chunks, so each is scored with the next.
+  const scores = chunks.map((chunk, index) =>
+    scoreText(chunk + (chunks[index + 1] ?? ''), terms),
+  );
   const startIndex = Math.max(scores.indexOf(Math.max(...scores)) - 1, 0);
   const endIndex = startIndex + EXCERPT_CHUNK_COUNT;
   const excerpt = chunks.slice(startIndex, endIndex).join('').trim();
