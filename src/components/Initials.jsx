@@ -23,7 +23,7 @@ const selectTextVariant = size => {
   return size < 160 ? 'display' : 'word';
 };
 
-/** A tinted square with the initials of `name`, or an icon if it has none. */
+/** Fills a frame of height `size` with the initials of `name`, or an icon if it has none. */
 const Initials = ({ name, size }) => {
   const { colors } = useAppearance();
   const initials = getInitials(name);
@@ -32,8 +32,8 @@ const Initials = ({ name, size }) => {
 
   return (
     <View
-      className="items-center justify-center"
-      style={{ width: size, height: size, backgroundColor }}
+      className="h-full w-full items-center justify-center"
+      style={{ backgroundColor }}
     >
       {initials === '' ? (
         <Icon icon={faUser} color={accent} size={size * 0.42} />

@@ -34,7 +34,10 @@ export const createTerm = ({ text, variants = [], isWholeOnly = false }) => {
       !isWholeOnly && !isShortText(text) && ['infix', partSource],
     ]
       .filter(Boolean)
-      .map(([matchType, source]) => ({ matchType, regExp: new RegExp(source) })),
+      .map(([matchType, source]) => ({
+        matchType,
+        regExp: new RegExp(source),
+      })),
   };
 };
 
@@ -99,14 +102,29 @@ export const correctSpelling = (term, vocabulary) => {
     Math.max(1, Math.floor((text.length - 1) / LETTERS_PER_EDIT)),
     MAX_EDIT_DISTANCE,
   );
-  const candidates = [...vocabulary, ...RELATED_WORDS.flatMap(([words]) => words)]
+  const singularText = text.replace(/s$/, '');
+  const candidates = [
+    ...vocabulary,
+    ...RELATED_WORDS.flatMap(([words]) => words),
+  ]
     .filter(word => Math.abs(word.length - text.length) <= maxEditCount)
-    .map(word => ({ word, editCount: countEdits(text, word) }))
-    .filter(({ word, editCount }) => editCount <= maxEditCount && !FILLER_WORDS.includes(word));
+    .map(word => ({
+      word,
+      editCount: Math.min(
+        countEdits(text, word),
+        countEdits(singularText, word),
+      ),
+    }))
+    .filter(
+      ({ word, editCount }) =>
+        editCount <= maxEditCount && !FILLER_WORDS.includes(word),
+    );
   if (candidates.length === 0) {
     return term;
   }
-  const minEditCount = Math.min(...candidates.map(({ editCount }) => editCount));
+  const minEditCount = Math.min(
+    ...candidates.map(({ editCount }) => editCount),
+  );
   return createTerm({
     text,
     variants: candidates

@@ -2,13 +2,15 @@ import ListRow from '../../../components/ListRow';
 import { useAppearance } from '../../../context/AppearanceContext';
 import RecordThumbnail from './RecordThumbnail';
 
+const ILLUSTRATION_SIZE = 60;
 const STACKED_PHOTO_SIZE = 152;
 // Below this content width at text scale 1, a long name needs the chevron's space.
 const MIN_CHEVRON_WIDTH = 330;
 
 /** A `ListRow` led by a record's thumbnail. A photo stays at any text size. */
-const RecordRow = ({ table, record, thumbnailSize = 96, ...rowProps }) => {
+const RecordRow = ({ table, record, photoSize = 96, ...rowProps }) => {
   const { contentWidth, textScale, isStacked } = useAppearance();
+  const photoWidth = isStacked ? STACKED_PHOTO_SIZE : photoSize;
   const hasChevron = contentWidth / textScale >= MIN_CHEVRON_WIDTH;
 
   return (
@@ -17,7 +19,7 @@ const RecordRow = ({ table, record, thumbnailSize = 96, ...rowProps }) => {
         <RecordThumbnail
           table={table}
           record={record}
-          size={isStacked ? STACKED_PHOTO_SIZE : thumbnailSize}
+          width={record.photoUri ? photoWidth : ILLUSTRATION_SIZE}
         />
       }
       isLeadingEssential={Boolean(record.photoUri)}

@@ -1,32 +1,61 @@
 import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
-import { faStarOfLife } from '@fortawesome/free-solid-svg-icons/faStarOfLife';
+import Ambulance from 'fluentui-emoji/icons/flat/ambulance.svg';
 import Calendar from 'fluentui-emoji/icons/flat/spiral-calendar.svg';
-import Avatar from '../../../components/Avatar';
+import { View } from 'react-native';
+import Icon from '../../../components/Icon';
+import Initials from '../../../components/Initials';
 import Photo from '../../../components/Photo';
-import Tile from '../../../components/Tile';
+import Picture from '../../../components/Picture';
 import { CATEGORIES } from '../../../constants/routineCategories';
 import { TOOLS } from '../../../constants/tools';
+import { useAppearance } from '../../../context/AppearanceContext';
+import { RECORD_TYPES } from '../../../domain/records';
 
-const TILES = {
+const ILLUSTRATIONS = {
+  // The hub's keys would read as a picture of the object.
   objectPlaces: { icon: faLocationDot, accent: 'teal' },
   medications: TOOLS.health,
   appointments: { picture: Calendar, accent: 'blue' },
   notes: TOOLS.notes,
-  emergencyCards: { icon: faStarOfLife, accent: 'danger' },
+  emergencyCards: { picture: Ambulance, accent: 'danger' },
 };
 
-/** A record's photo. Without one, a person has initials and any other a tile. */
-const RecordThumbnail = ({ table, record, size }) => {
-  if (table === 'people' || table === 'emergencyContacts') {
-    return <Avatar name={record.name} photoUri={record.photoUri} size={size} />;
-  }
-  const { picture, icon, accent } =
-    table === 'routineItems' ? CATEGORIES[record.category] : TILES[table];
+/** A record's photo. Without one, a person has initials and any other an illustration. */
+const RecordThumbnail = ({ table, record, width, height = width }) => {
+  const { colors } = useAppearance();
+  const name = record[RECORD_TYPES[table].nameField];
+  const illustration =
+    table === 'routineItems'
+      ? CATEGORIES[record.category]
+      : ILLUSTRATIONS[table];
 
-  return record.photoUri ? (
-    <Photo photoUri={record.photoUri} size={size} />
-  ) : (
-    <Tile picture={picture} icon={icon} accent={accent} size={size} />
+  const renderIllustration = ({ picture, icon, accent }) => (
+    <View
+      className="h-full w-full items-center justify-center"
+      style={{ backgroundColor: colors[`${accent}-tint`] }}
+    >
+      {picture ? (
+        <Picture source={picture} size={height * 0.74} />
+      ) : (
+        <Icon icon={icon} color={accent} size={height * 0.5} />
+      )}
+    </View>
+  );
+
+  return (
+    <Photo
+      photoUri={record.photoUri}
+      width={width}
+      height={height}
+      alt={`Photo of ${name}`}
+      fallback={
+        illustration ? (
+          renderIllustration(illustration)
+        ) : (
+          <Initials name={name} size={height} />
+        )
+      }
+    />
   );
 };
 

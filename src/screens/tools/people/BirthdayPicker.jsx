@@ -38,7 +38,7 @@ const BirthdayPicker = ({ birthday, onConfirm, onCancel }) => {
     : 'Which month?';
   const titleRef = useAccessibilityFocus(title);
   const monthColumnCount = useColumnCount(134, 2);
-  const dayColumnCount = Math.max(3, useColumnCount(70, 5));
+  const dayColumnCount = Math.max(3, useColumnCount(76, 5));
   const options = hasMonth
     ? listDayOptions(birthday, monthIndex)
     : listMonthOptions(birthday);

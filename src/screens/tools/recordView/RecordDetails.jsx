@@ -16,7 +16,7 @@ const TITLE_HEIGHT = 140;
 const FOOTER_HEIGHT = 140;
 
 const RecordDetails = ({ table, record, hasFooter }) => {
-  const { textScale, isStacked } = useAppearance();
+  const { contentWidth, textScale, isShortScreen, isStacked } = useAppearance();
   const currentDateTime = useCurrentDateTime();
   const { title, summary, status, facts, body } = describeRecord(
     table,
@@ -36,8 +36,14 @@ const RecordDetails = ({ table, record, hasFooter }) => {
           reservedHeight={reservedHeight}
         />
       ) : (
-        !isStacked && (
-          <RecordThumbnail table={table} record={record} size={112} />
+        !isStacked &&
+        !isShortScreen && (
+          <RecordThumbnail
+            table={table}
+            record={record}
+            width={contentWidth}
+            height={160}
+          />
         )
       )}
       <View className="gap-1">

@@ -4,7 +4,10 @@ import Card from '../../../components/Card';
 import DetailText from '../../../components/DetailText';
 import { ROUTES } from '../../../constants/routes';
 import { useCurrentDateTime } from '../../../context/ClockContext';
-import { createEmergencyCardExcerpt, createExcerpt } from '../../../domain/search/excerpts';
+import {
+  createEmergencyCardExcerpt,
+  createExcerpt,
+} from '../../../domain/search/excerpts';
 import { joinLabelParts } from '../../../utils/text';
 import RecordRow from '../components/RecordRow';
 import StatusBadge from '../components/StatusBadge';
@@ -14,10 +17,19 @@ import { describeRecord } from '../describeRecord';
 const SearchResultCard = ({ table, record, terms }) => {
   const navigation = useNavigation();
   const currentDateTime = useCurrentDateTime();
-  const { title, status, summary, facts, body } = describeRecord(table, record, currentDateTime);
+  const { title, status, summary, facts, body } = describeRecord(
+    table,
+    record,
+    currentDateTime,
+  );
   const isEmergencyCard = table === 'emergencyCards';
-  const answer = isEmergencyCard ? createEmergencyCardExcerpt(record, terms) : summary;
-  const details = [...facts.map(fact => fact.searchResultText), createExcerpt(body, terms)].filter(Boolean);
+  const answer = isEmergencyCard
+    ? createEmergencyCardExcerpt(record, terms)
+    : summary;
+  const details = [
+    ...facts.map(fact => fact.searchResultText),
+    createExcerpt(body, terms),
+  ].filter(Boolean);
 
   const handlePress = () =>
     isEmergencyCard
@@ -29,14 +41,18 @@ const SearchResultCard = ({ table, record, terms }) => {
       <RecordRow
         table={table}
         record={record}
-        thumbnailSize={record.photoUri ? 80 : 56}
+        photoSize={80}
         title={title}
         label={joinLabelParts(title, status, answer, ...details)}
         onPress={handlePress}
       >
         <StatusBadge status={status} />
         {answer !== '' && (
-          <AppText weight="semibold" maxScale={1.7} color={status ? 'foreground-muted' : 'primary'}>
+          <AppText
+            weight="semibold"
+            maxScale={1.7}
+            color={status ? 'foreground-muted' : 'primary'}
+          >
             {answer}
           </AppText>
         )}
