@@ -5,7 +5,7 @@ module.exports = [
     run: async app => {
       await app.openTab('Memory Tools');
       await app.pressButton(/^Objects,/);
-      await app.checkState('objects', 'Bedside table');
+      await app.checkState('objects', 'Hall drawer');
       await app.pressButton('Add');
       await app.checkState('new object', 'Wallet');
       await app.pressButton('Back');

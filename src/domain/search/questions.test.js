@@ -84,7 +84,8 @@ test.each([
 
 test.each([
   ['glases', ['Reading glasses']],
-  ['where are my kyes', ['Car key', 'Sam']],
+  ['where are my keays', ['Car key', 'Sam']],
+  ['Rsoa', ['Rosa Diaz', 'Rosa']],
   ['metforman pills', ['Metformin']],
   ['lysinapril', ['Lisinopril']],
   ['dentist apointment', ['Dentist']],

@@ -1,15 +1,13 @@
 import { sumBy } from '../../utils/arrays';
-import { isPastAppointment } from '../appointments';
-import { isFinishedMedication } from '../schedule';
+import { correctSpelling } from './correctSpelling';
 import { parseQuery } from './parseQuery';
 import { FILLER_WORDS } from './queryWords';
-import { correctSpelling, findMatchType, isShortText } from './terms';
+import { rankMatches } from './rankMatches';
+import { findMatchType, isShortText } from './terms';
 
 const NAME_SCORES = { whole: 12, prefix: 10, infix: 6 };
 const BODY_SCORES = { whole: 8, prefix: 4, infix: 2 };
 const KEYWORD_SCORES = { whole: 8, prefix: 4 };
-// Lifts a whole word in the preferred table's text above one in another's name.
-const PREFERRED_TABLE_SCORE = 5;
 
 const mayMatch = (entry, term) =>
   term.spellings.some(spelling => entry.joinedText.includes(spelling));
@@ -20,7 +18,8 @@ const scoreName = (entry, term) =>
   (entry.joinedText.startsWith(term.text) ? NAME_SCORES.prefix : 0);
 
 const scoreUserText = (entry, term) =>
-  scoreName(entry, term) || (BODY_SCORES[findMatchType(term, entry.bodyText)] ?? 0);
+  scoreName(entry, term) ||
+  (BODY_SCORES[findMatchType(term, entry.bodyText)] ?? 0);
 
 const scoreKeywords = (entry, term) => {
   const matchType = findMatchType(term, entry.keywordText);
@@ -50,7 +49,8 @@ const scoreEveryTerm = (entry, terms) => {
 const scoreSomeTerms = (entry, terms) =>
   sumBy(terms, term => {
     const isWord = !isShortText(term.text) && !/\d/.test(term.text);
-    const score = isWord && mayMatch(entry, term) ? scoreUserText(entry, term) : 0;
+    const score =
+      isWord && mayMatch(entry, term) ? scoreUserText(entry, term) : 0;
     return score >= BODY_SCORES.whole ? score : 0;
   });
 
@@ -81,7 +81,9 @@ const findBestAttempt = ({ entries, vocabulary }, { terms, isFillerOnly }) => {
     return exactAttempt;
   }
   // A half-typed "where" is neither a misspelling nor a failed search.
-  if (terms.every(term => FILLER_WORDS.some(word => word.startsWith(term.text)))) {
+  if (
+    terms.every(term => FILLER_WORDS.some(word => word.startsWith(term.text)))
+  ) {
     return incompleteAttempt;
   }
   // A word that occurs in any record is never corrected: drug names differ by few letters.
@@ -99,43 +101,6 @@ const findBestAttempt = ({ entries, vocabulary }, { terms, isFillerOnly }) => {
       matches: [],
     }
   );
-};
-
-const hasEnded = ({ table, record }, currentDateTime) =>
-  (table === 'appointments' && isPastAppointment(record, currentDateTime)) ||
-  (table === 'medications' && isFinishedMedication(record, currentDateTime));
-
-/**
- * Upcoming appointments share their best score, so that the soonest is first.
- * The later ones lose a point, so that a weekly visit does not bury a person.
- */
-const scoreByDate = appointmentMatches => {
-  const bestScore = Math.max(...appointmentMatches.map(({ score }) => score));
-  return appointmentMatches.map((match, index) => ({
-    ...match,
-    score: index === 0 ? bestScore : bestScore - 1,
-  }));
-};
-
-const rankMatches = (matches, preferredTables, currentDateTime) => {
-  const endedMatches = [];
-  const appointmentMatches = [];
-  const otherMatches = [];
-  for (const match of matches) {
-    if (hasEnded(match.entry, currentDateTime)) {
-      endedMatches.push(match);
-    } else if (match.entry.table === 'appointments') {
-      appointmentMatches.push(match);
-    } else if (preferredTables.includes(match.entry.table)) {
-      otherMatches.push({ ...match, score: match.score + PREFERRED_TABLE_SCORE });
-    } else {
-      otherMatches.push(match);
-    }
-  }
-  return [...scoreByDate(appointmentMatches), ...otherMatches]
-    .sort((first, second) => second.score - first.score || first.index - second.index)
-    .concat(endedMatches.reverse())
-    .map(({ entry }) => entry);
 };
 
 /**

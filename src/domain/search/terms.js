@@ -1,12 +1,7 @@
 // A term is one part of a query that a record must match. Its `text` also
 // matches part of a word, and its `variants` match only whole words.
-import { distance } from 'fastest-levenshtein';
 import { stemmer } from 'stemmer';
-import { FILLER_WORDS, RELATED_WORDS } from './queryWords';
-
-const MIN_WORD_LENGTH = 3;
-const LETTERS_PER_EDIT = 3;
-const MAX_EDIT_DISTANCE = 3;
+import { RELATED_WORDS } from './queryWords';
 
 const RELATED_STEMS = RELATED_WORDS.map(([queryWords, recordWords]) => ({
   stems: queryWords.map(stemmer),
@@ -61,7 +56,8 @@ const listInflections = (word, vocabulary) => {
   ];
 };
 
-const listVariants = (word, vocabulary) => {
+/** Returns the inflections and synonyms of `word`. */
+export const listVariants = (word, vocabulary) => {
   if (word.length === 1) {
     return [];
   }
@@ -75,60 +71,5 @@ const listVariants = (word, vocabulary) => {
   ]);
 };
 
-/** Returns a term that also matches the inflections and synonyms of `word`. */
 export const createWordTerm = (word, vocabulary) =>
   createTerm({ text: word, variants: listVariants(word, vocabulary) });
-
-const sortLetters = word => [...word].sort().join('');
-
-/** Counts two swapped letters as one edit. */
-const countEdits = (first, second) => {
-  const editCount = distance(first, second);
-  return editCount === 2 && sortLetters(first) === sortLetters(second)
-    ? 1
-    : editCount;
-};
-
-/**
- * Returns a term for the known words that are spelled most like `term`, or
- * `term` itself if there is none. A number is never corrected.
- */
-export const correctSpelling = (term, vocabulary) => {
-  const { text } = term;
-  if (text.length < MIN_WORD_LENGTH || /[\d ]/.test(text)) {
-    return term;
-  }
-  const maxEditCount = Math.min(
-    Math.max(1, Math.floor((text.length - 1) / LETTERS_PER_EDIT)),
-    MAX_EDIT_DISTANCE,
-  );
-  const singularText = text.replace(/s$/, '');
-  const candidates = [
-    ...vocabulary,
-    ...RELATED_WORDS.flatMap(([words]) => words),
-  ]
-    .filter(word => Math.abs(word.length - text.length) <= maxEditCount)
-    .map(word => ({
-      word,
-      editCount: Math.min(
-        countEdits(text, word),
-        countEdits(singularText, word),
-      ),
-    }))
-    .filter(
-      ({ word, editCount }) =>
-        editCount <= maxEditCount && !FILLER_WORDS.includes(word),
-    );
-  if (candidates.length === 0) {
-    return term;
-  }
-  const minEditCount = Math.min(
-    ...candidates.map(({ editCount }) => editCount),
-  );
-  return createTerm({
-    text,
-    variants: candidates
-      .filter(({ editCount }) => editCount === minEditCount)
-      .flatMap(({ word }) => listVariants(word, vocabulary)),
-  });
-};
