@@ -36,8 +36,8 @@ export const createExcerpt = (text, terms) => {
 };
 
 /** Returns the fields of the emergency card that match `terms`, or else its allergies. */
-export const createEmergencyCardExcerpt = (card, terms) => {
-  const lines = listEmergencyCardLines(card);
+export const createEmergencyCardExcerpt = (card, terms, currentDate) => {
+  const lines = listEmergencyCardLines(card, currentDate);
   const matchingLines = lines.filter(line => scoreText(line, terms) > 0);
   return (matchingLines.length > 0 ? matchingLines : lines.slice(0, 1))
     .map(line => createExcerpt(line, terms))

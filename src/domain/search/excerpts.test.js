@@ -49,11 +49,15 @@ test('keeps the words around a match at any offset', () => {
 test.each([
   ['allergies', 'Allergies: Not entered'],
   ['address', 'Home address: 12 Maple Lane'],
+  ['how old am I', 'Born: May 2, 1944 (age\u00A082)'],
   ['emergency', 'Allergies: Not entered'],
 ])('answers %j from the emergency card with %j', (query, expectedExcerpt) => {
-  const card = buildEmergencyCard({ address: '12 Maple Lane' });
+  const card = buildEmergencyCard({
+    address: '12 Maple Lane',
+    birthDate: '1944-05-02',
+  });
 
-  expect(createEmergencyCardExcerpt(card, parseTerms(query))).toBe(
-    expectedExcerpt,
-  );
+  expect(
+    createEmergencyCardExcerpt(card, parseTerms(query), '2027-01-08'),
+  ).toBe(expectedExcerpt);
 });

@@ -1,5 +1,6 @@
 // Keywords find a record although the user did not type them into it: the name
-// of its type, and its dates in words.
+// of its type, and its dates and times.
+import { createRange } from '../../utils/arrays';
 import {
   addLocalDays,
   getDatePart,
@@ -7,7 +8,6 @@ import {
   getWeekday,
   listDatesOfMonth,
 } from '../../utils/dates';
-import { createRange } from '../../utils/arrays';
 import { formatAnnualDate, getMonthDay } from '../../utils/monthDays';
 import { getDayPeriod } from '../../utils/times';
 import { listBirthdaysOn } from '../birthdays';
@@ -17,6 +17,11 @@ import { isScheduledOn, WEEKDAY_NAMES } from '../schedule';
 const listWeekDates = firstDate =>
   createRange(7).map(dayOffset => addLocalDays(firstDate, dayOffset));
 
+const listWeekendDates = currentDate => {
+  const sunday = addLocalDays(currentDate, (7 - getWeekday(currentDate)) % 7);
+  return [addLocalDays(sunday, -1), sunday];
+};
+
 /** Returns `{ name, dates, birthdays }` for "today", "next week" and the like. */
 const listPeriods = currentDate => {
   const sunday = addLocalDays(currentDate, -getWeekday(currentDate));
@@ -25,6 +30,7 @@ const listPeriods = currentDate => {
     yesterday: [addLocalDays(currentDate, -1)],
     today: [currentDate],
     tomorrow: [addLocalDays(currentDate, 1)],
+    weekend: listWeekendDates(currentDate),
     'last week': listWeekDates(addLocalDays(sunday, -7)),
     'this week': listWeekDates(sunday),
     'next week': listWeekDates(addLocalDays(sunday, 7)),
@@ -40,13 +46,21 @@ const listPeriods = currentDate => {
 
 const getWeekdayName = date => WEEKDAY_NAMES[getWeekday(date)];
 
+/** Returns "t0500" for 5:00 AM. The letter keeps the query "500" from matching it. */
+export const createTimeKeyword = localTime => `t${localTime.replace(':', '')}`;
+
+const listTimeKeywords = localTime => [
+  getDayPeriod(localTime),
+  createTimeKeyword(localTime),
+];
+
 const listAppointmentKeywords = ({ startsAt }, { periods }) => {
   const date = getDatePart(startsAt);
   return [
     date.slice(0, 4),
     getWeekdayName(date),
     formatAnnualDate(getMonthDay(date)),
-    getDayPeriod(getTimePart(startsAt)),
+    ...listTimeKeywords(getTimePart(startsAt)),
     ...periods.filter(({ dates }) => dates.has(date)).map(({ name }) => name),
   ];
 };
@@ -69,7 +83,7 @@ const listMedicationKeywords = (medication, { nextDates }) => {
   return [
     ...['today', 'tomorrow'].filter((_, index) => isListedOn(nextDates[index])),
     ...nextDates.filter(isListedOn).map(getWeekdayName),
-    ...medication.times.map(getDayPeriod),
+    ...medication.times.flatMap(listTimeKeywords),
   ];
 };
 

@@ -13,7 +13,7 @@ export const FILLER_WORDS = splitIntoWords(`
   remember forgot forget need want get got go goes going gone come comes coming
   see seeing take takes taking took use work turn say said like likes
   name named called time times day days date much many often next last now
-  please oh anything something
+  please oh list anything something
 `);
 
 const SYNONYM_GROUPS = [
@@ -22,7 +22,7 @@ const SYNONYM_GROUPS = [
   'doctor dr physician',
   'dentist dental',
   'pharmacy pharmacist drugstore chemist',
-  'haircut hairdresser barber salon',
+  'hair haircut hairdresser barber salon',
   'glasses eyeglasses spectacles specs readers',
   'tv television telly',
   'remote clicker',

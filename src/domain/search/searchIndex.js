@@ -1,6 +1,6 @@
-import { formatLocalDate } from '../../utils/dates';
 import { getMonthDay } from '../../utils/monthDays';
 import { compareText } from '../../utils/text';
+import { formatBirthDateWithAge } from '../birthDate';
 import { RECORD_TYPES } from '../records';
 import { createKeywordGetter } from './keywords';
 import { createSearchText } from './searchText';
@@ -18,22 +18,25 @@ export const SEARCH_TABLES = [
 ];
 
 /** Returns the labeled fields of the emergency card, allergies first. */
-export const listEmergencyCardLines = card =>
+export const listEmergencyCardLines = (card, currentDate) =>
   Object.entries({
     Allergies: card.allergies || 'Not entered',
     Conditions: card.conditions,
     Doctor: card.doctor,
     'Home address': card.address,
     Name: card.name,
-    Born: card.birthDate && formatLocalDate(card.birthDate, 'MMMM d, yyyy'),
+    Born: card.birthDate && formatBirthDateWithAge(card.birthDate, currentDate),
   })
     .filter(([, value]) => value)
     .map(([label, value]) => `${label}: ${value}`);
 
-const getRecordTexts = (table, record) => {
+const getRecordTexts = (table, record, currentDate) => {
   const { nouns, nameField, getSearchTexts } = RECORD_TYPES[table];
   return table === 'emergencyCards'
-    ? { name: nouns.singular, texts: listEmergencyCardLines(record) }
+    ? {
+        name: nouns.singular,
+        texts: listEmergencyCardLines(record, currentDate),
+      }
     : { name: record[nameField], texts: getSearchTexts(record) };
 };
 
@@ -69,7 +72,7 @@ export const createSearchIndex = (recordsByTable, currentDate) => {
   const vocabulary = new Set();
 
   const createEntry = (table, record) => {
-    const { name, texts } = getRecordTexts(table, record);
+    const { name, texts } = getRecordTexts(table, record, currentDate);
     const nameText = createSearchText(name);
     const bodyText = createSearchText(texts.join(' '));
     const keywordText = createSearchText(getKeywords(table, record));

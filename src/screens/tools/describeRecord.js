@@ -8,6 +8,7 @@ import {
   isPastAppointment,
 } from '../../domain/appointments';
 import { formatMedicationName } from '../../domain/medications';
+import { formatPhoneNumber } from '../../domain/phoneNumber';
 import { RECORD_TYPES } from '../../domain/records';
 import { formatSchedule, isFinishedMedication } from '../../domain/schedule';
 import { formatFullDate, getDatePart } from '../../utils/dates';
@@ -66,9 +67,9 @@ const DESCRIBERS = {
     facts: [
       {
         label: 'Phone number',
-        value: phone,
+        value: formatPhoneNumber(phone),
         picture: Telephone,
-        searchResultText: phone,
+        searchResultText: formatPhoneNumber(phone),
       },
     ],
   }),

@@ -11,27 +11,19 @@ import { usePagedQuery } from '../../../hooks/usePagedQuery';
 
 /**
  * A tool's list in its loading, error, empty and filled states.
- * `renderRecord(record, openEditor)` returns a card's content. If there is a
- * `renderActions(records)`, its buttons follow the list in place of a pinned "Add".
+ * `renderRecord(record, openEditor)` returns a card's content.
  * `listHeader` precedes the rows of a filled list.
  */
 const RecordList = ({
   tool,
   query,
-  queryParameters,
   editorRoute,
   emptyMessage,
   listHeader,
   renderRecord,
-  renderActions,
 }) => {
   const navigation = useNavigation();
-  const {
-    data: records,
-    error,
-    retry,
-    loadMore,
-  } = usePagedQuery(query, queryParameters);
+  const { data: records, error, retry, loadMore } = usePagedQuery(query);
   const header = <ScreenHeader title={tool.title} />;
   const addButton = (
     <Button
@@ -62,9 +54,8 @@ const RecordList = ({
   return (
     <ListScreen
       header={header}
-      footer={!renderActions && addButton}
+      footer={addButton}
       listHeader={listHeader}
-      listFooter={renderActions?.(records)}
       items={records}
       onEndReached={() => loadMore(records.length)}
       renderItem={record => (

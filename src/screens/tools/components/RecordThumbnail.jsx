@@ -1,5 +1,5 @@
 import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
-import Ambulance from 'fluentui-emoji/icons/flat/ambulance.svg';
+import { faStarOfLife } from '@fortawesome/free-solid-svg-icons/faStarOfLife';
 import Calendar from 'fluentui-emoji/icons/flat/spiral-calendar.svg';
 import { View } from 'react-native';
 import Icon from '../../../components/Icon';
@@ -17,7 +17,7 @@ const ILLUSTRATIONS = {
   medications: TOOLS.health,
   appointments: { picture: Calendar, accent: 'blue' },
   notes: TOOLS.notes,
-  emergencyCards: { picture: Ambulance, accent: 'danger' },
+  emergencyCards: { icon: faStarOfLife, accent: 'danger' },
 };
 
 /** A record's photo. Without one, a person has initials and any other an illustration. */

@@ -53,7 +53,14 @@ const RecordView = ({ navigation, route }) => {
   return (
     <Screen
       header={header}
-      footer={hasCallButton && <CallButton contact={record} />}
+      footer={
+        hasCallButton && (
+          // The margins cancel those that the button has for a card.
+          <View className="-mx-4 -mb-4">
+            <CallButton contact={record} />
+          </View>
+        )
+      }
     >
       {error && <QueryError onRetry={retry} />}
       {hasRecord && (

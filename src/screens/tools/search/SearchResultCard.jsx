@@ -8,6 +8,7 @@ import {
   createEmergencyCardExcerpt,
   createExcerpt,
 } from '../../../domain/search/excerpts';
+import { getDatePart } from '../../../utils/dates';
 import { joinLabelParts } from '../../../utils/text';
 import RecordRow from '../components/RecordRow';
 import StatusBadge from '../components/StatusBadge';
@@ -24,7 +25,7 @@ const SearchResultCard = ({ table, record, terms }) => {
   );
   const isEmergencyCard = table === 'emergencyCards';
   const answer = isEmergencyCard
-    ? createEmergencyCardExcerpt(record, terms)
+    ? createEmergencyCardExcerpt(record, terms, getDatePart(currentDateTime))
     : summary;
   const details = [
     ...facts.map(fact => fact.searchResultText),
