@@ -3,10 +3,8 @@ import { faPlay } from '@fortawesome/free-solid-svg-icons/faPlay';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
-import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
-import DetailText from '../../../components/DetailText';
 import Icon from '../../../components/Icon';
 import { ROUTES } from '../../../constants/routes';
 import { useCurrentDateTime } from '../../../context/ClockContext';
@@ -18,6 +16,7 @@ import { startSession } from '../../../operations/session';
 import { getTimePart } from '../../../utils/dates';
 import SessionGameTiles from './SessionGameTiles';
 import SessionLengthButton from './SessionLengthButton';
+import SessionTitle from './SessionTitle';
 
 /** `isFrameless` omits the card and the session's length. */
 const SessionCard = ({
@@ -36,6 +35,8 @@ const SessionCard = ({
   );
   const [chosenLengthMin, setChosenLengthMin] = useState(null);
   const lengthMin = chosenLengthMin ?? defaultLengthMin;
+  const lengthTitle = isFrameless ? null : `${lengthMin}-minute session`;
+  const title = isDone ? 'Done for today' : lengthTitle;
   const Frame = isFrameless ? View : Card;
 
   const handleStart = async () => {
@@ -46,14 +47,10 @@ const SessionCard = ({
     }
   };
 
-  const title = (isDone || !isFrameless) && (
-    <AppText weight="bold" maxScale={1.5} className="shrink">
-      {isDone ? 'Done for today' : `${lengthMin}-minute session`}
-    </AppText>
-  );
-
   return (
-    <Frame className={isFrameless ? '-mt-3 gap-3' : 'gap-2.5 p-3.5'}>
+    <Frame
+      className={isFrameless ? '-mt-3 gap-3' : 'gap-2 px-3.5 pb-3.5 pt-2.5'}
+    >
       <View className="flex-row items-center">
         {isDone && (
           <View className="pr-3">
@@ -62,16 +59,15 @@ const SessionCard = ({
         )}
         <View className="flex-1">
           {isDone || isSimplified ? (
-            title
+            <SessionTitle title={title} streak={streak} />
           ) : (
             <SessionLengthButton
+              title={title}
               lengthMin={lengthMin}
+              streak={streak}
               onChange={setChosenLengthMin}
-            >
-              {title}
-            </SessionLengthButton>
+            />
           )}
-          <DetailText maxScale={1.6}>{formatStreak(streak)}</DetailText>
         </View>
         {!isDone && !isFrameless && (
           <SessionGameTiles

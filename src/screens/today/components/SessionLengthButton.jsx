@@ -1,13 +1,13 @@
-import { faChevronDown } from '@fortawesome/free-solid-svg-icons/faChevronDown';
 import { useState } from 'react';
 import AppPressable from '../../../components/AppPressable';
 import Button from '../../../components/Button';
 import Dialog from '../../../components/Dialog';
-import Icon from '../../../components/Icon';
 import SessionLengthChoice from '../../../components/SessionLengthChoice';
+import { formatStreak } from '../../../domain/streak';
+import SessionTitle from './SessionTitle';
 
-/** Makes `children`, the session card's title, open the choice of a length. */
-const SessionLengthButton = ({ lengthMin, onChange, children }) => {
+/** A `SessionTitle` that opens the choice of a length. */
+const SessionLengthButton = ({ title, lengthMin, streak, onChange }) => {
   const [isChoosing, setIsChoosing] = useState(false);
 
   const handleClose = () => setIsChoosing(false);
@@ -22,11 +22,10 @@ const SessionLengthButton = ({ lengthMin, onChange, children }) => {
       <AppPressable
         label={`Session length, ${lengthMin} minutes`}
         onPress={() => setIsChoosing(true)}
-        // The target extends over the line below, and occupies only the title's.
-        className="z-10 -mb-[30px] flex-row items-center gap-1.5 pb-[30px]"
+        accessibilityValue={{ text: formatStreak(streak) }}
+        className="justify-center"
       >
-        {children}
-        <Icon icon={faChevronDown} size={16} />
+        <SessionTitle title={title} streak={streak} hasChevron />
       </AppPressable>
       {isChoosing && (
         <Dialog title="How long this time?" onClose={handleClose}>
