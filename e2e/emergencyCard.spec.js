@@ -2,7 +2,9 @@ const { expect, test } = require('@playwright/test');
 const { buildSample } = require('../dev/scenarios/areas/safety');
 const { buildMedication } = require('../dev/scenarios/records');
 const { createCardContent } = require('../src/domain/emergencyCard');
-const { createEmergencyCardHtml } = require('../src/domain/emergencyCardHtml');
+const {
+  createEmergencyCardHtml,
+} = require('../src/domain/pdf/emergencyCardHtml');
 const { createRange } = require('../src/utils/arrays');
 
 const CURRENT_DATE = '2027-01-08';

@@ -1,22 +1,8 @@
 import { formatLocalDate, isLocalDate } from '../utils/dates';
+import { MONTH_NAMES } from '../utils/monthDays';
 import { padTwoDigits } from '../utils/times';
 
 const MAX_AGE = 120;
-
-const MONTH_NAMES = [
-  'january',
-  'february',
-  'march',
-  'april',
-  'may',
-  'june',
-  'july',
-  'august',
-  'september',
-  'october',
-  'november',
-  'december',
-];
 
 // Elsewhere "5/2/1944" is February 5, or is written both ways.
 const MONTH_FIRST_REGION_CODE = 'US';
@@ -51,8 +37,9 @@ const splitTokens = input =>
 
 /** Returns 1 to 12 for a name or its abbreviation, and otherwise 0. */
 const parseMonthName = token =>
-  MONTH_NAMES.findIndex(name => token.length >= 3 && name.startsWith(token)) +
-  1;
+  MONTH_NAMES.findIndex(
+    name => token.length >= 3 && name.toLowerCase().startsWith(token),
+  ) + 1;
 
 /** Returns each `[year, month, day]` that the tokens can mean, month first. */
 const listReadings = ([first, second, third]) =>

@@ -1,6 +1,6 @@
 import { findEmergencyCard } from '../database/emergencyCards';
 import { saveRecordRow } from '../database/records';
-import { createEmergencyCardHtml } from '../domain/emergencyCardHtml';
+import { createEmergencyCardHtml } from '../domain/pdf/emergencyCardHtml';
 import { loadEmergencyCard } from '../queries/emergencyCard';
 import { getDatePart, getLocalDateTime } from '../utils/dates';
 import { commitWrite } from './commitWrite';

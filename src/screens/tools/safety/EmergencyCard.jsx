@@ -10,7 +10,6 @@ import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
 import { ROUTES } from '../../../constants/routes';
 import { useCurrentDateTime } from '../../../context/ClockContext';
-import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useColumnCount } from '../../../hooks/useColumnCount';
 import { useOperation } from '../../../hooks/useOperation';
 import { useQuery } from '../../../hooks/useQuery';
@@ -32,8 +31,6 @@ const EmergencyCard = ({ navigation }) => {
     shareEmergencyCard,
     "Couldn't create the file. Please try again.",
   );
-
-  useAnnouncement(isSharing ? 'Making your PDF' : null);
 
   const handleEdit = () =>
     navigation.navigate(ROUTES.EMERGENCY_CARD_EDITOR, { id: card.id });

@@ -3,7 +3,7 @@ import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import DetailText from '../../../components/DetailText';
 import Heading from '../../../components/Heading';
-import RowText from '../../../components/RowText';
+import EmergencyCardEntry from './EmergencyCardEntry';
 
 /** `content` comes from `createCardContent`. */
 const EmergencyCardFace = ({ content: { name, birthText, sections } }) => (
@@ -21,13 +21,8 @@ const EmergencyCardFace = ({ content: { name, birthText, sections } }) => (
       >
         <DetailText role="heading">{title}</DetailText>
         <View className="gap-2">
-          {entries.map(({ text, detail }, entryIndex) => (
-            <RowText
-              key={entryIndex}
-              title={text}
-              detail={detail}
-              className=""
-            />
+          {entries.map((entry, entryIndex) => (
+            <EmergencyCardEntry key={entryIndex} {...entry} />
           ))}
         </View>
       </View>

@@ -1,23 +1,13 @@
-import { displayName } from '../../app.json';
-import { EMERGENCY_CARD_STYLES } from '../constants/emergencyCardStyles';
-import { formatLocalDate } from '../utils/dates';
-import { escapeHtml } from '../utils/html';
+import { displayName } from '../../../app.json';
+import { EMERGENCY_CARD_STYLES } from './emergencyCardStyles';
+import { formatPrintedDate, renderDocument, renderUserText } from './markup';
 
 const TITLE = 'Emergency medical information';
 
-/** A line can break after the slash in a combined drug's name, but not within "5 mg". */
-const renderText = text =>
-  escapeHtml(text)
-    .replace(/\p{L}{4}\//gu, '$&<wbr>')
-    .replace(
-      /\d[\d.,]{0,8} \p{L}{1,6}(?!\p{L})/gu,
-      '<span class="amount">$&</span>',
-    );
-
 const renderEntry = ({ text, detail }) => `
   <p class="entry">
-    <b>${renderText(text)}</b>
-    ${detail ? `<span class="detail">${renderText(detail)}</span>` : ''}
+    <b>${renderUserText(text)}</b>
+    ${detail ? `<span class="detail">${renderUserText(detail)}</span>` : ''}
   </p>`;
 
 const renderSection = ({ key, title, entries }) => `
@@ -39,9 +29,9 @@ const renderCard = ({ name, birthText, sections }, currentDate) => `
   <div class="panel personal">
     <header>
       <p class="title">${TITLE}</p>
-      <h1>${escapeHtml(name)}</h1>
+      <h1>${renderUserText(name)}</h1>
       ${birthText ? `<p>${birthText}</p>` : ''}
-      <p class="date">Printed from ${displayName} on ${formatLocalDate(currentDate, 'MMMM d, yyyy')}</p>
+      <p class="date">Printed from ${displayName} on ${formatPrintedDate(currentDate)}</p>
     </header>
     ${sections
       .filter(({ key }) => key !== 'medications')
@@ -58,19 +48,14 @@ const renderCard = ({ name, birthText, sections }, currentDate) => `
  */
 export const createEmergencyCardHtml = (content, currentDate) => {
   const cardHtml = renderCard(content, currentDate);
-  return `<!DOCTYPE html>
-<html lang="en">
-  <head>
-    <meta charset="utf-8">
-    <title>${TITLE}</title>
-    <style>${EMERGENCY_CARD_STYLES}</style>
-  </head>
-  <body>
+  return renderDocument({
+    title: TITLE,
+    styles: EMERGENCY_CARD_STYLES,
+    body: `
     <main>${cardHtml}</main>
     <aside>
       <p class="instructions">For a wallet: cut along the dashed line, then fold.</p>
       <div class="wallet">${cardHtml}</div>
-    </aside>
-  </body>
-</html>`;
+    </aside>`,
+  });
 };

@@ -1,4 +1,4 @@
-import { LIGHT_COLORS as colors } from './theme';
+import { LIGHT_COLORS as colors } from '../../constants/theme';
 
 /**
  * The style sheet of the emergency card's PDF. Rows are blocks, because WebKit
@@ -6,23 +6,11 @@ import { LIGHT_COLORS as colors } from './theme';
  * which makes a wallet panel of 228 pt as wide as a credit card.
  */
 export const EMERGENCY_CARD_STYLES = `
-@page { margin: 36pt; }
-* { margin: 0; box-sizing: border-box; }
-body {
-  max-width: 540pt;
-  margin: 0 auto;
-  color: #000000;
-  font: 15pt/1.25 Helvetica, Roboto, Arial, sans-serif;
-  overflow-wrap: break-word;
-}
-
 h1 { font-size: 2em; }
 h2, .title { color: ${colors.danger}; font-size: 1em; font-weight: bold; }
-h2 { break-after: avoid; }
 section { margin-top: 0.6em; }
 .entry { break-inside: avoid; }
 .entry b { white-space: pre-line; }
-.amount { white-space: nowrap; }
 
 main header { padding: 10pt 14pt; border: 4pt solid ${colors.danger}; border-radius: 12pt; }
 main .title { font-size: 18pt; }
