@@ -6,9 +6,8 @@ import { useAppearance } from '../../context/AppearanceContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { selectExclusiveOperation } from '../../store/exclusiveOperationSlice';
 
-// Backup and restore cover the tab bar and show their own progress.
+// The other exclusive operations cover the tab bar and show their own progress.
 const MESSAGES_BY_OPERATION_NAME = {
-  deleteAllData: 'Please wait while your data is deleted.',
   sharePdf: 'Please wait while your PDF is made.',
 };
 

@@ -1,0 +1,61 @@
+import { screen } from '@testing-library/react-native';
+import { buildNote } from '../../../dev/scenarios/records';
+import { enterText, openTool, pressButton } from '../../../test/actions';
+import { renderApp } from '../../../test/renderApp';
+
+const relaunchWithNoteDraft = async () => {
+  const context = await renderApp({ records: { notes: [buildNote()] } });
+  await openTool('Notes');
+  await pressButton(/^Trash day/);
+  enterText('Note', 'Tuesday nig');
+  await context.relaunchApp();
+  return context;
+};
+
+test('the next launch reopens a half-typed note', async () => {
+  const { readTables } = await relaunchWithNoteDraft();
+
+  expect(screen.getByText(/It isn't saved yet/)).toBeOnTheScreen();
+  await pressButton('Save');
+
+  expect((await readTables()).notes).toMatchObject([{ body: 'Tuesday nig' }]);
+  expect(screen.getByText('Saved')).toBeOnTheScreen();
+});
+
+test('leaving a reopened draft asks, then clears it', async () => {
+  const { device } = await relaunchWithNoteDraft();
+
+  await pressButton('Back');
+  await pressButton('Leave');
+
+  expect(screen.getByRole('heading', { name: 'Notes' })).toBeOnTheScreen();
+  expect(device.draftText).toBeUndefined();
+});
+
+test("a new person's photo survives two launches", async () => {
+  const { readTables, relaunchApp, services } = await renderApp();
+  await openTool('People');
+  await pressButton('Add');
+  enterText('Name', 'Rosa');
+  await pressButton('Take photo');
+
+  await relaunchApp();
+  await relaunchApp();
+  await pressButton('Save');
+
+  const [{ photoUri }] = (await readTables()).people;
+  expect(await services.fileSystem.listPhotoNames()).toEqual([photoUri]);
+});
+
+test('leaving an unchanged form deletes a photo that was removed', async () => {
+  const { services } = await renderApp();
+  await openTool('People');
+  await pressButton('Add');
+  await pressButton('Take photo');
+  await pressButton('Change photo');
+  await pressButton('Remove photo');
+
+  await pressButton('Back');
+
+  expect(await services.fileSystem.listPhotoNames()).toEqual([]);
+});
