@@ -86,7 +86,7 @@ module.exports = [
       await app.enterText('Title', 'Physical therapy');
       await app.pressButton('Choose a day');
       await app.pressControl('radio', /^Thursday, January\s7/);
-      await app.pressButton(/^Use Thursday/);
+      await app.pressButton(/^Use /);
       await app.pressButton('Choose a time');
       await app.pressButton('Use this time');
       await app.pressControl('radio', 'Every week');

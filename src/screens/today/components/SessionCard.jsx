@@ -10,7 +10,6 @@ import { ROUTES } from '../../../constants/routes';
 import { useCurrentDateTime } from '../../../context/ClockContext';
 import { isLateNight } from '../../../domain/dayClock';
 import { selectSessionGames } from '../../../domain/sessionSelection';
-import { formatStreak } from '../../../domain/streak';
 import { useOperation } from '../../../hooks/useOperation';
 import { startSession } from '../../../operations/session';
 import { getTimePart } from '../../../utils/dates';
