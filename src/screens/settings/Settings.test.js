@@ -152,9 +152,7 @@ describe('"Delete all data"', () => {
 
     await pressButton('Delete everything');
 
-    expect(
-      screen.getByRole('heading', { name: 'Welcome to Memory Porch' }),
-    ).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Start' })).toBeOnTheScreen();
   });
 
   test('says so if a step fails', async () => {
