@@ -40,9 +40,10 @@ module.exports = [
       await app.pressButton(/^People,/);
       await app.checkState('people', 'Anna Lee');
       await app.pressButton('Photo album');
-      await app.checkState('album', 'Anna Lee');
       await app.pressButton(/^Anna Lee/);
       await app.checkState('square photo', 'Drives me on Thursdays.');
+      await app.pressButton('Back');
+      await app.checkState('album', 'Anna Lee');
     },
   },
   {

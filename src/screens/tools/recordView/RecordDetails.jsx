@@ -53,6 +53,7 @@ const RecordDetails = ({ table, record, hasFooter }) => {
           <AppText
             variant={isStacked ? 'body' : 'heading'}
             weight="semibold"
+            maxScale={1.7}
             color={status ? 'foreground-muted' : 'primary'}
           >
             {summary}

@@ -22,8 +22,13 @@ const MatchList = ({ searchIndex, query, onClear }) => {
   const currentDateTime = useCurrentDateTime();
   const [expansion, setExpansion] = useState(null);
   const visibleCount = expansion?.query === query ? expansion.count : PAGE_SIZE;
-  const { status, matches, terms } = searchRecords(searchIndex, query, currentDateTime);
-  const message = STATUS_MESSAGES[status] ?? formatCount(matches.length, 'match', 'matches');
+  const { status, matches, terms } = searchRecords(
+    searchIndex,
+    query,
+    currentDateTime,
+  );
+  const message =
+    STATUS_MESSAGES[status] ?? formatCount(matches.length, 'match', 'matches');
 
   useAnnouncement(message);
 
@@ -39,18 +44,25 @@ const MatchList = ({ searchIndex, query, onClear }) => {
       {status === 'exact' ? (
         <DetailText>{message}</DetailText>
       ) : (
-        <AppText weight="bold" color="amber">
+        <AppText weight="bold" color="amber" maxScale={1.5}>
           {message}
         </AppText>
       )}
       {matches.slice(0, visibleCount).map(({ table, record }) => (
-        <SearchResultCard key={`${table}:${record.id}`} table={table} record={record} terms={terms} />
+        <SearchResultCard
+          key={`${table}:${record.id}`}
+          table={table}
+          record={record}
+          terms={terms}
+        />
       ))}
       {matches.length > visibleCount && (
         <Button
           label="Show more"
           variant="secondary"
-          onPress={() => setExpansion({ query, count: visibleCount + PAGE_SIZE })}
+          onPress={() =>
+            setExpansion({ query, count: visibleCount + PAGE_SIZE })
+          }
         />
       )}
     </>
