@@ -17,7 +17,7 @@ module.exports = [
       await app.checkState('early', 'Was this already taken?');
       await app.pressButton('Not yet');
       await app.pressButton(/^I took this now/);
-      await app.checkState('as needed', 'Check off Acetaminophen');
+      await app.checkState('as needed', 'Check off a dose now?');
       await app.pressButton('Yes, I took it');
       // From 9:41 AM to 10:05 PM, and then to 2:10 AM.
       await advanceMinutes(app, 12 * 60 + 24);

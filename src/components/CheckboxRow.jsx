@@ -6,6 +6,7 @@ import { useAnimatedNumber } from '../hooks/useAnimatedNumber';
 import { useSpareWidth } from '../hooks/useSpareWidth';
 import { joinLabelParts } from '../utils/text';
 import AppPressable from './AppPressable';
+import FittedTitle from './FittedTitle';
 import Icon from './Icon';
 import RowText from './RowText';
 
@@ -63,7 +64,7 @@ const CheckboxRow = ({
         </Animated.View>
       </View>
       <RowText
-        title={title}
+        title={<FittedTitle text={title} />}
         detail={detail}
         className={isBoxAbove ? '' : 'flex-1'}
       >

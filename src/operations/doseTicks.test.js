@@ -1,4 +1,5 @@
 import { buildDoseTick, buildMedication } from '../../dev/scenarios/records';
+import { restoreBackupFile, saveBackupFile } from '../../test/backupData';
 import { createDoseStore, setClock } from '../../test/doseStore';
 import { removeDoseTick } from './doseTicks';
 import { saveMedication } from './medications';
@@ -120,4 +121,14 @@ test('a dose stays ticked after its medication is deleted and added again', asyn
     '[ ] 22:00 Aspirin',
     '[ ] 22:00 Metformin',
   ]);
+});
+
+test('a dose stays ticked after an earlier backup is restored', async () => {
+  const context = await createStoreWithTicks();
+  const { bytes } = await saveBackupFile(context);
+  await context.tickDose(METFORMIN, '08:00');
+
+  await restoreBackupFile(context, bytes);
+
+  expect(await context.describeRows()).toContain('[x] 08:00 Metformin');
 });

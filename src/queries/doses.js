@@ -1,4 +1,4 @@
-import { listCurrentTicks } from '../database/doseTicks';
+import { listCurrentTicks, listNewestTicks } from '../database/doseTicks';
 import { listMedications } from '../database/medications';
 import { addLocalDays } from '../utils/dates';
 
@@ -15,4 +15,9 @@ export const loadDoseRecords = async (
     startDate: addLocalDays(currentDate, -pastDayCount - MARGIN_DAY_COUNT),
     endDate: addLocalDays(currentDate, MARGIN_DAY_COUNT),
   }),
+});
+
+export const loadMedicationList = async transaction => ({
+  medications: await listMedications(transaction),
+  hasTicks: (await listNewestTicks(transaction, { limit: 1 })).length > 0,
 });

@@ -68,8 +68,11 @@ export const getLateTickConfirmation = (row, clock, ticks) => ({
 
 export const getAsNeededConfirmation = (row, clock) => ({
   ...TICK_LABELS,
-  title: `Check off ${formatMedicationTitle(row)}?`,
-  message: formatAsNeededSummary(row, clock),
+  title: 'Check off a dose now?',
+  message: joinParagraphs(
+    formatMedicationTitle(row),
+    formatAsNeededSummary(row, clock),
+  ),
 });
 
 export const getUntickConfirmation = (tick, clock) => ({

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import AppPressable from '../../../components/AppPressable';
 import AppText from '../../../components/AppText';
+import FittedTitle from '../../../components/FittedTitle';
 import RowText from '../../../components/RowText';
 import { useAppearance } from '../../../context/AppearanceContext';
 import {
@@ -8,14 +9,19 @@ import {
   formatTickTime,
 } from '../../../domain/doses/tickText';
 import { useColumnCount } from '../../../hooks/useColumnCount';
+import { useSpareWidth } from '../../../hooks/useSpareWidth';
 import { joinLabelParts } from '../../../utils/text';
 
 // Fits "10:00 AM" at text scale 1.
 const TIME_WIDTH = 92;
+// The row's padding and border, and the gap after the time.
+const NON_TEXT_WIDTH = 48;
 
 const HistoryRow = ({ tick, clock, onPress }) => {
   const { textScale } = useAppearance();
-  const isSideBySide = useColumnCount(170, 2) === 2;
+  const spareWidth = useSpareWidth(tick.name) - NON_TEXT_WIDTH;
+  const isSideBySide =
+    useColumnCount(170, 2) === 2 && spareWidth >= TIME_WIDTH * textScale;
   const timeText = formatTickTime(tick);
   const detail = formatHistoryDetail(tick, clock);
 
@@ -32,7 +38,7 @@ const HistoryRow = ({ tick, clock, onPress }) => {
         </AppText>
       </View>
       <RowText
-        title={tick.name}
+        title={<FittedTitle text={tick.name} />}
         detail={detail}
         className={isSideBySide ? 'flex-1' : ''}
       />

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import Button from '../../../components/Button';
+import FittedTitle from '../../../components/FittedTitle';
 import NotePreview from '../../../components/NotePreview';
 import Photo from '../../../components/Photo';
 import RowText from '../../../components/RowText';
@@ -20,7 +21,7 @@ const AsNeededRow = ({ row, clock, onPress }) => {
     <View className="gap-2.5 px-4 pb-4 pt-3">
       <View className={`gap-3 ${isStacked ? '' : 'flex-row items-center'}`}>
         <RowText
-          title={title}
+          title={<FittedTitle text={title} />}
           detail={formatAsNeededSummary(row, clock)}
           className={isStacked ? '' : 'flex-1'}
         >

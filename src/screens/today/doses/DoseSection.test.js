@@ -137,10 +137,8 @@ test('"I took this now" states the last time and the count before it ticks', asy
 
   await pressButton('I took this now: Aspirin');
   expect(
-    screen.getAllByText('Last at 8:05 AM. Once in 24 hours.', {
-      includeHiddenElements: true,
-    }),
-  ).toHaveLength(2);
+    screen.getByText('Aspirin Last at 8:05 AM. Once in 24 hours.'),
+  ).toBeOnTheScreen();
 
   await pressButton('Yes, I took it');
   expect(

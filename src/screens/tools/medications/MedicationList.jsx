@@ -13,13 +13,24 @@ import SectionHeader from '../../../components/SectionHeader';
 import { ROUTES } from '../../../constants/routes';
 import { TOOLS } from '../../../constants/tools';
 import { useCurrentDateTime } from '../../../context/ClockContext';
-import { listMedications } from '../../../database/medications';
 import { isFinishedMedication } from '../../../domain/schedule';
 import { useQuery } from '../../../hooks/useQuery';
+import { loadMedicationList } from '../../../queries/doses';
 import MedicationCard from './MedicationCard';
 
 const NO_ALARM_MESSAGE = 'This app does not ring for medications.';
 const FINISHED_HEADING = { type: 'heading', id: 'finished' };
+
+const HISTORY_LINK = (
+  <Card>
+    <LinkRow
+      title="History"
+      detail="What was checked off"
+      icon={faClockRotateLeft}
+      route={ROUTES.DOSE_HISTORY}
+    />
+  </Card>
+);
 
 const getItemType = item => item.type;
 
@@ -48,7 +59,7 @@ const renderItem = ({ type, medication, isFinished }) =>
 const MedicationList = ({ header, listHeader }) => {
   const navigation = useNavigation();
   const currentDateTime = useCurrentDateTime();
-  const { data: medications, error, retry } = useQuery(listMedications);
+  const { data, error, retry } = useQuery(loadMedicationList);
   const addButton = (
     <Button
       label="Add"
@@ -58,12 +69,12 @@ const MedicationList = ({ header, listHeader }) => {
     />
   );
 
-  if (!medications?.length) {
+  if (!data?.medications.length) {
     return (
       <Screen header={header}>
         {listHeader}
         {error && <QueryError onRetry={retry} />}
-        {medications && (
+        {data && (
           <EmptyState
             picture={TOOLS.health.picture}
             accent={TOOLS.health.accent}
@@ -72,6 +83,7 @@ const MedicationList = ({ header, listHeader }) => {
             {addButton}
           </EmptyState>
         )}
+        {data?.hasTicks && HISTORY_LINK}
       </Screen>
     );
   }
@@ -85,17 +97,8 @@ const MedicationList = ({ header, listHeader }) => {
           <DetailText>{NO_ALARM_MESSAGE}</DetailText>
         </>
       }
-      listFooter={
-        <Card>
-          <LinkRow
-            title="History"
-            detail="What was checked off"
-            icon={faClockRotateLeft}
-            route={ROUTES.DOSE_HISTORY}
-          />
-        </Card>
-      }
-      items={createItems(medications, currentDateTime)}
+      listFooter={HISTORY_LINK}
+      items={createItems(data.medications, currentDateTime)}
       getItemType={getItemType}
       renderItem={renderItem}
     />

@@ -25,8 +25,8 @@ export const findOverlapWarnings = async (
         ),
     )
     .map(other => ({
-      title: `You already have ${formatMedicationTitle(other)}`,
-      message: `${formatSchedule(other, currentDate)}. If you save this one too, both will be listed.`,
+      title: 'You already have this one',
+      message: `${formatMedicationTitle(other)}\n${formatSchedule(other, currentDate)}\n\nIf you save, both will be listed.`,
       confirmLabel: 'Save anyway',
     }));
 };
