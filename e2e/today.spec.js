@@ -35,6 +35,22 @@ for (const textScale of [1, 1.3]) {
     await expectOnFirstScreen(app.findControl('button', 'Start daily session'));
     await expectOnFirstScreen(getOpenDose(page));
   });
+
+  test(`the first screen has the dose after a finished group at scale ${textScale}`, async ({
+    page,
+  }) => {
+    const app = await openOnPhone(page, STANDARD_PHONE, {
+      scenario: 'sample',
+      textScale,
+    });
+
+    await app.pressElement(getOpenDose(page));
+    await app.openTab('Games');
+    await app.openTab('Today');
+
+    await expectOnFirstScreen(app.findControl('button', /all checked off/));
+    await expectOnFirstScreen(getOpenDose(page));
+  });
 }
 
 test('the scenery returns on the visit after the last tick, not on the tick', async ({

@@ -18,14 +18,14 @@ export const hasRoomForScenery = ({
   safeAreaHeight,
   textScale,
 }) => {
-  const isOpen = row => !row.tick;
-  const groupIndex = doseGroups.findIndex(group => group.rows.some(isOpen));
+  const groupIndex = doseGroups.findIndex(
+    ({ status }) => status !== 'finished',
+  );
   if (groupIndex === -1) {
     return true;
   }
-  // Each earlier group is collapsed to one row.
-  const rowCount =
-    groupIndex + doseGroups[groupIndex].rows.findIndex(isOpen) + 1;
+  // Each earlier group is collapsed to one row, and open rows come first.
+  const rowCount = groupIndex + 1;
   return (
     estimateHeight(FRAME, textScale) +
       rowCount * estimateHeight(DOSE_ROW, textScale) <=

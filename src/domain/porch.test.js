@@ -10,19 +10,15 @@ test.each([
 });
 
 test.each([
-  [1, [['ticked', 'open', 'open'], ['open']], true],
-  [1, [['ticked', 'ticked', 'open']], false],
-  [1, [['ticked', 'ticked'], ['open']], true],
-  [1, [['ticked'], ['ticked'], ['open']], false],
-  [1.3, [['open', 'open']], true],
-  [1.3, [['ticked', 'open']], false],
-  [1.3, [['ticked'], ['ticked'], ['ticked']], true],
+  [1, ['finished', 'now', 'upcoming'], true],
+  [1, ['finished', 'finished', 'now'], false],
+  [1.3, ['past', 'now'], true],
+  [1.3, ['finished', 'upcoming'], false],
+  [1.3, ['finished', 'finished', 'finished'], true],
 ])(
-  'on an 844 pt phone at scale %d, the doses %j leave room for scenery: %s',
-  (textScale, groupStates, expected) => {
-    const doseGroups = groupStates.map(states => ({
-      rows: states.map(state => ({ tick: state === 'ticked' ? {} : null })),
-    }));
+  'on an 844 pt phone at scale %d, the dose groups %j leave room for scenery: %s',
+  (textScale, statuses, expected) => {
+    const doseGroups = statuses.map(status => ({ status }));
 
     expect(
       hasRoomForScenery({

@@ -15,8 +15,8 @@ import { formatTime, getDayPeriod } from '../../../utils/times';
 import SafetyButton from './SafetyButton';
 
 const WEEKDAY_FONT_SIZE = 40;
-// The width of "Wednesday", the longest word, divided by its font size.
-const WEEKDAY_WIDTH_RATIO = 5.6;
+// The mean letter width of "Wednesday" divided by its font size.
+const LETTER_WIDTH_RATIO = 0.62;
 const SAFETY_BUTTON_WIDTH = 134;
 
 /**
@@ -31,11 +31,15 @@ const DayClock = ({ isCondensed = false, hasSafetyButton }) => {
   const time = getTimePart(currentDateTime);
   const weekday = formatLocalDate(date, 'EEEE');
   const hasGreeting = !isCondensed || isLateNight(time);
+  const title = hasGreeting ? weekday : `${weekday} ${getDayPeriod(time)}`;
+  const longestWordLength = Math.max(
+    ...title.split(' ').map(word => word.length),
+  );
   const isButtonBeside = hasSafetyButton && !isCompact;
   const weekdayFontSize = Math.min(
     WEEKDAY_FONT_SIZE,
     (contentWidth - (isButtonBeside ? SAFETY_BUTTON_WIDTH : 0)) /
-      WEEKDAY_WIDTH_RATIO,
+      (longestWordLength * LETTER_WIDTH_RATIO),
   );
 
   return (
@@ -51,7 +55,7 @@ const DayClock = ({ isCondensed = false, hasSafetyButton }) => {
             variant="display"
             maxScale={weekdayFontSize / TEXT_VARIANTS.display.fontSize}
           >
-            {hasGreeting ? weekday : `${weekday} ${getDayPeriod(time)}`}
+            {title}
           </Heading>
         </View>
         {isButtonBeside && <SafetyButton />}

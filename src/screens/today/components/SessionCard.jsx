@@ -77,6 +77,7 @@ const SessionCard = ({
       <Button
         label="Start daily session"
         icon={faPlay}
+        maxScale={1.45}
         variant={isDone || isLateNight(currentTime) ? 'tinted' : 'primary'}
         onPress={handleStart}
       />

@@ -3,11 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import Button from '../../../components/Button';
 import SectionHeader from '../../../components/SectionHeader';
 import { ROUTES } from '../../../constants/routes';
+import { useAppearance } from '../../../context/AppearanceContext';
 import { useConfirmDialog } from '../../../hooks/useConfirmDialog';
 import RoutineList from './RoutineList';
 
 const RoutineSection = ({ routine }) => {
   const navigation = useNavigation();
+  const { textScale } = useAppearance();
   // The dialog is outside the list, which remounts at midnight.
   const [dialog, openDialog] = useConfirmDialog();
 
@@ -18,7 +20,8 @@ const RoutineSection = ({ routine }) => {
         action={
           <Button
             label="Add item"
-            icon={faPlus}
+            // With larger text, the icon would push the button below the heading.
+            icon={textScale > 1 ? undefined : faPlus}
             variant="tinted"
             isSmall
             onPress={() => navigation.navigate(ROUTES.ROUTINE_ITEM_EDITOR)}
