@@ -2,6 +2,8 @@ import {
   buildAppointment,
   buildEmergencyCard,
   buildEmergencyContact,
+  buildGameResult,
+  getRelativeDate,
   buildObjectPlace,
   buildPerson,
 } from '../../dev/scenarios/records';
@@ -149,4 +151,26 @@ describe('the setup steps', () => {
 
     expect(await listDoneSteps(records)).toEqual([]);
   });
+});
+
+test('reads as many bytes after 900 days of use as after 100', async () => {
+  const measureResults = async dayCount => {
+    const dates = createRange(dayCount).map(age => getRelativeDate(-age));
+    const { runQuery } = await createTestStore({
+      records: {
+        gameResults: dates.map(playedDate => buildGameResult({ playedDate })),
+        appointments: buildAppointments(dates.map(date => `${date}T10:00`)),
+      },
+    });
+    return runQuery(async transaction => {
+      const execute = jest.fn(transaction.execute);
+      await loadToday({ execute }, { currentDate: dates[0] });
+      const results = await Promise.all(
+        execute.mock.results.map(({ value }) => value),
+      );
+      return results.map(rows => JSON.stringify(rows).length);
+    });
+  };
+
+  expect(await measureResults(900)).toEqual(await measureResults(100));
 });
