@@ -80,6 +80,17 @@ test('adding a suggestion moves no other suggestion', async ({ page }) => {
   expect(await lastSuggestion.boundingBox()).toEqual(bounds);
 });
 
+for (const name of [/^Physical therapy, Today/, /birthday, Tomorrow/]) {
+  test(`the card ${name} opens a read-only view`, async ({ page }) => {
+    const app = await openOnPhone(page, STANDARD_PHONE, { scenario: 'sample' });
+
+    await app.pressButton(name);
+
+    await expect(app.findControl('button', /^Edit(?! routine)/)).toBeVisible();
+    await expect(page.getByRole('textbox')).toHaveCount(0);
+  });
+}
+
 test('a new day scrolls Today to the top', async ({ page }) => {
   const app = await openOnPhone(page, STANDARD_PHONE, { scenario: 'sample' });
   await app.findControl('button', 'Edit routine').scrollIntoViewIfNeeded();

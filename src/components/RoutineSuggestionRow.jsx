@@ -36,8 +36,8 @@ const RoutineSuggestionRow = ({ suggestion, onAdded }) => {
     <AppPressable
       label={`Add ${suggestion.label}`}
       onPress={handlePress}
-      minHeight={80}
-      className="flex-row flex-wrap content-center items-center gap-x-3.5 gap-y-2 px-4 py-3.5"
+      minHeight={76}
+      className="flex-row flex-wrap content-center items-center gap-x-3.5 gap-y-2 px-4 py-3"
     >
       {isStacked ? (
         <Tile icon={faPlus} size={44} isRound />

@@ -19,13 +19,13 @@ const loadWithResults = async gameResults => {
 test.each([
   ['no games', [], 0, 0],
   [
-    'two games on each of two days',
+    'two games on each of 40 days',
     [
-      [-1, 0],
-      [-1, 0],
+      [-39, 0],
+      [-39, 0],
     ],
-    2,
-    2,
+    40,
+    40,
   ],
   ['30 days that end today', [[-29, 0]], 30, 30],
   ['31 days that end today', [[-30, 0]], 31, 31],
