@@ -91,7 +91,7 @@ test('shows the grouped number alone if the call is unconfirmed', async () => {
 });
 
 test('lists the Call buttons in a changed order, before the emergency card', async () => {
-  await openSafety({
+  const { relaunchApp } = await openSafety({
     emergencyContacts: ['Rosa', 'Sam'].map(name =>
       buildEmergencyContact({ name }),
     ),
@@ -99,7 +99,9 @@ test('lists the Call buttons in a changed order, before the emergency card', asy
 
   await pressButton('Change order');
   await pressButton('Move down, Rosa');
-  await pressButton('Back');
+  // A mounted FlashList moves its cells without reordering them in the tree.
+  await relaunchApp();
+  await openTab('Safety');
 
   expect(listControlNames('button', /^(Call|Emergency card)/)).toEqual([
     'Call Sam',
