@@ -1,5 +1,5 @@
 import { buildDoseTick, buildMedication } from '../../dev/scenarios/records';
-import { createDoseStore } from '../../test/doseStore';
+import { createDoseStore, setClock } from '../../test/doseStore';
 import {
   listCurrentTicks,
   listLatestSlotTicks,
@@ -39,6 +39,21 @@ test('Today loads a tick if either its dose or its instant is recent', async () 
       tickedAt: '2026-12-01T20:00:00.000Z',
     }),
     buildDoseTick(ASPIRIN),
+  ];
+  const { loadRecords } = await createDoseStore({ doseTicks });
+
+  expect((await loadRecords()).ticks).toEqual(doseTicks);
+});
+
+test('Today loads every tick of the last 24 hours far east of UTC', async () => {
+  setTimeZone('Pacific/Kiritimati');
+  setClock('2027-01-08T01:00');
+  const doseTicks = [
+    buildDoseTick(ASPIRIN, {
+      date: '2027-01-06',
+      tickedAt: '2027-01-06T12:00:00.000Z',
+    }),
+    buildDoseTick(ASPIRIN, { date: '2027-01-07' }),
   ];
   const { loadRecords } = await createDoseStore({ doseTicks });
 

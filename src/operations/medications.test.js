@@ -88,11 +88,11 @@ describe('editing the times', () => {
   test("only the changed row's latest tick moves, and only its slot changes", async () => {
     const aspirin = buildAspirin('08:00', '18:00');
     const metformin = buildMedication();
-    const latestTick = buildDoseTick(aspirin, { date: '2027-01-07' });
+    const latestTick = buildDoseTick(aspirin, { date: '2027-01-01' });
     const otherTicks = [
-      buildDoseTick(aspirin, { date: '2027-01-06' }),
-      buildDoseTick(aspirin, { date: '2027-01-07', doseTime: '18:00' }),
-      buildDoseTick(metformin, { date: '2027-01-07' }),
+      buildDoseTick(aspirin, { date: '2026-12-31' }),
+      buildDoseTick(aspirin, { date: '2027-01-01', doseTime: '18:00' }),
+      buildDoseTick(metformin, { date: '2027-01-01' }),
       buildDoseTick(metformin),
     ];
     const { changeTimes, readTables } = await createDoseStore({

@@ -25,14 +25,12 @@ export const createTickRow = (tick, medications) => ({
   tick,
 });
 
-const isSameTime = (tick, row) =>
-  tick.doseTime === row.doseTime && tick.date === row.date;
-
+// Within one list, the time determines the date.
 const isSameSlot = (tick, row) =>
-  tick.medicationId === row.medicationId && isSameTime(tick, row);
+  tick.medicationId === row.medicationId && tick.doseTime === row.doseTime;
 
 const isSameDose = (tick, row) =>
-  isSameTime(tick, row) &&
+  tick.doseTime === row.doseTime &&
   normalizeName(tick.name) === normalizeName(row.name) &&
   normalizeName(tick.dose) === normalizeName(row.dose);
 
