@@ -1,3 +1,4 @@
+import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
 import PhotoPrint from '../recall/PhotoPrint';
 import StudyCard from '../recall/StudyCard';
@@ -5,6 +6,7 @@ import TextCue from '../recall/TextCue';
 import { usePhoto } from '../recall/usePhoto';
 import { hasInitialsCue } from './rules';
 
+const MIN_PHOTO_HEIGHT = 160;
 const MIN_AVATAR_SIZE = 64;
 const AVATAR_MARGIN = 12;
 
@@ -23,12 +25,23 @@ const PersonCue = ({ record, isRepeat, phase }) => {
         photo={photo}
         renderPlaceholder={height => renderAvatar(name, height)}
         title={name}
-        subtitle={relationship}
-      />
+      >
+        {relationship !== '' && (
+          <AppText
+            variant="heading"
+            weight="regular"
+            color="on-piece-muted"
+            maxScale={1.3}
+            className="text-center"
+          >
+            {relationship}
+          </AppText>
+        )}
+      </StudyCard>
     );
   }
   if (photo) {
-    return <PhotoPrint photo={photo} />;
+    return <PhotoPrint photo={photo} minHeight={MIN_PHOTO_HEIGHT} />;
   }
   const hasInitials = hasInitialsCue({ record, isRepeat });
   return (

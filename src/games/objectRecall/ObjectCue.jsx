@@ -1,11 +1,13 @@
 import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
 import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
+import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import PhotoPrint from '../recall/PhotoPrint';
 import StudyCard from '../recall/StudyCard';
 import TextCue from '../recall/TextCue';
 import { usePhoto } from '../recall/usePhoto';
 
+const MIN_PHOTO_HEIGHT = 96;
 const MIN_ICON_SIZE = 32;
 
 // An icon, unlike a picture, cannot be mistaken for the object itself.
@@ -27,13 +29,22 @@ const ObjectCue = ({ record, phase }) => {
           renderIcon(faLocationDot, 'piece-accent', height)
         }
         title={record.item}
-        subtitle={record.location}
-      />
+      >
+        <AppText
+          variant="title"
+          weight="semibold"
+          color="piece-accent"
+          maxScale={1.15}
+          className="text-center"
+        >
+          {record.location}
+        </AppText>
+      </StudyCard>
     );
   }
   // The photo shows the location, so a question must not have it.
   return photo && phase === 'feedback' ? (
-    <PhotoPrint photo={photo} />
+    <PhotoPrint photo={photo} minHeight={MIN_PHOTO_HEIGHT} />
   ) : (
     <TextCue
       text={record.item}

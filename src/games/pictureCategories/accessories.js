@@ -5,7 +5,7 @@ import Handbag from 'fluentui-emoji/icons/flat/handbag.svg';
 import HighHeel from 'fluentui-emoji/icons/flat/high-heeled-shoe.svg';
 import Boot from 'fluentui-emoji/icons/flat/hiking-boot.svg';
 import Suitcase from 'fluentui-emoji/icons/flat/luggage.svg';
-import Loafer from 'fluentui-emoji/icons/flat/mans-shoe.svg';
+import DressShoe from 'fluentui-emoji/icons/flat/mans-shoe.svg';
 import Ring from 'fluentui-emoji/icons/flat/ring.svg';
 import Sneaker from 'fluentui-emoji/icons/flat/running-shoe.svg';
 import TopHat from 'fluentui-emoji/icons/flat/top-hat.svg';
@@ -16,9 +16,9 @@ export default {
   Boot,
   Cap,
   Crown,
+  'Dress shoe': DressShoe,
   Handbag,
   'High heel': HighHeel,
-  Loafer,
   Ring,
   Sneaker,
   Suitcase,

@@ -2,12 +2,11 @@ import BoardArea from '../common/BoardArea';
 import Piece from '../common/Piece';
 import FittedPhoto from './FittedPhoto';
 
-const MIN_HEIGHT = 160;
 const BORDER_WIDTH = 8;
 
 /** A photo in a light border, without a caption. `photo` comes from `usePhoto`. */
-const PhotoPrint = ({ photo }) => (
-  <BoardArea minHeight={MIN_HEIGHT}>
+const PhotoPrint = ({ photo, minHeight }) => (
+  <BoardArea minHeight={minHeight}>
     {({ width, height }) => (
       <Piece style={{ padding: BORDER_WIDTH }}>
         <FittedPhoto

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import FadeIn from '../../components/FadeIn';
 import { MIN_TARGET_SIZE } from '../../constants/theme';
+import { useAppearance } from '../../context/AppearanceContext';
 import { joinLabelParts } from '../../utils/text';
 import ChoicePiece from '../common/ChoicePiece';
 
@@ -13,12 +14,17 @@ const RecallBoard = ({
   answer,
   onInput,
 }) => {
+  const { isShortScreen, isStacked } = useAppearance();
   const isRevealed = phase === 'feedback';
 
   const renderChoice = (choice, index) => {
     const isMarked = isRevealed && choice === correctChoice;
     // After a miss only the right answer remains, so a wrong one is not learned.
     const isHidden = isRevealed && !isMarked && answer !== correctChoice;
+    // On a board that scrolls, their gaps could keep that answer out of view.
+    if (isHidden && (isShortScreen || isStacked)) {
+      return null;
+    }
     return (
       <View
         key={index}

@@ -13,7 +13,7 @@ const styles = StyleSheet.create({
 });
 
 /** Teaches a record. Without a `photo` it shows `renderPlaceholder(height)`. */
-const StudyCard = ({ photo, renderPlaceholder, title, subtitle }) => (
+const StudyCard = ({ photo, renderPlaceholder, title, children }) => (
   <Piece className="my-1 grow justify-center" style={styles.card}>
     <BoardArea
       minHeight={photo ? MIN_PHOTO_HEIGHT : 0}
@@ -39,17 +39,7 @@ const StudyCard = ({ photo, renderPlaceholder, title, subtitle }) => (
     >
       {title}
     </AppText>
-    {subtitle !== '' && (
-      <AppText
-        variant="heading"
-        weight="regular"
-        color="on-piece-muted"
-        maxScale={1.3}
-        className="text-center"
-      >
-        {subtitle}
-      </AppText>
-    )}
+    {children}
   </Piece>
 );
 

@@ -40,13 +40,13 @@ export const PROPERTY_SETS = [
       Head: 'Cap, Crown, Sun hat, Top hat',
       Neck: 'Medal, Necktie',
       Hands: 'Gloves, Ring',
-      Feet: 'Boot, High heel, Ice skate, Loafer, Sneaker, Socks',
+      Feet: 'Boot, High heel, Ice skate, Dress shoe, Sneaker, Socks',
     },
     alternateSet: {
       question: 'Does it come in pairs?',
       bins: {
         'In pairs':
-          'Boot, Gloves, High heel, Ice skate, Loafer, Sneaker, Socks',
+          'Boot, Gloves, High heel, Ice skate, Dress shoe, Sneaker, Socks',
         'Just one': 'Cap, Crown, Medal, Necktie, Sun hat, Top hat',
       },
     },

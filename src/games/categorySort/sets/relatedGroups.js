@@ -17,7 +17,7 @@ export const RELATED_GROUP_SETS = [
   {
     bins: {
       Headwear: 'Cap, Crown, Sun hat, Top hat',
-      Footwear: 'Boot, High heel, Loafer, Sneaker',
+      Footwear: 'Boot, High heel, Dress shoe, Sneaker',
       Bags: 'Backpack, Briefcase, Handbag, Suitcase',
     },
   },
