@@ -80,7 +80,7 @@ const AppTextInput = ({
       onFocus={handleFocus}
       onBlur={() => setIsFocused(false)}
       onLayout={() => isFocused && revealElement(inputRef.current)}
-      className={`${isTall ? 'min-h-36' : 'min-h-16'} rounded-[18px] border-2 bg-surface px-4 py-4 ${getBorderClass(hasError, isFocused)} ${isLocked ? 'opacity-60' : ''} ${className}`}
+      className={`${isTall ? 'min-h-36' : 'min-h-16'} rounded-[18px] border-2 px-4 py-4 ${getBorderClass(hasError, isFocused)} ${isLocked ? 'bg-inset' : 'bg-surface'} ${className}`}
       // iOS draws single-line text off center when it has a `lineHeight`.
       style={multiline ? multilineStyle : fontStyle}
       {...inputProps}

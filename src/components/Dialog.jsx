@@ -4,6 +4,7 @@ import { useAccessibilityFocus } from '../hooks/useAccessibilityFocus';
 import AppModal from './AppModal';
 import AppText from './AppText';
 import Card from './Card';
+import Decoration from './Decoration';
 import FadeIn from './FadeIn';
 import Heading from './Heading';
 import Screen from './Screen';
@@ -24,8 +25,10 @@ const Dialog = ({ title, message, icon, accent, onClose, children }) => {
         <FadeIn>
           <Card className={`gap-3.5 ${isStacked ? 'p-4' : 'p-5'}`}>
             <View className="items-center gap-3 pb-1">
-              {icon && !isStacked && (
-                <Tile icon={icon} accent={accent} size={76} isRound />
+              {icon && (
+                <Decoration>
+                  <Tile icon={icon} accent={accent} size={76} isRound />
+                </Decoration>
               )}
               <Heading ref={titleRef} className="text-center">
                 {title}
@@ -33,7 +36,7 @@ const Dialog = ({ title, message, icon, accent, onClose, children }) => {
               {message && (
                 <AppText
                   color="foreground-muted"
-                  maxScale={1.7}
+                  variant="paragraph"
                   className="text-center"
                 >
                   {message}

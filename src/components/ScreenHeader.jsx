@@ -24,7 +24,7 @@ const ScreenHeader = ({ title, subtitle }) => {
         <BackHeader title={title} onBack={navigation.goBack} />
       )}
       {subtitle && (
-        <AppText color="foreground-muted" maxScale={1.7}>
+        <AppText variant="paragraph" color="foreground-muted">
           {subtitle}
         </AppText>
       )}

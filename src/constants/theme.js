@@ -27,6 +27,7 @@ export const TEXT_VARIANTS = {
   heading: { fontSize: 24, weight: 'bold', maxScale: 1.7 },
   button: { fontSize: 22, weight: 'bold', maxScale: 1.7 },
   body: { fontSize: 20, weight: 'regular', maxScale: 2 },
+  paragraph: { fontSize: 20, weight: 'regular', maxScale: 1.7 },
   notice: { fontSize: 20, weight: 'bold', maxScale: 1.4 },
   detail: { fontSize: 18, weight: 'regular', maxScale: 2 },
   tab: { fontSize: 15, weight: 'semibold', maxScale: 2 },

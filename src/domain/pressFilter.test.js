@@ -49,6 +49,12 @@ test('accepts every press without coordinates', () => {
   expect(filterPresses([press, press])).toEqual([true, true]);
 });
 
+test('an ignored press does not extend the standard interval', () => {
+  const presses = [0, 400, 800].map(timeMs => ({ timeMs }));
+
+  expect(filterPresses(presses)).toEqual([true, false, true]);
+});
+
 test('repeated tapping on Call gets through', () => {
   const presses = [0, 400, 800, 1200].map(timeMs => ({
     debounce: 'call',

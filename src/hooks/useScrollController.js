@@ -37,10 +37,6 @@ export const useScrollController = ({ tracksOverflow, tracksOffset }) => {
         });
       }
     };
-    const measureElement = (element, onMeasure) =>
-      element?.measureLayout(contentRef.current, (left, top, width, height) =>
-        onMeasure({ top, bottom: top + height }),
-      );
 
     return {
       scrollToTop: () => scrollToOffset(0),
@@ -48,12 +44,15 @@ export const useScrollController = ({ tracksOverflow, tracksOffset }) => {
         const { offset, viewportHeight } = metricsRef.current;
         scrollToOffset(offset + viewportHeight * PAGE_FRACTION);
       },
-      scrollToElement: element =>
-        measureElement(element, ({ top }) => scrollToOffset(top)),
       /** Scrolls just enough to show `element`, or its bottom if it is too tall. */
       revealElement: element =>
-        measureElement(element, bounds =>
-          scrollToOffset(calculateRevealOffset(metricsRef.current, bounds)),
+        element?.measureLayout(contentRef.current, (left, top, width, height) =>
+          scrollToOffset(
+            calculateRevealOffset(metricsRef.current, {
+              top,
+              bottom: top + height,
+            }),
+          ),
         ),
     };
   }, [isReduceMotionEnabled]);

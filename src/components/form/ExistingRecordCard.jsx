@@ -1,6 +1,5 @@
-import { View } from 'react-native';
-import { useAppearance } from '../../context/AppearanceContext';
 import { RECORD_TYPES } from '../../domain/records';
+import AdaptiveRow from '../AdaptiveRow';
 import Avatar from '../Avatar';
 import RowText from '../RowText';
 
@@ -9,7 +8,6 @@ const MAX_DETAIL_LENGTH = 80;
 
 /** Shows the saved `record` that a new one would duplicate. */
 const ExistingRecordCard = ({ table, record }) => {
-  const { isStacked } = useAppearance();
   const { nameField, photoField, getSearchTexts } = RECORD_TYPES[table];
   const name = record[nameField];
   const photoUri = record[photoField];
@@ -18,16 +16,10 @@ const ExistingRecordCard = ({ table, record }) => {
     .join('\n');
 
   return (
-    <View
-      className={`gap-3.5 rounded-[20px] bg-inset p-4 ${isStacked ? '' : 'flex-row items-center'}`}
-    >
+    <AdaptiveRow className="gap-3.5 rounded-[20px] bg-inset p-4">
       {photoUri && <Avatar name={name} photoUri={photoUri} />}
-      <RowText
-        title={name}
-        detail={detail}
-        className={isStacked ? '' : 'flex-1'}
-      />
-    </View>
+      <RowText title={name} detail={detail} className="shrink grow" />
+    </AdaptiveRow>
   );
 };
 

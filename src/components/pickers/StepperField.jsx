@@ -7,9 +7,13 @@ import AppText from '../AppText';
 import AppTextInput from '../AppTextInput';
 import IconButton from '../IconButton';
 
+const LABEL_WIDTH = 72;
+const STEPPER_WIDTH = 232;
+
 /** A number that can be typed or stepped. `onStep` receives 1 or -1. */
 const StepperField = ({ label, text, onChangeText, onStep }) => {
-  const { isCompact } = useAppearance();
+  const { contentWidth, textScale } = useAppearance();
+  const isSideBySide = contentWidth >= LABEL_WIDTH * textScale + STEPPER_WIDTH;
   // Typing replaces the number. iOS ignores `selectTextOnFocus` after a tap.
   const [isSelected, setIsSelected] = useState(false);
 
@@ -20,11 +24,12 @@ const StepperField = ({ label, text, onChangeText, onStep }) => {
 
   return (
     <View
-      className={`gap-2 ${isCompact ? '' : 'flex-row items-center justify-between'}`}
+      className={`gap-2 ${isSideBySide ? 'flex-row items-center justify-between' : ''}`}
     >
       <AppText weight="bold">{label}</AppText>
       <View
-        className={`flex-row items-center gap-2 ${isCompact ? '' : 'w-2/3'}`}
+        className="flex-row items-center gap-2"
+        style={{ width: isSideBySide ? STEPPER_WIDTH : contentWidth }}
       >
         <IconButton
           label={`${label} earlier`}
