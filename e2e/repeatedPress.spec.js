@@ -1,5 +1,5 @@
 const { expect, test } = require('@playwright/test');
-const { getGameName, loadPlayer } = require('./players');
+const { GAMES, loadPlayer } = require('./players');
 const { waitForAnswerPhase } = require('./players/span');
 const { openTouchApp } = require('./touches');
 
@@ -57,7 +57,7 @@ const checkEditors = async app => {
 
 const checkGame = async (app, gameId, checkBoard) => {
   const findPiece = () => loadPlayer(gameId).findPressTarget(app.page, 0);
-  await app.pressButton(new RegExp(`^${getGameName(gameId)},`));
+  await app.pressButton(new RegExp(`^${GAMES[gameId].name},`));
   await checkButtons(app, 'Start');
   await checkBoard(() => app.expectOneAction(findPiece()));
   await checkButtons(app, 'Pause');
