@@ -58,7 +58,8 @@ const openTouchApp = async (page, query) => {
     for (const gapMs of REPEAT_GAPS_MS) {
       await app.advanceTime(gapMs);
       const expectedState = await readState();
-      await pressPoint(point);
+      await page.mouse.down();
+      await page.mouse.up();
       expect(await readState(), `repeat of ${locator}`).toBe(expectedState);
     }
     await app.advanceTime(1200);
