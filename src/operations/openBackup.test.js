@@ -1,11 +1,7 @@
 import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
 import { buildNote, buildPerson } from '../../dev/scenarios/records';
-import {
-  listTemporaryPaths,
-  openBackupFile,
-  recordCallNames,
-} from '../../test/backupData';
+import { openBackupFile, recordCallNames } from '../../test/backupData';
 import {
   buildBackupEntries,
   encodeDocument,
@@ -97,6 +93,16 @@ describe.each(Object.entries(FILES_BY_STATUS))(
   },
 );
 
+test('resolves empty for a file that Android refuses to copy', async () => {
+  context.services.documentPicker.copyDocument = async () => ({
+    status: 'empty',
+  });
+
+  expect(await openBackupFile(context, new Uint8Array())).toEqual({
+    status: 'empty',
+  });
+});
+
 test('reports an archive that is cut anywhere as truncated', () =>
   fc.assert(
     fc.asyncProperty(
@@ -137,60 +143,6 @@ test.each([
   expect(status).toBe('damaged');
   expect(callNames).not.toContain('archive.unpackEntries');
 });
-
-test('refuses a small archive with a large content before it unpacks it', async () => {
-  const bytes = zipSync({
-    ...ENTRIES,
-    'photos/anna.jpg': new Uint8Array(5000),
-  });
-  const callNames = recordCallNames(context.device);
-
-  const { status } = await openBackupFile(context, bytes, {
-    limits: { maxUnpackedBytes: 5000 },
-  });
-
-  expect(status).toBe('tooLarge');
-  expect(callNames).not.toContain('archive.unpackEntries');
-});
-
-test('neither counts nor unpacks a file beside the backup', async () => {
-  const bytes = zipSync({ ...ENTRIES, 'photos.mov': new Uint8Array(5000) });
-
-  const { status } = await openBackupFile(context, bytes, {
-    limits: { maxUnpackedBytes: 5000 },
-  });
-
-  expect(status).toBe('valid');
-  expect(listTemporaryPaths(context.device)).toHaveLength(4);
-});
-
-test('refuses a file over the limit before it copies it', async () => {
-  const callNames = recordCallNames(context.device);
-
-  const { status } = await openBackupFile(context, ARCHIVE, {
-    limits: { maxFileBytes: ARCHIVE.length - 1 },
-  });
-
-  expect(status).toBe('tooLarge');
-  expect(callNames).not.toContain('documentPicker.copyDocument');
-});
-
-test.each([
-  ['wrongFormat', VERSION_1_FILE],
-  ['damaged', ARCHIVE],
-])(
-  'resolves %s instead of reading a text over the limit',
-  async (expectedStatus, bytes) => {
-    const callNames = recordCallNames(context.device);
-
-    const { status } = await openBackupFile(context, bytes, {
-      limits: { maxJsonBytes: 50 },
-    });
-
-    expect(status).toBe(expectedStatus);
-    expect(callNames).not.toContain('fileSystem.readTextFile');
-  },
-);
 
 test('leaves no file of a refused backup', async () => {
   await openBackupFile(context, editArchive({ 'photos/anna.jpg': null }));

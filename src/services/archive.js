@@ -19,6 +19,7 @@ const isListingError = ({ code }) =>
 const DAMAGE_MESSAGES = [
   // Android
   /crc verification|DataFormatException|EOFException|file header/i,
+  /fill buffer|read fully|compression method|Strong Encryption|split file/,
   // iOS
   /failed to (read zip entry|open file in zip|retrieve info)/,
 ];

@@ -61,6 +61,7 @@ test.each([
   ['ERR_UNZIP', 'Reached end of entry, but crc verification failed for a.jpg'],
   ['ERR_UNZIP', 'java.io.EOFException: Unexpected end of input stream'],
   ['ERR_UNZIP', 'File header and local file header mismatch'],
+  ['ERR_UNZIP', 'Could not fill buffer'],
   ['ERR_UNZIP', 'failed to read zip entry'],
   ['ERR_CORRUPT_ARCHIVE', 'failed to extract zip entry'],
 ])('reports the unpacking error %s, "%s", as damage', async (code, message) => {

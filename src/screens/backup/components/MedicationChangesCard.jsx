@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import DetailText from '../../../components/DetailText';
+import FittedTitle from '../../../components/FittedTitle';
 import Heading from '../../../components/Heading';
 
 const HEADERS = {
@@ -33,7 +34,7 @@ const MedicationChangesCard = ({ kind, changes }) => {
       </View>
       {changes.map(({ id, title, details }) => (
         <View key={id} accessible className="gap-1">
-          <AppText weight="bold">{title}</AppText>
+          <FittedTitle text={title} />
           {details.map(({ label, text }) => (
             <DetailText key={text}>
               {label && (
