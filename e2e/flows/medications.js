@@ -82,7 +82,7 @@ module.exports = [
       await app.pressButton('Add a different dose');
       await app.pressButton('Leave');
       await app.pressControl('radio', 'Instead of 500 mg');
-      await app.checkState('different dose', 'ends the day before');
+      await app.checkState('different dose', 'Next: tomorrow');
       await app.pressControl('radio', 'As well as 500 mg');
       await app.pressButton('Save');
       await app.checkState('duplicate', 'You already have');

@@ -109,3 +109,23 @@ test('a medication whose last day has passed is listed last, under "Finished"', 
     'Aspirin',
   ]);
 });
+
+test('"Instead" keeps the days and starts tomorrow, also after a change of frequency', async () => {
+  const weekly = buildMedication({ frequency: 'weekly', weekdays: [1, 5] });
+  const { readTables } = await renderApp({
+    records: { medications: [weekly] },
+  });
+  await openTool('Health');
+  await pressButton(/^Metformin/);
+  await pressButton('Add a different dose');
+
+  for (const name of ['Instead of 500 mg', 'As needed', 'Certain days']) {
+    await pressControl('radio', name);
+  }
+  await pressButton('Save');
+
+  expect((await readTables()).medications).toMatchObject([
+    { endDate: '2027-01-08' },
+    { weekdays: [1, 5], times: ['08:00'], startDate: '2027-01-09' },
+  ]);
+});
