@@ -1,6 +1,7 @@
 import { buildObjectPlace, buildPerson } from '../../dev/scenarios/records';
-import { finishGame, startGame } from '../../test/players';
-import { renderApp } from '../../test/renderApp';
+import { pressButton } from '../../test/actions';
+import { finishGame } from '../../test/players';
+import { renderGame } from '../../test/renderGame';
 import { GAMES } from './registry';
 
 const RECORDS = {
@@ -19,11 +20,11 @@ const RECORDS = {
 test.each(Object.keys(GAMES))(
   '%s can be won with a screen reader alone',
   async gameId => {
-    const { readTables } = await renderApp({
+    const { readTables } = await renderGame(gameId, {
       records: RECORDS,
       device: { isScreenReaderEnabled: true },
     });
-    await startGame(GAMES[gameId].name);
+    await pressButton('Start');
 
     await finishGame(GAMES[gameId].name, RECORDS);
 

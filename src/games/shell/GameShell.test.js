@@ -8,15 +8,15 @@ import {
   setAppState,
   touchElement,
 } from '../../../test/actions';
-import { answerTurn, openGame, startGame } from '../../../test/players';
+import { answerTurn } from '../../../test/players';
 import { readTitle, watchShowingPhase } from '../../../test/players/prompt';
-import { renderApp } from '../../../test/renderApp';
+import { renderGame } from '../../../test/renderGame';
 
 const SCREEN_READER = { device: { isScreenReaderEnabled: true } };
 
 const renderLeadIn = async options => {
-  const context = await renderApp(options);
-  await startGame('Word Recall');
+  const context = await renderGame('wordRecall', options);
+  await pressButton('Start');
   return context;
 };
 
@@ -24,8 +24,7 @@ const renderFacesAndNames = async useInGames => {
   const people = ['Rosa', 'Sam', 'Tom'].map(name =>
     buildPerson({ name, useInGames }),
   );
-  await renderApp({ records: { people } });
-  await openGame('Faces & Names');
+  await renderGame('facesAndNames', { records: { people } });
 };
 
 test('gentle pace shows a word for 4,500 ms', async () => {
@@ -52,12 +51,13 @@ test('twenty minutes in the background while answering offer the items again', a
 
 describe("Android's back", () => {
   test('leaves the instructions', async () => {
-    await renderApp();
-    await openGame('Word Recall');
+    await renderGame('wordRecall');
 
     await pressAndroidBack();
 
-    expect(screen.getByRole('heading', { name: 'Games' })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: 'Word Recall' }),
+    ).toBeOnTheScreen();
   });
 
   test('switches between a turn and its pause', async () => {
@@ -71,9 +71,9 @@ describe("Android's back", () => {
 });
 
 test('stopping in a turn leaves no result, timer or listener', async () => {
-  const { readTables } = await renderApp();
+  const { readTables } = await renderGame('wordRecall');
   const expectedListenerCount = appStateListeners.size;
-  await startGame('Word Recall');
+  await pressButton('Start');
 
   await pressButton('Pause');
   await pressButton('Stop');
@@ -88,11 +88,10 @@ test('stopping in a turn leaves no result, timer or listener', async () => {
 
 test('practice is one unsaved round of level 1', async () => {
   const gameLevels = [buildGameLevel({ gameId: 'wordRecall', level: 6 })];
-  const { readTables } = await renderApp({
+  const { readTables } = await renderGame('wordRecall', {
     ...SCREEN_READER,
     records: { gameLevels },
   });
-  await openGame('Word Recall');
 
   await pressButton('Practice');
   expect(readTitle()).toBe('You will see 3 words');

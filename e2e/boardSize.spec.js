@@ -1,0 +1,59 @@
+const { expect, test } = require('@playwright/test');
+const { openApp } = require('./openApp');
+const { GAMES, loadPlayer } = require('./players');
+const { applyProfile, PHONE_PROFILES } = require('./profiles');
+
+const isScrolling = async app => {
+  // A board's measurement takes a frame and a timer.
+  for (let frameIndex = 0; frameIndex < 2; frameIndex++) {
+    await app.page.waitForTimeout(25);
+    await app.advanceTime(10);
+  }
+  return app.page.evaluate(() =>
+    Boolean(window.pageHelpers.findOverflowingScrollView()),
+  );
+};
+
+/** Resolves the prompt of each phase of the first scored turn that scrolls. */
+const listScrollingPrompts = async (app, gameId) => {
+  const prompts = [];
+  const checkPhase = async () => {
+    if (await isScrolling(app)) {
+      prompts.push(await app.page.getByRole('heading').textContent());
+    }
+  };
+
+  await app.pressButton(new RegExp(`^${GAMES[gameId].name},`));
+  await app.pressButton('Start');
+  await checkPhase();
+  while (await app.findControl('button', 'Next').isVisible()) {
+    await app.pressButton('Next');
+  }
+  await checkPhase();
+  await loadPlayer(gameId).answerTurn(app);
+  await checkPhase();
+  await app.pressButton('Pause');
+  await app.pressButton('Stop');
+  return prompts;
+};
+
+test('no board of level 10 scrolls on a standard phone with large text', async ({
+  page,
+}) => {
+  await applyProfile(page, PHONE_PROFILES[0]);
+  // With a screen reader, each phase waits for "Next".
+  const app = await openApp(page, {
+    scenario: 'level10',
+    textScale: 1.3,
+    isScreenReaderEnabled: true,
+  });
+  await page.addScriptTag({ path: require.resolve('./layout/pageHelpers') });
+  await app.openTab('Games');
+
+  const scrollingPrompts = [];
+  for (const gameId of Object.keys(GAMES)) {
+    scrollingPrompts.push(...(await listScrollingPrompts(app, gameId)));
+  }
+
+  expect(scrollingPrompts).toEqual([]);
+});
