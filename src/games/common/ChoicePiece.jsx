@@ -32,7 +32,7 @@ const ChoicePiece = ({
       aria-checked={role === 'checkbox' ? isChecked : undefined}
       disabled={disabled}
       minHeight={minHeight}
-      className={`items-center justify-center px-1 ${caption ? 'pt-[18px]' : 'py-[9px]'}`}
+      className={`items-center justify-center px-1 ${caption ? '' : 'py-[9px]'}`}
       style={{ ...pieceStyle, width }}
       onPress={() => onPress(value)}
     >
@@ -41,7 +41,7 @@ const ChoicePiece = ({
           variant="detail"
           color="on-piece-muted"
           maxScale={1}
-          className="absolute top-0.5"
+          className="-mb-[5px]"
         >
           {caption}
         </AppText>

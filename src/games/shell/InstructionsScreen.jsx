@@ -64,7 +64,7 @@ const InstructionsScreen = ({
 
   return (
     <Screen hasMoreButton header={header} footer={mainButton}>
-      <GameCover game={game} />
+      <GameCover gameId={game.id} />
       <Heading ref={titleRef} variant="title">
         {game.name}
       </Heading>

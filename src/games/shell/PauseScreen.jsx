@@ -36,7 +36,7 @@ const PauseScreen = ({
         </>
       }
     >
-      <GameCover game={game} />
+      <GameCover gameId={game.id} />
       <Heading ref={titleRef} variant="title">
         Paused
       </Heading>

@@ -61,7 +61,7 @@ const ResultScreen = ({
       {hasFailed && (
         <InlineNotice message="Couldn't save this game. Please try again." />
       )}
-      <GameCover game={game} maxHeight={220} />
+      <GameCover gameId={game.id} maxHeight={220} />
       <ResultCard
         game={game}
         marks={marks}

@@ -6,6 +6,7 @@ import Heading from '../../../components/Heading';
 import RowGroup from '../../../components/RowGroup';
 import Screen from '../../../components/Screen';
 import StreakChip from '../../../components/StreakChip';
+import { useAppearance } from '../../../context/AppearanceContext';
 import { useCurrentDate } from '../../../context/ClockContext';
 import MarkRow from '../../../games/common/MarkRow';
 import { useAccessibilityFocus } from '../../../hooks/useAccessibilityFocus';
@@ -21,6 +22,7 @@ const SessionSummary = ({
   session: { scoresByGameId, hasAddedPlayedDate, isStoppedEarly },
   onClose,
 }) => {
+  const { isCompact } = useAppearance();
   const currentDate = useCurrentDate();
   const { data: history, isLoading } = useQuery(loadPlayHistory, {
     currentDate,
@@ -44,7 +46,7 @@ const SessionSummary = ({
     >
       {!isLoading && (
         <FadeIn isGrowing className="justify-center gap-3">
-          {growth && (
+          {growth && !isCompact && (
             <GrowingPlant {...growth.plant} hasGrown={hasAddedPlayedDate} />
           )}
           <View className="gap-1 pb-2">
