@@ -81,18 +81,21 @@ const getMatchName = ({ table, record }) => {
 };
 
 /** Returns `runSearch(query)`, which returns the status and the names of the matches. */
-export const createSearchRunner = recordsByTable => {
+export const createSearchRunner = (
+  recordsByTable,
+  currentDate = '2027-01-08',
+) => {
   const searchIndex = createSearchIndex(
     Object.fromEntries(
       SEARCH_TABLES.map(table => [table, recordsByTable[table] ?? []]),
     ),
-    '2027-01-08',
+    currentDate,
   );
   return query => {
     const { status, matches } = searchRecords(
       searchIndex,
       query,
-      '2027-01-08T09:41',
+      `${currentDate}T09:41`,
     );
     return { status, names: matches.map(getMatchName) };
   };

@@ -5,7 +5,7 @@ import { createTerm, isShortText, listVariants } from './terms';
 const SYNONYMS = RELATED_WORDS.flatMap(([queryWords]) => queryWords);
 
 const getMaxEditCount = word => {
-  if (word.length < 7) {
+  if (word.length < 8) {
     return 1;
   }
   return word.length < 10 ? 2 : 3;

@@ -32,15 +32,17 @@ test('finds a match in text without spaces', () => {
 });
 
 test('keeps the words around a match at any offset', () => {
-  const sentence = 'Mondays only. Reset the Wi Fi box after lunch.';
+  const sentence =
+    'Mondays only, and never during a thunderstorm. Reset the Wi Fi box after lunch.';
 
   fc.assert(
     fc.property(fc.nat(200), fc.nat(200), (leadingCount, trailingCount) => {
-      const text = `${'ab '.repeat(leadingCount)}${sentence}${' ab'.repeat(trailingCount)}`;
+      const text = `${'ab '.repeat(leadingCount)}${sentence}${' ab'.repeat(trailingCount)} End`;
 
       const excerpt = createExcerpt(text, parseTerms('wifi'));
 
       expect(excerpt).toContain(sentence);
+      expect(excerpt.endsWith('…')).toBe(!excerpt.includes('End'));
       expect(excerpt.length).toBeLessThan(200);
     }),
   );

@@ -106,6 +106,8 @@ test.each([
   ['wher', 'incomplete'],
   ['where did I put my', 'incomplete'],
   ['zebra', 'none'],
+  ['warfarin 500', 'none'],
+  ['wedding ring', 'none'],
   ['6 am', 'none'],
   ['January 1', 'none'],
   ['podiatrist appointment', 'none'],

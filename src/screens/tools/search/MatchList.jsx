@@ -13,7 +13,7 @@ const PAGE_SIZE = 8;
 
 const STATUS_MESSAGES = {
   partial: 'No exact match. These have some of your words:',
-  similar: 'No exact match. Did you mean:',
+  similar: 'No exact match.\nDid you mean:',
   incomplete: "Keep typing the name of what you're looking for.",
   none: 'Nothing matches that. Try another word.',
 };
