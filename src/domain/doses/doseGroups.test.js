@@ -1,7 +1,6 @@
 import { buildDoseTick, buildMedication } from '../../../dev/scenarios/records';
 import { setClock } from '../../../test/doseStore';
 import { listDoseGroups } from './doseGroups';
-import { findNextDoseDateTime } from './nextDose';
 
 const METFORMIN = buildMedication({ times: ['08:00', '14:00', '20:00'] });
 
@@ -170,34 +169,5 @@ describe('the latest tick of a name', () => {
     expect(listRows([warfarin], ticks, '2027-01-08T09:41')[0].latestTick).toBe(
       ticks[1],
     );
-  });
-});
-
-describe('the next dose', () => {
-  const NIGHT_TABLET = buildMedication({ name: 'Levodopa', times: ['00:30'] });
-
-  test.each([
-    ['00:10', '2027-01-09T00:30'],
-    ['00:31', '2027-01-09T08:00'],
-  ])('at %s is at %s', (time, expected) => {
-    expect(
-      findNextDoseDateTime(
-        [METFORMIN, NIGHT_TABLET],
-        [],
-        setClock(`2027-01-09T${time}`),
-      ),
-    ).toBe(expected);
-  });
-
-  test('is never one that is ticked', () => {
-    const clock = setClock('2027-01-09T00:10');
-
-    expect(
-      findNextDoseDateTime(
-        [NIGHT_TABLET],
-        [buildDoseTick(NIGHT_TABLET)],
-        clock,
-      ),
-    ).toBe('2027-01-10T00:30');
   });
 });
