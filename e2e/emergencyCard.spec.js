@@ -66,7 +66,7 @@ for (const [partName, selector, medicationCount] of [
 test('the emergency card shows every field as typed, in both copies', async ({
   page,
 }) => {
-  const text = `<i>A&amp;D</i> "5 mg" 'x' $& 阿司匹林`;
+  const text = `<i>A&amp;D</i> "5 units" 'x' $& 阿司匹林`;
   const fieldCount = 9;
 
   await showCard(page, {
@@ -97,7 +97,7 @@ test('the emergency card breaks no drug name or amount', async ({ page }) => {
     ),
   });
 
-  expect(await listBrokenMatches(page, /[\d,]+ m[gL]|[a-z]+/gi)).toEqual([]);
+  expect(await listBrokenMatches(page, /[\d,]+\sm[gL]|[a-z]+/gi)).toEqual([]);
 });
 
 test('the emergency card keeps the longest words within the margins', async ({

@@ -1,6 +1,6 @@
 import { joinLabelParts } from '../utils/text';
 import { formatBirthDateWithAge } from './birthDate';
-import { formatMedicationName } from './medications';
+import { formatMedicationTitle } from './medications';
 import { formatPhoneNumber } from './phoneNumber';
 import { formatSchedule } from './schedule';
 
@@ -42,7 +42,7 @@ export const createCardContent = ({
       title: 'Medications',
       entries: fillMissingEntries(
         medications.map(medication => ({
-          text: formatMedicationName(medication),
+          text: formatMedicationTitle(medication),
           detail: formatSchedule(medication, currentDate),
         })),
       ),

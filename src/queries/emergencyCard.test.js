@@ -64,11 +64,11 @@ test('lists a weekly and a daily medication, each with its schedule', async () =
 
   expect((await loadEntries({ medications })).Medications).toEqual([
     {
-      text: 'Alendronate, 70 mg',
+      text: 'Alendronate, 70\u00A0mg',
       detail: expect.stringMatching(/^Sundays, 8:00\sAM$/),
     },
     {
-      text: 'Warfarin, 5 mg',
+      text: 'Warfarin, 5\u00A0mg',
       detail: expect.stringMatching(/^Every day, 8:00\sAM$/),
     },
   ]);

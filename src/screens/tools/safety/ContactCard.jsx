@@ -1,14 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 import Avatar from '../../../components/Avatar';
 import Card from '../../../components/Card';
 import DetailText from '../../../components/DetailText';
 import ListRow from '../../../components/ListRow';
 import { ROUTES } from '../../../constants/routes';
+import { useAppearance } from '../../../context/AppearanceContext';
 import { formatPhoneNumber } from '../../../domain/phoneNumber';
 import { joinLabelParts } from '../../../utils/text';
 import CallButton from './CallButton';
 
 const ContactCard = ({ contact }) => {
+  const { isStacked } = useAppearance();
   const navigation = useNavigation();
   const { id, name, relationship, photoUri } = contact;
   const phoneText = formatPhoneNumber(contact.phone);
@@ -20,13 +23,22 @@ const ContactCard = ({ contact }) => {
         detail={relationship}
         label={joinLabelParts(`Edit ${name}`, relationship, phoneText)}
         leading={<Avatar name={name} photoUri={photoUri} size={88} />}
-        isLeadingEssential={photoUri !== null}
         isLarge
         onPress={() => navigation.navigate(ROUTES.CONTACT_EDITOR, { id })}
       >
         <DetailText>{phoneText}</DetailText>
       </ListRow>
-      <CallButton contact={contact} />
+      <View className="flex-row">
+        {/* Above large text, the photo would move Call below the first screen. */}
+        {isStacked && photoUri && (
+          <View className="pl-4">
+            <Avatar name={name} photoUri={photoUri} size={72} />
+          </View>
+        )}
+        <View className="flex-1">
+          <CallButton contact={contact} />
+        </View>
+      </View>
     </Card>
   );
 };
