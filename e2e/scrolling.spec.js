@@ -92,6 +92,22 @@ test('Notes scrolls to the oldest of 1,000 records', async ({ page }) => {
   );
 });
 
+test('a saved card taller than the screen shows its label', async ({
+  page,
+}) => {
+  const app = await openTool(page, 'Safety', { scenario: 'sample' });
+  await app.pressButton(/^Emergency card/);
+  await waitUntilInViewport(app, app.findControl('button', /^Edit/), () =>
+    scrollToEnd(page),
+  );
+  await app.advanceTime(1000);
+  await app.pressButton(/^Edit/);
+
+  await app.pressButton('Save');
+
+  await waitUntilInViewport(app, page.getByText('Saved', { exact: true }));
+});
+
 test('a saved row beyond the first page comes into view', async ({ page }) => {
   const values = { title: 'Old visit', startsAt: '2025-01-15T10:00' };
   const draft = { table: 'appointments', routeParams: {}, values };

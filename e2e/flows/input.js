@@ -47,6 +47,21 @@ module.exports = [
   },
 
   {
+    name: 'input from Today',
+    query: { scenario: 'sample', pendingCalls: 'pdfGenerator.generatePdf' },
+    run: async app => {
+      await app.pressButton('Add item');
+      await app.page.getByRole('textbox').fill('Feed the cat');
+      await app.pressButton('Save');
+      await app.checkState('saved row', /^Saved$/);
+      await app.pressButton('Safety');
+      await app.pressButton(/^Emergency card/);
+      await app.pressButton(/^Print/);
+      await app.checkState('exclusive operation', 'Please wait');
+    },
+  },
+
+  {
     name: 'input draft',
     query: { draftText: JSON.stringify(JSON.stringify(NOTE_DRAFT)) },
     run: app => app.checkState('reopened', "It isn't saved yet."),

@@ -26,7 +26,9 @@ const SavedMarker = ({ id, children }) => {
       {isSaved && (
         <View
           className="flex-row items-center gap-2 px-4 py-1.5"
-          onLayout={() => scrollController?.revealElement(frameRef.current)}
+          onLayout={() =>
+            scrollController?.revealElement(frameRef.current, 'top')
+          }
         >
           <Icon icon={faCircleCheck} color="primary" />
           <AppText weight="bold" color="primary">

@@ -44,14 +44,18 @@ export const useScrollController = ({ tracksOverflow, tracksOffset }) => {
         const { offset, viewportHeight } = metricsRef.current;
         scrollToOffset(offset + viewportHeight * PAGE_FRACTION);
       },
-      /** Scrolls just enough to show `element`, or its bottom if it is too tall. */
-      revealElement: element =>
+      /** Scrolls just enough to show `element`, or one edge of a tall one. */
+      revealElement: (element, preferredEdge = 'bottom') =>
         element?.measureLayout(contentRef.current, (left, top, width, height) =>
           scrollToOffset(
-            calculateRevealOffset(metricsRef.current, {
-              top,
-              bottom: top + height,
-            }),
+            calculateRevealOffset(
+              metricsRef.current,
+              {
+                top,
+                bottom: top + height,
+              },
+              preferredEdge,
+            ),
           ),
         ),
     };

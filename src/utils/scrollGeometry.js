@@ -20,13 +20,21 @@ export const getOverflowStatus = ({
     : 'atEnd';
 };
 
-/** Returns the nearest offset that shows `bottom` and, if both fit, `top`. */
+/**
+ * Returns the nearest offset that shows `top` and `bottom`. If they do not both
+ * fit, it shows `preferredEdge`, which is 'top' or 'bottom'.
+ */
 export const calculateRevealOffset = (
   { offset, viewportHeight },
   { top, bottom },
-) =>
-  Math.max(
+  preferredEdge,
+) => {
+  const maxOffset = top - REVEAL_MARGIN;
+  const minOffset = bottom + REVEAL_MARGIN - viewportHeight;
+  return Math.max(
     0,
-    Math.min(offset, top - REVEAL_MARGIN),
-    bottom + REVEAL_MARGIN - viewportHeight,
+    preferredEdge === 'top'
+      ? Math.min(Math.max(offset, minOffset), maxOffset)
+      : Math.max(Math.min(offset, maxOffset), minOffset),
   );
+};

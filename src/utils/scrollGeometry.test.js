@@ -20,17 +20,18 @@ test.each([
   },
 );
 
-test.each([
-  ['is visible', 300, 400, 200],
-  ['is below', 800, 900, 412],
-  ['is above', 100, 150, 88],
-  ['is at the top', 0, 50, 0],
-  ['is taller than the viewport', 100, 1100, 612],
-])('reveals an element that %s', (_, top, bottom, expectedOffset) => {
-  expect(
-    calculateRevealOffset(
-      { offset: 200, viewportHeight: 500 },
-      { top, bottom },
-    ),
-  ).toBe(expectedOffset);
+describe.each(['top', 'bottom'])('with the preferred edge %s', edge => {
+  test.each([
+    ['is visible', 300, 400, 200],
+    ['is below', 800, 900, 412],
+    ['is above', 100, 150, 88],
+    ['is at the top', 0, 50, 0],
+    ['is too tall', 100, 1100, { top: 88, bottom: 612 }[edge]],
+  ])('reveals an element that %s', (_, top, bottom, expectedOffset) => {
+    const metrics = { offset: 200, viewportHeight: 500 };
+
+    expect(calculateRevealOffset(metrics, { top, bottom }, edge)).toBe(
+      expectedOffset,
+    );
+  });
 });
