@@ -18,6 +18,20 @@ test('defines every game id', () => {
   expect(Object.keys(GAMES).sort()).toEqual([...GAME_IDS].sort());
 });
 
+test("loads no game's rules with the names and covers", () => {
+  const loadedGameIds = [];
+
+  jest.isolateModules(() => {
+    GAME_IDS.forEach(gameId =>
+      jest.doMock(`./${gameId}/rules`, () => loadedGameIds.push(gameId)),
+    );
+    require('./registry');
+    GAME_IDS.forEach(gameId => jest.dontMock(`./${gameId}/rules`));
+  });
+
+  expect(loadedGameIds).toEqual([]);
+});
+
 describe.each(Object.keys(GAMES))('%s without a mistake', gameId => {
   test('earns every mark at every level', () => {
     const marks = playEachLevel(gameId).flatMap(outcome => outcome.marks);

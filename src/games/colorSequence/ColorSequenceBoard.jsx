@@ -21,7 +21,12 @@ const ColorSequenceBoard = ({
     const padWidth = Math.floor(width / 2);
     const padHeight = Math.min(height / 2, padWidth * MAX_PAD_HEIGHT_RATIO);
     return (
-      <CellGrid columnCount={2} cellSize={padWidth} gap={0}>
+      <CellGrid
+        columnCount={2}
+        cellSize={padWidth}
+        gap={0}
+        isLocked={phase === 'feedback'}
+      >
         {COLOR_NAMES.map(colorName => (
           <ColorPad
             key={colorName}
@@ -29,7 +34,7 @@ const ColorSequenceBoard = ({
             width={padWidth}
             height={Math.floor(padHeight)}
             isLit={colorName === litName}
-            disabled={phase !== 'answering'}
+            disabled={phase === 'leadIn' || phase === 'showing'}
             onPress={onInput}
           />
         ))}

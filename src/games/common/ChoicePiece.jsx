@@ -20,6 +20,7 @@ const ChoicePiece = ({
   disabled,
   width,
   minHeight = 64,
+  textVariant = 'button',
   maxScale,
   onPress,
 }) => {
@@ -47,7 +48,7 @@ const ChoicePiece = ({
         </AppText>
       )}
       <AppText
-        variant="button"
+        variant={textVariant}
         color="on-piece"
         maxScale={maxScale}
         className="text-center"

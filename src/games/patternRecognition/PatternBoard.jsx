@@ -34,7 +34,12 @@ const PatternBoard = ({
         {padding === FRAME_WIDTH && (
           <View className="absolute inset-2 rounded-2xl border-2 border-dashed border-piece-outline" />
         )}
-        <CellGrid columnCount={gridSize} cellSize={cellSize} gap={gap}>
+        <CellGrid
+          columnCount={gridSize}
+          cellSize={cellSize}
+          gap={gap}
+          isLocked={phase === 'feedback'}
+        >
           {createRange(gridSize ** 2).map(index => (
             <PatternCell
               key={index}
@@ -44,7 +49,7 @@ const PatternBoard = ({
               patch={PATCHES[roundIndex % PATCHES.length]}
               isFilled={filledIndexes.includes(index)}
               isMarked={phase === 'feedback' && answer.includes(index)}
-              disabled={phase !== 'answering'}
+              disabled={phase === 'leadIn' || phase === 'showing'}
               onPress={onInput}
             />
           ))}

@@ -11,7 +11,7 @@ const MAX_CHOICE_HEIGHT = 132;
 const MAX_TWO_COLUMN_COUNT = 12;
 const MIN_NOTEPAD_HEIGHT = 240;
 // The width of a choice that holds the widest word, at text scale 1.
-const UNSCALED_CHOICE_WIDTH = 116;
+const UNSCALED_CHOICE_WIDTH = 168;
 
 const getFeedbackProps = (word, wasShown, isChosen) => {
   if (wasShown) {
@@ -43,7 +43,12 @@ const WordRecallBoard = ({ turn, phase, stepIndex, answer, onInput }) => {
     const choiceWidth = calculateCellSize(width, columnCount, GAP);
     const rowHeight = calculateCellSize(height, rowCount, GAP);
     return (
-      <CellGrid columnCount={columnCount} cellSize={choiceWidth} gap={GAP}>
+      <CellGrid
+        columnCount={columnCount}
+        cellSize={choiceWidth}
+        gap={GAP}
+        isLocked={phase === 'feedback'}
+      >
         {choices.map(word => (
           <ChoicePiece
             key={word}
@@ -52,8 +57,8 @@ const WordRecallBoard = ({ turn, phase, stepIndex, answer, onInput }) => {
             value={word}
             width={choiceWidth}
             minHeight={Math.min(rowHeight, MAX_CHOICE_HEIGHT)}
+            textVariant="title"
             maxScale={choiceWidth / UNSCALED_CHOICE_WIDTH}
-            disabled={phase === 'feedback'}
             onPress={onInput}
             {...getStateProps(word)}
           />
