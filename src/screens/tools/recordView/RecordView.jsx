@@ -53,14 +53,7 @@ const RecordView = ({ navigation, route }) => {
   return (
     <Screen
       header={header}
-      footer={
-        hasCallButton && (
-          // The margins cancel those that the button has for a card.
-          <View className="-mx-4 -mb-4">
-            <CallButton contact={record} />
-          </View>
-        )
-      }
+      footer={hasCallButton && <CallButton contact={record} />}
     >
       {error && <QueryError onRetry={retry} />}
       {hasRecord && (
