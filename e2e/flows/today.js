@@ -114,6 +114,11 @@ module.exports = [
       await app.pressButton('Keep');
       await app.pressButton('Back');
       await app.checkState('weeks', 'This week');
+      // Without its patch, FlashList then renders the next row twice.
+      await app.pressButton(/^Physical therapy, Today/);
+      await app.pressButton('Delete this appointment');
+      await app.pressButton('Delete');
+      await app.checkState('deleted week', 'Next week');
     },
   },
 ];
