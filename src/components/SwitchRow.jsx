@@ -9,9 +9,10 @@ import RowText from './RowText';
 
 const MAX_THUMB_OFFSET = 26;
 
-/** A switch whose whole row is the target. */
-const SwitchRow = ({ title, detail, value, onChange }) => {
+/** A switch whose whole row is the target. Without `canStack` it stays beside its title. */
+const SwitchRow = ({ title, detail, canStack = true, value, onChange }) => {
   const { isStacked, isReduceMotionEnabled } = useAppearance();
+  const isColumn = canStack && isStacked;
   const targetOffset = value ? MAX_THUMB_OFFSET : 0;
   const offset = useAnimatedNumber(targetOffset, 'tick');
   const thumbStyle = useAnimatedStyle(() => ({
@@ -27,15 +28,15 @@ const SwitchRow = ({ title, detail, value, onChange }) => {
       aria-checked={value}
       onPress={() => onChange(!value)}
       minHeight={72}
-      className={`gap-2.5 px-4 py-3.5 ${isStacked ? '' : 'flex-row items-center'}`}
+      className={`gap-2.5 px-4 py-3.5 ${isColumn ? '' : 'flex-row items-center'}`}
     >
       <RowText
         title={title}
         detail={detail}
-        className={isStacked ? '' : 'flex-1'}
+        className={isColumn ? '' : 'flex-1'}
       />
       <View
-        className={`items-center gap-2.5 ${isStacked ? 'flex-row-reverse justify-end' : 'flex-row'}`}
+        className={`items-center gap-2.5 ${isColumn ? 'flex-row-reverse justify-end' : 'flex-row'}`}
       >
         <DetailText weight="bold">{value ? 'On' : 'Off'}</DetailText>
         <View

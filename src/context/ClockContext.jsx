@@ -6,9 +6,7 @@ import {
   useState,
 } from 'react';
 import { useAppStateListener } from '../hooks/useAppStateListener';
-import { getDatePart, getLocalDateTime } from '../utils/dates';
-
-const MS_PER_MINUTE = 60_000;
+import { getDatePart, getLocalDateTime, MS_PER_MINUTE } from '../utils/dates';
 
 const DateContext = createContext(null);
 const DateTimeContext = createContext(null);

@@ -8,6 +8,7 @@ import { FieldElementsContext } from './FieldElementsContext';
 import { EditorContext } from './useEditor';
 import { useEditorActions } from './useEditorActions';
 import { useFormValidation } from './useFormValidation';
+import { usePersistentFields } from './usePersistentFields';
 
 const getSaveLabel = (isSaving, isDeleting) => {
   if (isDeleting) {
@@ -47,6 +48,7 @@ const RecordFormScreen = ({
     findSaveWarnings,
     validateForm,
   });
+  usePersistentFields();
 
   // Save stays unlocked during a photo import, and then waits for the photo.
   const saveButton = (

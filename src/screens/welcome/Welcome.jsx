@@ -8,6 +8,7 @@ import Porch from '../../components/Porch';
 import PorchPlants from '../../components/PorchPlants';
 import Screen from '../../components/Screen';
 import SessionLengthChoice from '../../components/SessionLengthChoice';
+import SwitchRow from '../../components/SwitchRow';
 import { ROUTES } from '../../constants/routes';
 import { TEXT_SCALES } from '../../constants/settings';
 import { MEDICAL_STATEMENT } from '../../constants/text';
@@ -17,7 +18,6 @@ import { isPorchVisible } from '../../domain/porch';
 import { useOperation } from '../../hooks/useOperation';
 import { updateSettings } from '../../operations/settings';
 import { selectSettings } from '../../store/settingsSlice';
-import LargerTextSwitch from './LargerTextSwitch';
 import WelcomeTitle from './WelcomeTitle';
 
 const BLOOMS = ['rose', 'daisy', 'hydrangea', 'daffodil'].map(kind => ({
@@ -27,11 +27,16 @@ const BLOOMS = ['rose', 'daisy', 'hydrangea', 'daffodil'].map(kind => ({
 const Welcome = ({ navigation }) => {
   const appearance = useAppearance();
   const { accessibility } = useServices();
-  const { defaultLengthMin } = useSelector(selectSettings);
+  const { defaultLengthMin, textScale } = useSelector(selectSettings);
   const [saveSettings] = useOperation(updateSettings);
   // What is above "Larger text" ignores that setting, so the switch never moves.
   const systemScale = Math.max(accessibility.getFontScale(), 1);
   const hasPorch = isPorchVisible({ ...appearance, textScale: systemScale });
+
+  const handleTextSizeChange = isLarge =>
+    saveSettings({
+      textScale: isLarge ? TEXT_SCALES.large : TEXT_SCALES.standard,
+    });
 
   const title = (
     <WelcomeTitle maxScale={Math.min(systemScale, TEXT_SCALES.large)} />
@@ -55,7 +60,12 @@ const Welcome = ({ navigation }) => {
     >
       {!hasPorch && title}
       <Card>
-        <LargerTextSwitch />
+        <SwitchRow
+          title="Larger text"
+          canStack={false}
+          value={textScale > TEXT_SCALES.standard}
+          onChange={handleTextSizeChange}
+        />
         <View className="gap-2.5 px-4 pb-4">
           <AppText weight="bold">How long each day?</AppText>
           <SessionLengthChoice

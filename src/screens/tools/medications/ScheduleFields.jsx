@@ -12,15 +12,7 @@ import {
 } from './medicationForm';
 import NextDates from './NextDates';
 import TimesField from './TimesField';
-import { usePersistentFields } from './usePersistentFields';
 import WeekdaysField from './WeekdaysField';
-
-const CONDITIONAL_FIELD_NAMES = [
-  'weekdays',
-  'intervalDays',
-  'times',
-  'startDate',
-];
 
 /** "How often?" and the fields that its answer needs, the required ones first. */
 const ScheduleFields = ({ otherDose }) => {
@@ -28,8 +20,6 @@ const ScheduleFields = ({ otherDose }) => {
   const { value: frequency } = useFormField('frequency');
   const { value: replacedId } = useFormField('replacedId');
   const needsStartDate = isStartDateRequired({ frequency, replacedId });
-
-  usePersistentFields(CONDITIONAL_FIELD_NAMES);
 
   const handleClear = () => changeFormValues(form, getScheduleValues({}));
 

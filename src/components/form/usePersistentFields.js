@@ -4,17 +4,17 @@ import { useForm } from 'react-final-form';
 const ignoreFieldState = () => {};
 
 /**
- * Keeps the values of the constant `fieldNames` while their controls mount and
- * unmount. React Final Form resets an unregistered field when a control mounts.
+ * Keeps each value of the form while its control mounts and
+ * unmounts. React Final Form resets an unregistered field when a control mounts.
  */
-export const usePersistentFields = fieldNames => {
+export const usePersistentFields = () => {
   const form = useForm();
 
   useEffect(() => {
-    const unregisterFunctions = fieldNames.map(name =>
+    const unregisterFunctions = Object.keys(form.getState().values).map(name =>
       form.registerField(name, ignoreFieldState, {}),
     );
     return () =>
       unregisterFunctions.forEach(unregisterField => unregisterField());
-  }, [form, fieldNames]);
+  }, [form]);
 };
