@@ -70,36 +70,16 @@ export const createSearchIndex = (recordsByTable, currentDate) => {
   };
   const getKeywords = createKeywordGetter(currentDate);
   const vocabulary = new Set();
-  // Most records of a type have the same keywords.
-  const keywordCache = new Map();
-
-  const indexText = text => {
-    const searchText = createSearchText(text);
-    const words = searchText.split(' ');
-    words.forEach(word => vocabulary.add(word));
-    return { searchText, joinedText: words.join('') };
-  };
-
-  const indexKeywords = keywords => {
-    if (!keywordCache.has(keywords)) {
-      keywordCache.set(keywords, indexText(keywords));
-    }
-    return keywordCache.get(keywords);
-  };
 
   const createEntry = (table, record) => {
-    const recordTexts = getRecordTexts(table, record, currentDate);
-    const name = indexText(recordTexts.name);
-    const body = indexText(recordTexts.texts.join(' '));
-    const keywords = indexKeywords(getKeywords(table, record));
-    return {
-      table,
-      record,
-      nameText: name.searchText,
-      bodyText: body.searchText,
-      keywordText: keywords.searchText,
-      joinedText: name.joinedText + body.joinedText + keywords.joinedText,
-    };
+    const { name, texts } = getRecordTexts(table, record, currentDate);
+    const nameText = createSearchText(name);
+    const bodyText = createSearchText(texts.join(' '));
+    const keywordText = createSearchText(getKeywords(table, record));
+    const words = `${nameText}${bodyText}${keywordText}`.split(' ');
+    words.forEach(word => vocabulary.add(word));
+    const joinedText = words.join('');
+    return { table, record, nameText, bodyText, keywordText, joinedText };
   };
 
   const entries = SEARCH_TABLES.flatMap(table =>

@@ -9,7 +9,6 @@ const NAME_SCORES = { whole: 12, prefix: 10, infix: 6 };
 const BODY_SCORES = { whole: 8, prefix: 4, infix: 2 };
 const KEYWORD_SCORES = { whole: 8, prefix: 4 };
 
-/** Rules out most entries before any pattern runs. `joinedText` has no spaces. */
 const mayMatch = (entry, term) =>
   term.spellings.some(spelling => entry.joinedText.includes(spelling));
 
