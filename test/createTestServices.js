@@ -2,11 +2,24 @@ import initSqlJs from 'sql.js';
 import { createFakeServices } from '../dev/fakes';
 import { createDevice } from '../dev/fakes/device';
 import { createStoredData } from '../dev/scenarios/createStoredData';
-import { readAllTables } from '../src/database/allTables';
+import { selectRows } from '../src/database/rows';
+import { TABLE_NAMES } from '../src/domain/records';
 import { readSettings } from '../src/operations/settings';
 import { createStore } from '../src/store/createStore';
 
 const sqlJsPromise = initSqlJs();
+
+/** Resolves an object that maps each table name to its records. */
+const readAllTables = async transaction => {
+  const recordsByTable = {};
+  for (const table of TABLE_NAMES) {
+    recordsByTable[table] = await selectRows(
+      transaction,
+      `SELECT * FROM ${table} ORDER BY rowid`,
+    );
+  }
+  return recordsByTable;
+};
 
 /**
  * Returns fake services on a new device. `device` overrides fields of

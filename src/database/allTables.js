@@ -1,18 +1,6 @@
 import { TABLE_NAMES } from '../domain/records';
 import { selectRows } from './rows';
 
-/** Resolves an object that maps each table name to its records. */
-export const readAllTables = async transaction => {
-  const recordsByTable = {};
-  for (const table of TABLE_NAMES) {
-    recordsByTable[table] = await selectRows(
-      transaction,
-      `SELECT * FROM ${table} ORDER BY rowid`,
-    );
-  }
-  return recordsByTable;
-};
-
 export const countAllRows = async transaction => {
   const counts = TABLE_NAMES.map(table => `(SELECT count(*) FROM ${table})`);
   const [{ rowCount }] = await transaction.execute(

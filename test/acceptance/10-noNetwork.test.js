@@ -91,7 +91,7 @@ const FLOWS = {
     await pressButton(/^Save a backup/);
     await pressButton('Choose where to save');
     await pressButton('Done');
-    device.pickedDocumentText = device.savedDocuments[0].text;
+    device.pickedDocument = device.savedDocuments[0].bytes;
     await pressButton(/^Restore a backup/);
     await pressButton('Choose a file');
     await confirmReplacement();

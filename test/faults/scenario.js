@@ -29,8 +29,6 @@ export const FIRST_CONTACT = buildEmergencyContact();
 export const SECOND_CONTACT = buildEmergencyContact({ name: 'Sam Okafor' });
 export const TICKED_ITEM = buildRoutineItem();
 export const UNTICKED_ITEM = buildRoutineItem({ label: 'Stretch' });
-export const TICKED_DOSE = { medicationId: MEDICATION.id, doseTime: '08:00' };
-export const UNTICKED_DOSE = { medicationId: MEDICATION.id, doseTime: '18:00' };
 
 export const SCENARIO = {
   // The fake image picker returns `portraits[0]`, so an import changes the photo.
