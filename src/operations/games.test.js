@@ -1,4 +1,8 @@
-import { buildGameLevel, buildGameResult } from '../../dev/scenarios/records';
+import {
+  buildGameLevel,
+  buildGameResult,
+  buildPerson,
+} from '../../dev/scenarios/records';
 import { buildGameOutcome } from '../../test/buildGameOutcome';
 import { createTestStore } from '../../test/createTestServices';
 import { loadGameSetup, loadGameStatuses } from '../queries/games';
@@ -35,6 +39,22 @@ test("a result changes only its own game's level, and resolves it", async () => 
   expect((await readTables()).gameLevels).toEqual([
     GAME_LEVELS[0],
     { gameId: 'wordRecall', level: 6, recentAccuracies: [1, 1, 1] },
+  ]);
+});
+
+test('a result stores its recall outcomes', async () => {
+  const people = [buildPerson(), buildPerson()];
+  const { store, readTables } = await createTestStore({ records: { people } });
+  const outcome = buildGameOutcome({
+    gameId: 'facesAndNames',
+    recallOutcomes: [{ id: people[1].id, wasMissed: true }],
+  });
+
+  await store.dispatch(recordGameResult(outcome));
+
+  expect((await readTables()).people).toMatchObject([
+    { wasMissed: false, lastAskedAt: null },
+    { wasMissed: true, lastAskedAt: outcome.playedAt },
   ]);
 });
 

@@ -1,4 +1,8 @@
-import { buildGameResult, buildPerson } from '../../dev/scenarios/records';
+import {
+  buildGameResult,
+  buildPerson,
+  buildSession,
+} from '../../dev/scenarios/records';
 import { buildGameOutcome } from '../../test/buildGameOutcome';
 import { createTestStore } from '../../test/createTestServices';
 import { closeOpenSessions, hasCompletedSession } from '../database/sessions';
@@ -110,6 +114,7 @@ test("the summary's score and the stored accuracy come from the same marks", asy
 test.each([
   [{ playedDate: '2027-01-07' }, true],
   [{ playedDate: CURRENT_DATE, skipped: true }, true],
+  [{ playedDate: '2027-01-09' }, true],
   [{ playedDate: CURRENT_DATE }, false],
 ])(
   'after an earlier result %j the plant grows: %s',
@@ -156,14 +161,36 @@ test.each([
   },
 );
 
-test('a session left open is closed at its last result', async () => {
-  const { store, runQuery, readTables } = await runSession([]);
-  jest.setSystemTime(new Date('2027-01-08T15:00:00.000Z'));
-  await store.dispatch(STEP_THUNKS.play);
+test('the order of the games depends on chance', async () => {
+  const firstGameIds = new Set();
+
+  for (const randomSeed of [1, 2, 3, 4, 5, 6]) {
+    const { store } = await createTestStore({ device: { randomSeed } });
+    await store.dispatch(startSession(5));
+    firstGameIds.add(selectSession(store.getState()).gameIds[0]);
+  }
+
+  expect(firstGameIds).toEqual(new Set(['memoryMatch', 'colorSequence']));
+});
+
+test('each session left open is closed at its own last result, or at its start', async () => {
+  const sessions = [
+    buildSession({ endedAt: null }),
+    buildSession({ endedAt: null }),
+    buildSession({ endedAt: '2026-03-01T12:00:00.000Z' }),
+  ];
+  const gameResults = ['2027-01-06', '2027-01-07'].map(playedDate =>
+    buildGameResult({ sessionId: sessions[0].id, playedDate }),
+  );
+  const { runQuery, readTables } = await createTestStore({
+    records: { sessions, gameResults },
+  });
 
   await runQuery(closeOpenSessions);
 
-  expect((await readTables()).sessions).toMatchObject([
-    { endedAt: '2027-01-08T15:00:00.000Z' },
+  expect((await readTables()).sessions.map(({ endedAt }) => endedAt)).toEqual([
+    gameResults[1].playedAt,
+    sessions[1].startedAt,
+    sessions[2].endedAt,
   ]);
 });

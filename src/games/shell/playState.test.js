@@ -20,7 +20,12 @@ const NUMBER_GAME = createPlayState({
 });
 
 const CHOICE_GAME = createPlayState({
-  rules: { ...SINGLE_CHOICE_ANSWER, markTurn: (_, answer) => [answer === 1] },
+  rules: {
+    ...SINGLE_CHOICE_ANSWER,
+    markTurn: (_, answer) => [answer === 1],
+    getFeedbackDurationMs: ({ marks }) => (marks[0] ? 1200 : null),
+    listRecallOutcomes: history => history.map(({ answer }) => answer),
+  },
   turns: [{ roundIndex: 0, isStudy: true }, { roundIndex: 0 }],
   timeMs: 0,
 });
@@ -101,6 +106,14 @@ test.each([[['submit', 4]], [[4, 9, 5, 'submit']]])(
   },
 );
 
+test('the latest answer decides whether feedback is timed', () => {
+  const game = { ...CHOICE_GAME, remainingTurns: [{}, {}] };
+
+  const state = applySteps(game, ['next', 2, 'next', 1]);
+
+  expect(getTimeoutMs(state)).toBe(1200);
+});
+
 describe('after a pause', () => {
   test('a showing phase starts over', () => {
     const state = applySteps(NUMBER_GAME, ['next', 'next', 'pause', 'resume']);
@@ -151,6 +164,12 @@ describe('the outcome', () => {
     const state = applySteps(CHOICE_GAME, ['next', 1]);
 
     expect(getOutcome(state).marks).toEqual([true]);
+  });
+
+  test("has the game's recall outcomes", () => {
+    const state = applySteps(CHOICE_GAME, ['next', 2]);
+
+    expect(getOutcome(state).recallOutcomes).toEqual([2]);
   });
 
   test('counts neither a pause nor the last feedback in its duration', () => {
