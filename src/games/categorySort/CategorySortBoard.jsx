@@ -39,9 +39,7 @@ const CategorySortBoard = ({
 
     return (
       <View style={size}>
-        {phase !== 'study' && (
-          <CardSlot frame={cardFrame} isChecked={isSorted} />
-        )}
+        <CardSlot frame={cardFrame} isChecked={isSorted} />
         {phase === 'study' ? (
           <QuestionCard question={question} frame={cardFrame} />
         ) : (
@@ -63,9 +61,9 @@ const CategorySortBoard = ({
         {bins.map((bin, index) => (
           <Basket
             key={bin.name}
-            name={bin.name}
-            items={index === correctIndex ? [...bin.items, item] : bin.items}
-            visibleCount={bin.items.length + Number(isSorted)}
+            bin={bin}
+            pendingItem={index === correctIndex ? item : null}
+            hasArrived={index === correctIndex && isSorted}
             hasPictures={hasPictures}
             frame={basketFrames[index]}
             isEnabled={isAnswering}

@@ -12,7 +12,6 @@ import { useAppearance } from '../../context/AppearanceContext';
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
 import { containsPoint } from './boardLayout';
 
-const ORIGIN = { x: 0, y: 0 };
 // A dragged card shrinks over this distance, so that the labels stay visible.
 const SHRINK_DISTANCE = 120;
 const DRAGGED_SCALE = 0.5;
@@ -33,8 +32,9 @@ const DraggableCard = ({
   children,
 }) => {
   const { animationScale, isReduceMotionEnabled } = useAppearance();
-  const boardPosition = useSharedValue(ORIGIN);
-  const dragOffset = useSharedValue(ORIGIN);
+  const boardPosition = useSharedValue({ x: 0, y: 0 });
+  const dragX = useSharedValue(0);
+  const dragY = useSharedValue(0);
   const sortProgress = useAnimatedNumber(isSorted ? 1 : 0, 'fill');
   const duration = ANIMATION_DURATIONS_MS.fade * animationScale;
   const targetX =
@@ -43,7 +43,8 @@ const DraggableCard = ({
     targetFrame.top - frame.top + targetFrame.height / 5 - frame.height / 2;
 
   const motionStyle = useAnimatedStyle(() => {
-    const { x, y } = dragOffset.get();
+    const x = dragX.get();
+    const y = dragY.get();
     const travelProgress = isReduceMotionEnabled ? 0 : sortProgress.get();
     const dragScale = interpolate(
       Math.hypot(x, y),
@@ -70,7 +71,8 @@ const DraggableCard = ({
 
   const handleRelease = (point, isCompleted) => {
     if (!isCompleted || !containsPoint(targetFrame, point)) {
-      dragOffset.set(withTiming(ORIGIN, { duration }));
+      dragX.set(withTiming(0, { duration }));
+      dragY.set(withTiming(0, { duration }));
     }
     if (isCompleted) {
       onDrop(point);
@@ -85,9 +87,10 @@ const DraggableCard = ({
         y: event.absoluteY - event.y - frame.top,
       }),
     )
-    .onUpdate(event =>
-      dragOffset.set({ x: event.translationX, y: event.translationY }),
-    )
+    .onUpdate(event => {
+      dragX.set(event.translationX);
+      dragY.set(event.translationY);
+    })
     .onEnd((event, isCompleted) => {
       const { x, y } = boardPosition.get();
       scheduleOnRN(
