@@ -54,6 +54,22 @@ test.each([
 );
 
 test.each([
+  ['In my purse', 'In the purse'],
+  ['Next to my bed', 'By my bed'],
+])('%j and %j are never both distractors', (...locations) => {
+  const { choices } = createTurns(
+    [
+      ['Keys', 'Hook'],
+      ['Wallet', locations[0]],
+      ['Stamps', locations[1]],
+    ],
+    1,
+  ).find(turn => turn.record.item === 'Keys');
+
+  expect(choices.filter(choice => locations.includes(choice))).toHaveLength(1);
+});
+
+test.each([
   ['In the purse', 'In the car'],
   ['Kitchen shelf', 'Garage'],
   ['Purse', 'Kitchen shelf'],

@@ -139,7 +139,7 @@ export const PROPERTY_SETS = [
     },
   },
   {
-    question: 'What does it come from?',
+    question: 'What gives us this?',
     bins: {
       Wheat: 'Baguette, Bread, Spaghetti',
       Milk: 'Butter, Cheese, Ice cream',
