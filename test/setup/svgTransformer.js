@@ -1,11 +1,5 @@
-const { transform } = require('@svgr/core');
-const babelTransformer = require('babel-jest').default.createTransformer();
-
+// Each picture is an empty component of its own. Its hundreds of shapes would
+// slow every query by role, and the browser tests draw them.
 module.exports = {
-  process: (source, filePath, options) =>
-    babelTransformer.process(
-      transform.sync(source, { native: true, plugins: ['@svgr/plugin-jsx'] }),
-      `${filePath}.jsx`,
-      options,
-    ),
+  process: () => ({ code: 'module.exports = () => null;' }),
 };
