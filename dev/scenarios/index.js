@@ -1,8 +1,9 @@
 import {
-  createLargeScenario,
+  createHeavyUseScenario,
   createLongestScenario,
   createSampleScenario,
 } from './areas';
+import { DECADE_DAY_COUNT } from './areas/generators';
 import {
   buildAppointment,
   buildEmergencyContact,
@@ -44,7 +45,8 @@ export const SCENARIOS = {
   single: createSingleScenario,
   sample: createSampleScenario,
   longest: createLongestScenario,
-  large: createLargeScenario,
+  month: () => createHeavyUseScenario(30),
+  large: () => createHeavyUseScenario(DECADE_DAY_COUNT),
   level1: () => createLevelScenario(1),
   level10: () => createLevelScenario(10),
   newerSchema: () => ({ schemaVersion: 999 }),

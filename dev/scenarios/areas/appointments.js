@@ -1,9 +1,9 @@
 import { buildAppointment, getRelativeDate } from '../records';
 import {
   createText,
-  DECADE_DAY_COUNT,
   listPastDates,
   padRecords,
+  scaleCount,
 } from './generators';
 
 const APPOINTMENTS = [
@@ -45,15 +45,18 @@ export const buildLongest = () => ({
   ],
 });
 
-export const buildLarge = () => {
-  const dates = listPastDates(DECADE_DAY_COUNT);
+export const buildHeavyUse = dayCount => {
+  const dates = listPastDates(dayCount);
   return {
-    appointments: padRecords(buildSample().appointments, 1000, index =>
-      buildAppointment({
-        title: `Checkup ${index}`,
-        startsAt: `${dates[index * 3]}T11:00`,
-        place: 'Riverside Clinic',
-      }),
+    appointments: padRecords(
+      buildSample().appointments,
+      scaleCount(1000, dayCount),
+      index =>
+        buildAppointment({
+          title: `Checkup ${index}`,
+          startsAt: `${dates[(index * 3) % dayCount]}T11:00`,
+          place: 'Riverside Clinic',
+        }),
     ),
   };
 };

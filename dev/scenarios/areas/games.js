@@ -11,7 +11,7 @@ import {
   convertToTimestamp,
   getRelativeDate,
 } from '../records';
-import { DECADE_DAY_COUNT, listPastDates, padRecords } from './generators';
+import { listPastDates, padRecords, scaleCount } from './generators';
 
 const LEVEL = 3;
 
@@ -78,13 +78,15 @@ export const buildSample = () =>
 
 export const buildLongest = () => ({});
 
-export const buildLarge = () => {
-  const dates = listPastDates(DECADE_DAY_COUNT);
+export const buildHeavyUse = dayCount => {
+  const dates = listPastDates(dayCount);
   const history = buildGameHistory(dates, 10);
   return {
     ...history,
-    gameResults: padRecords(history.gameResults, 15_000, index =>
-      buildGameResult({ playedDate: dates[index * 9] }),
+    gameResults: padRecords(
+      history.gameResults,
+      scaleCount(15_000, dayCount),
+      index => buildGameResult({ playedDate: dates[(index * 9) % dayCount] }),
     ),
   };
 };

@@ -2,6 +2,7 @@ import { createRange } from '../../../src/utils/arrays';
 import { addLocalDays, getLocalDate } from '../../../src/utils/dates';
 
 export const DECADE_DAY_COUNT = 3653;
+const SCREEN_RECORD_COUNT = 14;
 
 const WORDS = [
   'Margaret',
@@ -34,3 +35,10 @@ export const listPastDates = dayCount => {
     addLocalDays(currentDate, index - dayCount),
   );
 };
+
+/** Scales a ten-year record count to `dayCount`, but always fills a screen. */
+export const scaleCount = (decadeCount, dayCount) =>
+  Math.max(
+    SCREEN_RECORD_COUNT,
+    Math.round((decadeCount * dayCount) / DECADE_DAY_COUNT),
+  );

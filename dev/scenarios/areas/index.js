@@ -22,9 +22,9 @@ const createUsedScenario = buildRecords => ({
 export const createSampleScenario = () =>
   createUsedScenario(area => area.buildSample());
 
-/** The sample after ten years of daily use, with an unbroken streak. */
-export const createLargeScenario = () =>
-  createUsedScenario(area => area.buildLarge());
+/** The sample after `dayCount` days of heavy use, with an unbroken streak. */
+export const createHeavyUseScenario = dayCount =>
+  createUsedScenario(area => area.buildHeavyUse(dayCount));
 
 /** Every text field at its maximum length. */
 export const createLongestScenario = () => ({

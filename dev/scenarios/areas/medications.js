@@ -10,7 +10,7 @@ import {
   convertToTimestamp,
   getRelativeDate,
 } from '../records';
-import { createText, DECADE_DAY_COUNT, listPastDates } from './generators';
+import { createText, listPastDates } from './generators';
 
 const LARGE_NAMES = [
   'Baclofen',
@@ -139,8 +139,8 @@ export const buildLongest = () => {
   };
 };
 
-export const buildLarge = () => {
-  const dates = listPastDates(DECADE_DAY_COUNT);
+export const buildHeavyUse = dayCount => {
+  const dates = listPastDates(dayCount);
   const medications = LARGE_NAMES.map(name =>
     buildMedication({
       name,

@@ -8,9 +8,9 @@ import {
 } from '../records';
 import {
   createText,
-  DECADE_DAY_COUNT,
   listPastDates,
   padRecords,
+  scaleCount,
 } from './generators';
 
 const OBJECTS = [
@@ -103,30 +103,33 @@ export const buildLongest = () => ({
   notes: [buildNote({ title: createText(80), body: createText(5000) })],
 });
 
-export const buildLarge = () => {
+export const buildHeavyUse = dayCount => {
   const records = buildSample();
-  const dates = listPastDates(DECADE_DAY_COUNT);
+  const dates = listPastDates(dayCount);
   return {
-    people: padRecords(records.people, 500, index =>
+    people: padRecords(records.people, scaleCount(500, dayCount), index =>
       buildPerson({
         name: `${FIRST_NAMES[index % 7]} ${LAST_NAMES[index % 5]} ${index}`,
         relationship: 'Friend',
         notes: 'We met at the library. Likes crosswords and long walks.',
       }),
     ),
-    objectPlaces: padRecords(records.objectPlaces, 500, index =>
-      buildObjectPlace({
-        item: `Photo album ${index}`,
-        location: `Attic shelf ${index % 40}`,
-      }),
+    objectPlaces: padRecords(
+      records.objectPlaces,
+      scaleCount(500, dayCount),
+      index =>
+        buildObjectPlace({
+          item: `Photo album ${index}`,
+          location: `Attic shelf ${index % 40}`,
+        }),
     ),
-    notes: padRecords(records.notes, 1000, index =>
+    notes: padRecords(records.notes, scaleCount(1000, dayCount), index =>
       buildNote({
         title: `Recipe ${index}`,
         body: 'Mix the flour and butter, then bake until golden. '
           .repeat(1 + (index % 12))
           .trim(),
-        updatedAt: convertToTimestamp(dates[index * 3], '15:00'),
+        updatedAt: convertToTimestamp(dates[(index * 3) % dayCount], '15:00'),
       }),
     ),
   };

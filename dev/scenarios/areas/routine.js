@@ -6,9 +6,9 @@ import {
 } from '../records';
 import {
   createText,
-  DECADE_DAY_COUNT,
   listPastDates,
   padRecords,
+  scaleCount,
 } from './generators';
 
 const ROUTINE = [
@@ -36,19 +36,22 @@ export const buildLongest = () => ({
   routineItems: [buildRoutineItem({ label: createText(60) })],
 });
 
-export const buildLarge = () => {
+export const buildHeavyUse = dayCount => {
   const { routineItems, routineTicks } = buildSample();
-  const dates = listPastDates(DECADE_DAY_COUNT);
+  const dates = listPastDates(dayCount);
   const removedItems = createRange(9).map(index =>
     buildRoutineItem({ label: `Stretch ${index + 1}`, active: false }),
   );
   return {
     routineItems: [...routineItems, ...removedItems],
-    routineTicks: padRecords(routineTicks, 30_000, index =>
-      buildRoutineTick({
-        itemId: removedItems[Math.floor(index / DECADE_DAY_COUNT)].id,
-        date: dates[index % DECADE_DAY_COUNT],
-      }),
+    routineTicks: padRecords(
+      routineTicks,
+      scaleCount(30_000, dayCount),
+      index =>
+        buildRoutineTick({
+          itemId: removedItems[Math.floor(index / dayCount)].id,
+          date: dates[index % dayCount],
+        }),
     ),
   };
 };

@@ -42,4 +42,4 @@ export const buildLongest = () => ({
   ],
 });
 
-export const buildLarge = buildSample;
+export const buildHeavyUse = buildSample;
