@@ -6,32 +6,31 @@ import {
   useState,
 } from 'react';
 import { useAppStateListener } from '../hooks/useAppStateListener';
-import { getDatePart, getLocalDateTime, MS_PER_MINUTE } from '../utils/dates';
+import { MS_PER_MINUTE, readClock } from '../utils/dates';
 
 const DateContext = createContext(null);
-const DateTimeContext = createContext(null);
+const ClockContext = createContext(null);
 
 /** Returns the local date. It changes at midnight. */
 export const useCurrentDate = () => useContext(DateContext);
 
-/** Returns the local date-time. It changes each minute. */
-export const useCurrentDateTime = () => useContext(DateTimeContext);
+/** Returns the latest value of `readClock`. It changes each minute. */
+export const useClock = () => useContext(ClockContext);
+
+export const useCurrentDateTime = () => useClock().dateTime;
 
 export const ClockProvider = ({ children }) => {
-  const [dateTime, setDateTime] = useState(() => getLocalDateTime());
-  const refreshDateTime = useCallback(
-    () => setDateTime(getLocalDateTime()),
-    [],
-  );
+  const [clock, setClock] = useState(readClock);
+  const refreshClock = useCallback(() => setClock(readClock()), []);
 
-  useAppStateListener('active', refreshDateTime);
+  useAppStateListener('active', refreshClock);
 
   useEffect(() => {
     let timer;
     const scheduleRefresh = () => {
       timer = setTimeout(
         () => {
-          refreshDateTime();
+          refreshClock();
           scheduleRefresh();
         },
         MS_PER_MINUTE - (Date.now() % MS_PER_MINUTE),
@@ -39,11 +38,11 @@ export const ClockProvider = ({ children }) => {
     };
     scheduleRefresh();
     return () => clearTimeout(timer);
-  }, [refreshDateTime]);
+  }, [refreshClock]);
 
   return (
-    <DateContext value={getDatePart(dateTime)}>
-      <DateTimeContext value={dateTime}>{children}</DateTimeContext>
+    <DateContext value={clock.date}>
+      <ClockContext value={clock}>{children}</ClockContext>
     </DateContext>
   );
 };

@@ -51,6 +51,16 @@ export const listLatestSlotTicks = (
     [startDate, medicationId, doseTime],
   );
 
+/** Gives the ticks of `replacedId` from `startDate` on to `medicationId`. */
+export const reassignTicks = (
+  transaction,
+  { replacedId, medicationId, startDate },
+) =>
+  transaction.execute(
+    'UPDATE doseTicks SET medicationId = ? WHERE date >= ? AND medicationId = ?',
+    [medicationId, startDate, replacedId],
+  );
+
 /** Resolves the distinct `{ medicationId, name, dose, date }` of an inclusive range, oldest first. */
 export const listTickedDates = (transaction, { startDate, endDate }) =>
   selectRows(

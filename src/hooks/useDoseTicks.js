@@ -1,11 +1,9 @@
 import { faPills } from '@fortawesome/free-solid-svg-icons/faPills';
 import { getUntickConfirmation } from '../domain/doses/confirmations';
 import { createTick } from '../domain/doses/ticks';
-import { removeDoseTick } from '../operations/doseTicks';
 import { readClock } from '../utils/dates';
 import { useConfirmDialog } from './useConfirmDialog';
-import { useOperation } from './useOperation';
-import { usePendingDoseTicks } from './usePendingDoseTicks';
+import { useOptimisticTicks } from './useOptimisticTicks';
 
 /**
  * Ticks and unticks the rows of a dose list. The caller builds its rows from
@@ -14,12 +12,8 @@ import { usePendingDoseTicks } from './usePendingDoseTicks';
  * or at once if that returns `null`.
  */
 export const useDoseTicks = storedTicks => {
-  const [ticks, addTick] = usePendingDoseTicks(storedTicks);
+  const { ticks, addTick, removeTick } = useOptimisticTicks(storedTicks);
   const [dialog, openDialog] = useConfirmDialog();
-  const [runRemove] = useOperation(
-    removeDoseTick,
-    "Couldn't remove the check mark. Please try again.",
-  );
 
   const confirmAction = (confirmation, onConfirm) =>
     openDialog({
@@ -31,7 +25,7 @@ export const useDoseTicks = storedTicks => {
 
   const confirmUntick = tick =>
     confirmAction(getUntickConfirmation(tick, readClock()), () =>
-      runRemove(tick.id),
+      removeTick(tick),
     );
 
   const toggleRow = (row, getConfirmation) => {

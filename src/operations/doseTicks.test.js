@@ -132,3 +132,18 @@ test('a dose stays ticked after an earlier backup is restored', async () => {
 
   expect(await context.describeRows()).toContain('[x] 08:00 Metformin');
 });
+
+test('a restored time states the tick of the time that had replaced it, all day', async () => {
+  const context = await createStoreWithTicks();
+  const { bytes } = await saveBackupFile(context);
+  await context.changeTimes(METFORMIN, { '08:00': '09:00' });
+  await context.tickDose(METFORMIN, '09:00');
+
+  await restoreBackupFile(context, bytes);
+
+  setClock('2027-01-08T20:00');
+  expect((await context.listRows())[0]).toMatchObject({
+    doseTime: '08:00',
+    latestTick: { doseTime: '09:00' },
+  });
+});

@@ -1,4 +1,4 @@
-import { listLatestSlotTicks } from '../database/doseTicks';
+import { listLatestSlotTicks, reassignTicks } from '../database/doseTicks';
 import { findRecord, saveRecordRow } from '../database/records';
 import { updateRow } from '../database/rows';
 import { LATE_DOSE_DAY_COUNT } from '../domain/doses/history';
@@ -55,7 +55,8 @@ const endMedicationBefore = async (transaction, id, date) => {
 /**
  * Saves a medication and resolves its id. Each of `timeChanges` is a
  * `{ storedTime, time }` whose latest tick follows it. The medication with
- * `replacedId` ends the day before this one starts.
+ * `replacedId` ends the day before this one starts, and its later ticks pass to
+ * this one, so that a dose that was taken is not listed again.
  */
 export const saveMedication = ({
   timeChanges = [],
@@ -64,8 +65,11 @@ export const saveMedication = ({
 }) =>
   commitWrite(async transaction => {
     await moveLatestTicks(transaction, medication.id, timeChanges);
+    const medicationId = await saveMedicationRow(transaction, medication);
     if (replacedId) {
-      await endMedicationBefore(transaction, replacedId, medication.startDate);
+      const { startDate } = medication;
+      await endMedicationBefore(transaction, replacedId, startDate);
+      await reassignTicks(transaction, { replacedId, medicationId, startDate });
     }
-    return saveMedicationRow(transaction, medication);
+    return medicationId;
   });

@@ -25,6 +25,7 @@ const loadUpcomingRecords = async (transaction, { currentDate }) => {
 
 /** Loads all of Today at once, so that its sections appear together. */
 export const loadToday = async (transaction, { currentDate }) => ({
+  date: currentDate,
   ...(await loadPlayHistory(transaction, { currentDate })),
   isSessionDone: await hasCompletedSession(transaction, { date: currentDate }),
   gameStatuses: await loadGameStatuses(transaction),

@@ -110,6 +110,8 @@ export const formatTimestampTime = timestamp =>
 export const formatLocalDate = (localDate, pattern) =>
   format(parseISO(localDate), pattern);
 
+export const formatWeekday = localDate => formatLocalDate(localDate, 'EEEE');
+
 /** Returns "January 4", with the year if it differs from `currentDate`'s. */
 export const formatMonthDay = (localDate, currentDate) => {
   const isCurrentYear = localDate.slice(0, 4) === currentDate.slice(0, 4);
@@ -121,7 +123,7 @@ export const formatMonthDay = (localDate, currentDate) => {
 
 /** Returns "Monday, January 4", with the year as in `formatMonthDay`. */
 export const formatFullDate = (localDate, currentDate) =>
-  `${formatLocalDate(localDate, 'EEEE')}, ${formatMonthDay(localDate, currentDate)}`;
+  `${formatWeekday(localDate)}, ${formatMonthDay(localDate, currentDate)}`;
 
 /** Returns "today", "yesterday" or the month and day. */
 export const formatPastDate = (localDate, currentDate) => {

@@ -1,14 +1,12 @@
 import { addLocalDays, countMinutesBetween } from '../../utils/dates';
 import { groupBySortedKey } from '../../utils/groups';
-import { normalizeName } from '../../utils/text';
 import { getListDate } from '../schedule';
 import { listDoseRows } from './doseRows';
 import { getSlotDateTime } from './slots';
-import { isUnderHoursOld, listMedicationTicks } from './ticks';
+import { addLatestTicks } from './latestTicks';
 
 const NOW_LEAD_MIN = 60;
 const NOW_LAG_MIN = 120;
-const LATEST_TICK_HOUR_COUNT = 8;
 
 const getOpenStatus = (slotDateTime, clock) => {
   const elapsedMin = countMinutesBetween(slotDateTime, clock.dateTime);
@@ -27,39 +25,6 @@ const listCurrentRows = (medications, ticks, clock) => {
         dayOffset === 0 || getOpenStatus(getSlotDateTime(row), clock) === 'now',
     ),
   );
-};
-
-/**
- * Adds `latestTick` to the first open row of each name, and to the open rows
- * that say "Now", which the user reads even if an earlier row is still open.
- */
-const addLatestTicks = (groups, ticks, clock) => {
-  const openNames = new Set();
-
-  const findLatestTick = ({ medication, tick }, status) => {
-    if (tick) {
-      return null;
-    }
-    const name = normalizeName(medication.name);
-    if (openNames.has(name) && status !== 'now') {
-      return null;
-    }
-    openNames.add(name);
-    const [latestTick] = listMedicationTicks(ticks, medication);
-    const isRelevant =
-      latestTick &&
-      (medication.frequency !== 'daily' ||
-        isUnderHoursOld(latestTick.tickedAt, LATEST_TICK_HOUR_COUNT, clock));
-    return isRelevant ? latestTick : null;
-  };
-
-  return groups.map(group => ({
-    ...group,
-    rows: group.rows.map(row => ({
-      ...row,
-      latestTick: findLatestTick(row, group.status),
-    })),
-  }));
 };
 
 /**

@@ -124,50 +124,16 @@ test('the second tick of a slot does not tick an identical medication', () => {
   expect(listRows(medications, ticks, '2027-01-08T09:41')[0].tick).toBeNull();
 });
 
-describe('the latest tick of a name', () => {
-  const listTimesWithLatestTick = (...parameters) =>
-    listRows(...parameters)
-      .filter(row => row.latestTick)
-      .map(row => row.doseTime);
+test.each([
+  ['Friday', '2027-01-08', ['5 mg']],
+  ['Saturday', '2027-01-09', ['2.5 mg']],
+])('amounts that differ by weekday give one row on %s', (_, date, expected) => {
+  const medications = [
+    { dose: '5 mg', weekdays: [1, 3, 5] },
+    { dose: '2.5 mg', weekdays: [0, 2, 4, 6] },
+  ].map(fields => buildMedication({ frequency: 'weekly', ...fields }));
 
-  test.each([
-    ['09:41', ['14:00']],
-    ['15:59', ['14:00']],
-    ['16:00', []],
-  ])('from 8:00 AM shows at %s on %j', (time, expected) => {
-    expect(
-      listTimesWithLatestTick(
-        [METFORMIN],
-        [buildDoseTick(METFORMIN)],
-        `2027-01-08T${time}`,
-      ),
-    ).toEqual(expected);
-  });
+  const rows = listRows(medications, [], `${date}T09:41`);
 
-  test('also shows on a "Now" row that follows an open row', () => {
-    const tick = buildDoseTick(METFORMIN, { doseTime: '14:00' });
-
-    expect(
-      listTimesWithLatestTick([METFORMIN], [tick], '2027-01-08T19:30'),
-    ).toEqual(['08:00', '20:00']);
-  });
-
-  test('shows at any age and from any record if the medication is not daily', () => {
-    const warfarin = buildMedication({
-      name: 'Warfarin',
-      frequency: 'weekly',
-      weekdays: [5],
-    });
-    const ticks = [
-      buildDoseTick(warfarin, { date: '2027-01-01' }),
-      buildDoseTick(buildMedication({ name: 'warfarin' }), {
-        date: '2027-01-05',
-      }),
-      buildDoseTick(METFORMIN, { date: '2027-01-06' }),
-    ];
-
-    expect(listRows([warfarin], ticks, '2027-01-08T09:41')[0].latestTick).toBe(
-      ticks[1],
-    );
-  });
+  expect(rows.map(row => row.dose)).toEqual(expected);
 });

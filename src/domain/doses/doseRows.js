@@ -2,7 +2,7 @@
 // in an open row, and `medication` is `null` after its deletion.
 import { normalizeName } from '../../utils/text';
 import { getSlotKey, getSlotListDate, listSlots } from './slots';
-import { isAsNeededTick, sortNewestFirst } from './ticks';
+import { isAsNeededTick, listMedicationTicks, sortNewestFirst } from './ticks';
 
 const createOpenRow = (slot, medication) => ({
   ...slot,
@@ -36,7 +36,8 @@ const isSameDose = (tick, row) =>
 
 /**
  * Returns the rows of the list of `listDate`: one for each slot, and one for
- * each other tick of that list. Every tick is in exactly one row.
+ * each other tick of that list. Every tick is in exactly one row. An open row's
+ * `unscheduledTick` is such another tick of its name, which may be the same dose.
  */
 export const listDoseRows = (medications, ticks, listDate) => {
   const openRows = medications.flatMap(medication =>
@@ -67,9 +68,18 @@ export const listDoseRows = (medications, ticks, listDate) => {
     isSameDose(tick, row) &&
     !openRows.some(openRow => isSameSlot(tick, openRow));
 
+  const addUnscheduledTick = row => {
+    const [unscheduledTick] = listMedicationTicks(
+      unassignedTicks,
+      row.medication,
+    );
+    return row.tick ? row : { ...row, unscheduledTick };
+  };
+
   const scheduledRows = openRows
     .map(row => assignTick(row, isSameSlot))
-    .map(row => assignTick(row, isReplacedSlot));
+    .map(row => assignTick(row, isReplacedSlot))
+    .map(addUnscheduledTick);
   return [
     ...scheduledRows,
     ...unassignedTicks.map(tick => createTickRow(tick, medications)),

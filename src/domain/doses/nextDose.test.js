@@ -20,15 +20,14 @@ describe('the next dose', () => {
     ).toBe(expected);
   });
 
-  test('is never one that is ticked', () => {
+  test.each([
+    ['its own record', NIGHT_TABLET],
+    ['a deleted record', { ...NIGHT_TABLET, id: 'deleted' }],
+  ])('is never one that was ticked under %s', (_, medication) => {
     const clock = setClock('2027-01-09T00:10');
 
     expect(
-      findNextDoseDateTime(
-        [NIGHT_TABLET],
-        [buildDoseTick(NIGHT_TABLET)],
-        clock,
-      ),
+      findNextDoseDateTime([NIGHT_TABLET], [buildDoseTick(medication)], clock),
     ).toBe('2027-01-10T00:30');
   });
 });

@@ -13,6 +13,7 @@ import {
   countElapsedMinutes,
   getTickDateTime,
   getTickListDate,
+  hasOtherUtcOffset,
   isAsNeededTick,
   isUnderHoursOld,
 } from './ticks';
@@ -37,15 +38,14 @@ export const formatTickTime = tick =>
   formatTime(getTimePart(getTickDateTime(tick)));
 
 /** Returns "19 hours ago, before the clock changed", or '' if the clock did not change. */
-export const formatClockChange = ({ tickedAt, utcOffsetMin }, clock) => {
-  const elapsedMin = countElapsedMinutes(tickedAt, clock);
+const formatClockChange = (tick, clock) => {
+  const elapsedMin = countElapsedMinutes(tick.tickedAt, clock);
   if (elapsedMin < 0) {
     return 'before the clock changed';
   }
   if (
-    utcOffsetMin === null ||
-    utcOffsetMin === clock.utcOffsetMin ||
-    !isUnderHoursOld(tickedAt, CLOCK_CHANGE_HOUR_COUNT, clock)
+    !hasOtherUtcOffset(tick, clock) ||
+    !isUnderHoursOld(tick.tickedAt, CLOCK_CHANGE_HOUR_COUNT, clock)
   ) {
     return '';
   }

@@ -41,7 +41,10 @@ export const getTickDateTime = ({ tickedAt, utcOffsetMin }) =>
 /** Returns the date of the list that was current at the tick. */
 export const getTickListDate = tick => getListDate(getTickDateTime(tick));
 
-/** The count is negative if the clock was set back to before `timestamp`. */
+/**
+ * The count is negative if the clock was set back to before `timestamp`. It is
+ * 0 for a `timestamp` in the minute after the reading of `clock`.
+ */
 export const countElapsedMinutes = (timestamp, clock) =>
   Math.trunc(
     (Date.parse(clock.timestamp) - Date.parse(timestamp)) / MS_PER_MINUTE,
@@ -49,6 +52,10 @@ export const countElapsedMinutes = (timestamp, clock) =>
 
 export const isUnderHoursOld = (timestamp, hourCount, clock) =>
   countElapsedMinutes(timestamp, clock) < hourCount * 60;
+
+/** Tells whether travel or daylight saving changed the clock after the tick. */
+export const hasOtherUtcOffset = ({ utcOffsetMin }, clock) =>
+  utcOffsetMin !== null && utcOffsetMin !== clock.utcOffsetMin;
 
 export const sortNewestFirst = ticks =>
   [...ticks].sort((first, second) =>

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import ChoiceGroup from '../../components/ChoiceGroup';
-import ScreenHeader from '../../components/ScreenHeader';
 import LateDoseList from './components/LateDoseList';
 import TickList from './components/TickList';
 
@@ -15,8 +14,7 @@ const DoseHistory = () => {
 
   return (
     <SectionList
-      header={<ScreenHeader title="History" />}
-      listHeader={
+      sectionChoice={
         <ChoiceGroup
           label="Doses to show"
           options={SECTION_OPTIONS}

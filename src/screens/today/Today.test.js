@@ -1,6 +1,15 @@
 import { screen } from '@testing-library/react-native';
-import { buildGameResult, buildSession } from '../../../dev/scenarios/records';
-import { listControlNames, pressButton } from '../../../test/actions';
+import {
+  buildGameResult,
+  buildRoutineItem,
+  buildRoutineTick,
+  buildSession,
+} from '../../../dev/scenarios/records';
+import {
+  listControlNames,
+  pressButton,
+  resumeAppAt,
+} from '../../../test/actions';
 import { renderApp } from '../../../test/renderApp';
 
 test('a completed session changes the title and keeps the button', async () => {
@@ -15,6 +24,23 @@ test('a completed session changes the title and keeps the button', async () => {
   expect(listControlNames('button', /session/i)).toEqual([
     'Start daily session',
   ]);
+});
+
+test("a resumed app shows no earlier day's result while it reloads", async () => {
+  const item = buildRoutineItem({ category: 'medication' });
+  const { device } = await renderApp({
+    records: {
+      sessions: [buildSession({ completedDate: '2027-01-08' })],
+      routineItems: [item],
+      routineTicks: [buildRoutineTick({ itemId: item.id })],
+    },
+  });
+  expect(screen.getAllByText(/^Done/)).toHaveLength(2);
+  device.pendingCalls = ['database.read'];
+
+  await resumeAppAt('2027-01-11T09:00');
+
+  expect(screen.queryAllByText(/^Done/)).toHaveLength(0);
 });
 
 test('the plain day clock does not call 2 AM "Saturday night"', async () => {

@@ -1,83 +1,63 @@
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { useState } from 'react';
-import DetailText from '../../../components/DetailText';
-import ListScreen from '../../../components/ListScreen';
-import NoticeCard from '../../../components/NoticeCard';
-import QueryError from '../../../components/QueryError';
+import { useClock } from '../../../context/ClockContext';
 import { getLateTickConfirmation } from '../../../domain/doses/confirmations';
 import {
   LATE_DOSE_DAY_COUNT,
   listPastDoseRows,
 } from '../../../domain/doses/history';
-import { useClock } from '../../../hooks/useClock';
 import { useDoseTicks } from '../../../hooks/useDoseTicks';
 import { useQuery } from '../../../hooks/useQuery';
 import { loadDoseRecords } from '../../../queries/doses';
 import { groupBySortedKey } from '../../../utils/groups';
-import DayGroup from './DayGroup';
+import DayList from './DayList';
 import LateDoseRow from './LateDoseRow';
 
-const NO_RECORDS = { medications: [], ticks: [] };
+const EMPTY_NOTICE = {
+  icon: faCheck,
+  message: 'There is nothing to check off from the last seven days.',
+};
 
-/** The open doses of the last seven days. A row stays in place after its tick. */
-const LateDoseList = ({ header, listHeader }) => {
+/** The open doses of the last seven days. A row keeps its position after its tick. */
+const LateDoseList = ({ sectionChoice }) => {
   const clock = useClock();
-  const { data, error, retry } = useQuery(loadDoseRecords, {
+  const query = useQuery(loadDoseRecords, {
     currentDate: clock.date,
     pastDayCount: LATE_DOSE_DAY_COUNT,
   });
-  const records = data ?? NO_RECORDS;
-  const { ticks, dialog, toggleRow } = useDoseTicks(records.ticks);
+  const { medications = [], ticks: storedTicks = [] } = query.data ?? {};
+  const { ticks, dialog, toggleRow } = useDoseTicks(storedTicks);
   const [pressedKeys, setPressedKeys] = useState([]);
-  const rows = listPastDoseRows(records.medications, ticks, clock).filter(
+  const listedRows = listPastDoseRows(medications, ticks, clock).filter(
     row => !row.tick || pressedKeys.includes(row.key),
   );
-  const days = groupBySortedKey(rows, row => row.date)
+  const days = groupBySortedKey(listedRows, row => row.date)
     .reverse()
-    .map(([date, dateRows]) => ({ id: date, date, rows: dateRows }));
+    .map(([date, rows]) => ({ date, rows }));
 
   const handlePressRow = row => {
     setPressedKeys([...pressedKeys, row.key]);
     toggleRow(row, getLateTickConfirmation);
   };
 
-  const renderDay = day => (
-    <DayGroup date={day.date}>
-      {day.rows.map(row => (
-        <LateDoseRow
-          key={row.key}
-          row={row}
-          clock={clock}
-          onPress={handlePressRow}
-        />
-      ))}
-    </DayGroup>
+  const renderRow = row => (
+    <LateDoseRow
+      key={row.key}
+      row={row}
+      clock={clock}
+      onPress={handlePressRow}
+    />
   );
 
   return (
     <>
-      <ListScreen
-        header={header}
-        listHeader={
-          <>
-            {listHeader}
-            {error && <QueryError onRetry={retry} />}
-            {rows.length > 0 && (
-              <DetailText>
-                These doses of the last seven days are not checked off. They may
-                still have been taken.
-              </DetailText>
-            )}
-            {data && rows.length === 0 && (
-              <NoticeCard
-                icon={faCheck}
-                message="There is nothing to check off from the last seven days."
-              />
-            )}
-          </>
-        }
-        items={days}
-        renderItem={renderDay}
+      <DayList
+        sectionChoice={sectionChoice}
+        query={query}
+        days={days}
+        hint="These doses of the last seven days are not checked off. They may still have been taken."
+        emptyNotice={EMPTY_NOTICE}
+        renderRow={renderRow}
       />
       {dialog}
     </>

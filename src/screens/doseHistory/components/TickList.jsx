@@ -1,67 +1,55 @@
 import { faClockRotateLeft } from '@fortawesome/free-solid-svg-icons/faClockRotateLeft';
 import DetailText from '../../../components/DetailText';
-import ListScreen from '../../../components/ListScreen';
-import NoticeCard from '../../../components/NoticeCard';
-import QueryError from '../../../components/QueryError';
+import { useClock } from '../../../context/ClockContext';
 import { listNewestTicks } from '../../../database/doseTicks';
 import { groupTicksByDate } from '../../../domain/doses/history';
-import { useClock } from '../../../hooks/useClock';
 import { useDoseTicks } from '../../../hooks/useDoseTicks';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
-import DayGroup from './DayGroup';
+import DayList from './DayList';
 import HistoryRow from './HistoryRow';
 
-const NO_TICKS = [];
+const EMPTY_NOTICE = {
+  icon: faClockRotateLeft,
+  message: 'Doses that you check off on Today will be listed here.',
+};
+
+const FOOTER = (
+  <DetailText>
+    This lists what was checked off. A dose that is not here may still have been
+    taken.
+  </DetailText>
+);
 
 /** Every tick, under the date on which it was made. */
-const TickList = ({ header, listHeader }) => {
+const TickList = ({ sectionChoice }) => {
   const clock = useClock();
-  const { data, error, retry, loadMore } = usePagedQuery(listNewestTicks);
-  const { ticks, dialog, confirmUntick } = useDoseTicks(data ?? NO_TICKS);
+  const query = usePagedQuery(listNewestTicks);
+  const { ticks, dialog, confirmUntick } = useDoseTicks(query.data ?? []);
+  const days = groupTicksByDate(ticks).map(day => ({
+    date: day.date,
+    rows: day.ticks,
+  }));
 
-  const renderDay = day => (
-    <DayGroup date={day.date}>
-      {day.ticks.map(tick => (
-        <HistoryRow
-          key={tick.id}
-          tick={tick}
-          clock={clock}
-          onPress={confirmUntick}
-        />
-      ))}
-    </DayGroup>
+  const renderRow = tick => (
+    <HistoryRow
+      key={tick.id}
+      tick={tick}
+      clock={clock}
+      onPress={confirmUntick}
+    />
   );
 
   return (
     <>
-      <ListScreen
-        header={header}
-        listHeader={
-          <>
-            {listHeader}
-            {error && <QueryError onRetry={retry} />}
-            {ticks.length > 0 && (
-              <DetailText>Tap a line to remove its check mark.</DetailText>
-            )}
-            {data?.length === 0 && (
-              <NoticeCard
-                icon={faClockRotateLeft}
-                message="Doses that you check off on Today will be listed here."
-              />
-            )}
-          </>
-        }
-        listFooter={
-          ticks.length > 0 && (
-            <DetailText>
-              This lists what was checked off. A dose that is not here may still
-              have been taken.
-            </DetailText>
-          )
-        }
-        items={groupTicksByDate(ticks).map(day => ({ ...day, id: day.date }))}
-        onEndReached={() => loadMore(ticks.length)}
-        renderItem={renderDay}
+      <DayList
+        sectionChoice={sectionChoice}
+        query={query}
+        days={days}
+        hint="Tap a line to remove its check mark."
+        emptyNotice={EMPTY_NOTICE}
+        renderRow={renderRow}
+        listFooter={ticks.length > 0 && FOOTER}
+        onEndReached={() => query.loadMore(ticks.length)}
       />
       {dialog}
     </>

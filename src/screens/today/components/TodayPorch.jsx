@@ -11,7 +11,7 @@ import { useSceneryVisibility } from './useSceneryVisibility';
 // In a narrower column, the longest date at text scale 1 reaches the sun.
 const MIN_WIDTH_BESIDE_SUN = 350;
 
-/** The porch with the user's garden. Its data is undefined while Today loads. */
+/** The porch with the user's garden. Its data is undefined after a failed query. */
 const TodayPorch = ({ playedDayCount, doseRecords, children }) => {
   const navigation = useNavigation();
   const { contentWidth, textScale } = useAppearance();

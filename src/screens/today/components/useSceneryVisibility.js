@@ -1,39 +1,23 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppearance } from '../../../context/AppearanceContext';
+import { useClock } from '../../../context/ClockContext';
 import { listDoseGroups } from '../../../domain/doses/doseGroups';
 import { hasRoomForScenery } from '../../../domain/porch';
-import { useAppStateListener } from '../../../hooks/useAppStateListener';
-import { useClock } from '../../../hooks/useClock';
+import { useVisitState } from '../../../hooks/useVisitState';
 
-/**
- * Tells whether the porch has room for more than its sky. It uses the first
- * `doseRecords` of each visit, so that a tick never moves the page.
- */
-export const useSceneryVisibility = doseRecords => {
-  const navigation = useNavigation();
+const NO_RECORDS = { medications: [], ticks: [] };
+
+/** Tells whether the porch has room for more than its sky. A tick counts from the next visit. */
+export const useSceneryVisibility = ({ medications, ticks } = NO_RECORDS) => {
   const clock = useClock();
   const { textScale } = useAppearance();
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const [visitRecords, setVisitRecords] = useState(null);
+  const [initialTicks] = useVisitState(ticks);
 
-  useEffect(
-    () => setVisitRecords(records => records ?? doseRecords),
-    [doseRecords],
-  );
-  useEffect(
-    () => navigation.addListener('blur', () => setVisitRecords(null)),
-    [navigation],
-  );
-  // Resuming the app starts a visit without a reload.
-  useAppStateListener('background', () => setVisitRecords(doseRecords));
-
-  const { medications = [], ticks = [] } = visitRecords ?? doseRecords ?? {};
   return hasRoomForScenery({
-    doseGroups: listDoseGroups(medications, ticks, clock),
+    doseGroups: listDoseGroups(medications, initialTicks, clock),
     safeAreaHeight: height - insets.top - insets.bottom,
     textScale,
   });

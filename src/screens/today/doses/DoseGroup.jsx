@@ -9,7 +9,7 @@ import DoseRow from './DoseRow';
 import FinishedGroupHeader from './FinishedGroupHeader';
 import GroupHeader from './GroupHeader';
 import { formatGroupTitle, formatOpenNote } from './labels';
-import { useVisitState } from './useVisitState';
+import { useVisitState } from '../../../hooks/useVisitState';
 
 const PERIOD_ICONS = {
   morning: faCloudSun,

@@ -9,7 +9,7 @@ import {
 import { listDoseGroups } from '../../../domain/doses/doseGroups';
 import { findNextDoseDateTime } from '../../../domain/doses/nextDose';
 import { countUnscheduledMedications } from '../../../domain/medications';
-import { useClock } from '../../../hooks/useClock';
+import { useClock } from '../../../context/ClockContext';
 import { useDoseTicks } from '../../../hooks/useDoseTicks';
 import AsNeededRow from './AsNeededRow';
 import DoseGroup from './DoseGroup';

@@ -43,6 +43,37 @@ test('ticks on two rows show before their slow writes end, and both are stored',
   expect((await readTables()).doseTicks).toHaveLength(2);
 });
 
+test('a reload from before a tick does not reopen its row', async () => {
+  const { device } = await renderDoses([ASPIRIN, METFORMIN]);
+  device.callDelayMs = 300;
+  await pressDose('8:00 AM, Aspirin');
+  await advanceTime(1000);
+  await pressDose('8:00 AM, Metformin');
+
+  // The first tick's reload and the second tick's write end in one render.
+  await advanceTime(15_000);
+
+  expect(countTickedRows()).toBe(2);
+});
+
+test('unticks of two rows both count while the writes are slow', async () => {
+  const medications = [ASPIRIN, buildMedication()];
+  const { device, readTables } = await renderDoses(
+    medications,
+    medications.map(medication => buildDoseTick(medication)),
+  );
+  device.callDelayMs = 300;
+
+  for (const name of [/Aspirin/, /Metformin/]) {
+    await pressDose(name);
+    await pressButton('Remove');
+  }
+
+  device.callDelayMs = 0;
+  await advanceTime(300);
+  expect((await readTables()).doseTicks).toEqual([]);
+});
+
 test('a tick whose write fails reverts, with a message that names it', async () => {
   const { device } = await renderDoses([ASPIRIN]);
   device.failingCalls = ['database.write'];

@@ -1,24 +1,21 @@
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
 import Button from '../../../components/Button';
 import DetailText from '../../../components/DetailText';
 import RoutineSuggestionRow from '../../../components/RoutineSuggestionRow';
 import RowGroup from '../../../components/RowGroup';
 import { ROUTES } from '../../../constants/routes';
 import { arrangeRoutine } from '../../../domain/routine';
+import { useVisitState } from '../../../hooks/useVisitState';
 import RoutineRow from './RoutineRow';
+
+const NO_IDS = [];
 
 /** One date's items and suggestions. */
 const RoutineList = ({ routine, openDialog }) => {
   const navigation = useNavigation();
-  const [addedItemIds, setAddedItemIds] = useState([]);
+  const [addedItemIds, setAddedItemIds] = useVisitState(NO_IDS);
   const { listedItems, suggestionRows } = arrangeRoutine(routine, addedItemIds);
-
-  useEffect(
-    () => navigation.addListener('blur', () => setAddedItemIds([])),
-    [navigation],
-  );
 
   const handleAdded = itemId => setAddedItemIds(ids => [...ids, itemId]);
 

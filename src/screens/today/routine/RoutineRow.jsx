@@ -1,4 +1,5 @@
 import { faPills } from '@fortawesome/free-solid-svg-icons/faPills';
+import { useMemo } from 'react';
 import CheckboxRow from '../../../components/CheckboxRow';
 import Picture from '../../../components/Picture';
 import SavedMarker from '../../../components/SavedMarker';
@@ -23,6 +24,13 @@ const RoutineRow = ({ item, date, openDialog }) => {
     item.tickedAt,
     setRoutineTick,
   );
+  const { category, previousTickedAt } = item;
+  // Each formatted time creates an `Intl.DateTimeFormat`, which is slow on Hermes.
+  const detail = useMemo(
+    () =>
+      formatRoutineTicks({ category, tickedAt, previousTickedAt }, currentTime),
+    [category, tickedAt, previousTickedAt, currentTime],
+  );
 
   const setTick = isTicked =>
     changeTickedAt(
@@ -32,7 +40,7 @@ const RoutineRow = ({ item, date, openDialog }) => {
     );
 
   const handlePress = () => {
-    if (tickedAt && item.category === 'medication') {
+    if (tickedAt && category === 'medication') {
       openDialog({
         icon: faPills,
         title: 'Remove the check mark?',
@@ -51,10 +59,8 @@ const RoutineRow = ({ item, date, openDialog }) => {
     <SavedMarker id={item.id}>
       <CheckboxRow
         title={item.label}
-        detail={formatRoutineTicks({ ...item, tickedAt }, currentTime)}
-        trailing={
-          <Picture source={CATEGORIES[item.category].picture} size={32} />
-        }
+        detail={detail}
+        trailing={<Picture source={CATEGORIES[category].picture} size={32} />}
         isChecked={tickedAt !== null}
         onPress={handlePress}
       />

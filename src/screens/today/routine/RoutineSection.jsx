@@ -4,12 +4,14 @@ import Button from '../../../components/Button';
 import SectionHeader from '../../../components/SectionHeader';
 import { ROUTES } from '../../../constants/routes';
 import { useAppearance } from '../../../context/AppearanceContext';
+import { useCurrentDate } from '../../../context/ClockContext';
 import { useConfirmDialog } from '../../../hooks/useConfirmDialog';
 import RoutineList from './RoutineList';
 
 const RoutineSection = ({ routine }) => {
   const navigation = useNavigation();
   const { textScale } = useAppearance();
+  const currentDate = useCurrentDate();
   // The dialog is outside the list, which remounts at midnight.
   const [dialog, openDialog] = useConfirmDialog();
 
@@ -28,11 +30,14 @@ const RoutineSection = ({ routine }) => {
           />
         }
       />
-      <RoutineList
-        key={routine.date}
-        routine={routine}
-        openDialog={openDialog}
-      />
+      {/* Until the reload on a new date, `routine` has an earlier day's ticks. */}
+      {routine.date === currentDate && (
+        <RoutineList
+          key={currentDate}
+          routine={routine}
+          openDialog={openDialog}
+        />
+      )}
       {dialog}
     </>
   );
