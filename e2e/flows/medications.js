@@ -59,6 +59,15 @@ module.exports = [
         await app.pressControl('checkbox', name);
       }
       await app.checkState('weekly', 'Next: today, then Monday');
+      await app.pressButton('Clear the days and times');
+      await app.pressButton('Save');
+      await app.checkState('no days', 'Days not entered');
+      await app.openTab('Today');
+      await app.checkState('not listed', '1 medication is not listed');
+      await app.pressButton('History');
+      await app.checkState('no ticks', 'will be listed here');
+      await app.pressControl('radio', 'Not checked');
+      await app.checkState('no late doses', 'nothing to check off');
     },
   },
   {

@@ -33,6 +33,9 @@ module.exports = [
     run: async app => {
       await app.openTab('Progress');
       await app.checkState('overview', 'You played on 18 of');
+      await app.pressButton(/^Your garden/);
+      await app.checkState('garden', 'Next to bloom');
+      await app.pressButton('Back');
       await app.pressButton(/^Attention/);
       await app.checkState('chart', 'Games for this score');
     },

@@ -71,6 +71,10 @@ module.exports = [
     query: { scenario: 'sample', simplified: true },
     run: async app => {
       await app.checkState('filled', 'Coming up');
+      await app.openTab('Games');
+      await app.updateDevice({ failingCalls: ['database.read'] });
+      await app.openTab('Today');
+      await app.checkState('load error', "Couldn't load this");
     },
   },
   {

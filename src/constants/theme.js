@@ -26,10 +26,13 @@ export const TEXT_VARIANTS = {
   title: { fontSize: 32, weight: 'bold', maxScale: 1.4 },
   heading: { fontSize: 24, weight: 'bold', maxScale: 1.7 },
   button: { fontSize: 22, weight: 'bold', maxScale: 1.7 },
+  label: { fontSize: 20, weight: 'bold', maxScale: 1.7 },
+  banner: { fontSize: 20, weight: 'regular', maxScale: 1.5 },
   body: { fontSize: 20, weight: 'regular', maxScale: 2 },
   paragraph: { fontSize: 20, weight: 'regular', maxScale: 1.7 },
   notice: { fontSize: 20, weight: 'bold', maxScale: 1.4 },
   detail: { fontSize: 18, weight: 'regular', maxScale: 2 },
+  caption: { fontSize: 18, weight: 'regular', maxScale: 1.3 },
   tab: { fontSize: 15, weight: 'semibold', maxScale: 2 },
 };
 

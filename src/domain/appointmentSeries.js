@@ -3,6 +3,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { createRange } from '../utils/arrays';
 import { getDatePart, getTimePart } from '../utils/dates';
+import { parseIntegerInput } from './parseIntegerInput';
 import { createEditableField, createEnumField } from './records/fields';
 
 const MIN_VISIT_COUNT = 2;
@@ -32,14 +33,8 @@ export const listVisitTimes = ({ startsAt, recurrence, visitCount }) => {
 };
 
 /** Returns `{ value }` or `{ error }`. */
-export const parseVisitCount = text => {
-  const value = /^\s*\d+\s*$/.test(text) ? Number(text) : NaN;
-  return value >= MIN_VISIT_COUNT && value <= MAX_VISIT_COUNT
-    ? { value }
-    : {
-        error: `Please choose a number from ${MIN_VISIT_COUNT} to ${MAX_VISIT_COUNT}.`,
-      };
-};
+export const parseVisitCount = text =>
+  parseIntegerInput(text, MIN_VISIT_COUNT, MAX_VISIT_COUNT);
 
 /** The editor's fields that are not columns. */
 export const SERIES_FIELDS = {

@@ -75,7 +75,7 @@ test.each(['', '1', '53', '2.5', '1e1', '-4', 'six'])(
   'refuses the visit count %j',
   text => {
     expect(parseVisitCount(text)).toEqual({
-      error: 'Please choose a number from 2 to 52.',
+      error: 'Please enter a number from 2 to 52.',
     });
   },
 );

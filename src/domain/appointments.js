@@ -1,13 +1,15 @@
+import { capitalizeText } from '../utils/capitalizeText';
 import {
   addLocalDays,
   countDaysBetween,
+  findUpcomingDayName,
   formatFullDate,
-  formatLocalDate,
   formatMonthDay,
   getDatePart,
   getTimePart,
   getWeekday,
 } from '../utils/dates';
+import { groupBySortedKey } from '../utils/groups';
 import { formatTime } from '../utils/times';
 
 const DAYS_PER_WEEK = 7;
@@ -16,43 +18,24 @@ const WEEK_TITLES = ['This week', 'Next week'];
 export const isPastAppointment = (appointment, currentDateTime) =>
   appointment.startsAt < currentDateTime;
 
+const getSunday = date => addLocalDays(date, -getWeekday(date));
+
+const formatWeekTitle = (sunday, currentDate) =>
+  WEEK_TITLES[
+    countDaysBetween(getSunday(currentDate), sunday) / DAYS_PER_WEEK
+  ] ?? `Week of ${formatMonthDay(sunday, currentDate)}`;
+
 /**
  * Returns `{ title, appointments }` for each week, Sunday to Saturday, that has
  * one of the chronological `appointments`.
  */
-export const groupAppointmentsByWeek = (appointments, currentDate) => {
-  const firstSunday = addLocalDays(currentDate, -getWeekday(currentDate));
-  const groupsByWeekIndex = new Map();
-
-  for (const appointment of appointments) {
-    const weekIndex = Math.floor(
-      countDaysBetween(firstSunday, getDatePart(appointment.startsAt)) /
-        DAYS_PER_WEEK,
-    );
-    if (!groupsByWeekIndex.has(weekIndex)) {
-      const sunday = addLocalDays(firstSunday, weekIndex * DAYS_PER_WEEK);
-      const title =
-        WEEK_TITLES[weekIndex] ??
-        `Week of ${formatMonthDay(sunday, currentDate)}`;
-      groupsByWeekIndex.set(weekIndex, { title, appointments: [] });
-    }
-    groupsByWeekIndex.get(weekIndex).appointments.push(appointment);
-  }
-  return [...groupsByWeekIndex.values()];
-};
-
-const formatDay = (date, currentDate, formatDate) => {
-  const dayCount = countDaysBetween(currentDate, date);
-  if (dayCount === 0) {
-    return 'Today';
-  }
-  if (dayCount === 1) {
-    return 'Tomorrow';
-  }
-  return dayCount > 1 && dayCount < DAYS_PER_WEEK
-    ? formatLocalDate(date, 'EEEE')
-    : formatDate(date, currentDate);
-};
+export const groupAppointmentsByWeek = (appointments, currentDate) =>
+  groupBySortedKey(appointments, ({ startsAt }) =>
+    getSunday(getDatePart(startsAt)),
+  ).map(([sunday, weekAppointments]) => ({
+    title: formatWeekTitle(sunday, currentDate),
+    appointments: weekAppointments,
+  }));
 
 /**
  * Returns "Tuesday at 10:30 AM". A weekday alone means one of the next six
@@ -62,8 +45,12 @@ export const formatAppointmentTime = (
   startsAt,
   currentDate,
   formatDate = formatFullDate,
-) =>
-  `${formatDay(getDatePart(startsAt), currentDate, formatDate)} at ${formatTime(getTimePart(startsAt))}`;
+) => {
+  const date = getDatePart(startsAt);
+  const dayText =
+    findUpcomingDayName(date, currentDate) ?? formatDate(date, currentDate);
+  return `${capitalizeText(dayText)} at ${formatTime(getTimePart(startsAt))}`;
+};
 
 /** Like `formatAppointmentTime`, and says in words that an appointment is past. */
 export const formatAppointmentStatus = (

@@ -1,11 +1,12 @@
 // A birthday is an `MM-dd` string.
 import { isLocalDate } from '../utils/dates';
+import { getMonthDay } from '../utils/monthDays';
 
 const LEAP_DAY = '02-29';
 
 /** Returns the birthdays on `date`. Outside leap years, February 28 has two. */
 export const listBirthdaysOn = date => {
-  const birthday = date.slice(5);
+  const birthday = getMonthDay(date);
   const isLeapYear = isLocalDate(`${date.slice(0, 4)}-${LEAP_DAY}`);
   return birthday === '02-28' && !isLeapYear
     ? [birthday, LEAP_DAY]

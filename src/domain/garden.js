@@ -21,8 +21,7 @@ export const BLOOM_STAGE = 7;
 
 const RECENT_BLOOM_COUNT = 3;
 
-export const getPlantKind = plantIndex =>
-  PLANT_KINDS[plantIndex % PLANT_KINDS.length];
+const getPlantKind = plantIndex => PLANT_KINDS[plantIndex % PLANT_KINDS.length];
 
 /** Returns `bloomCount` and the `growingPlant`, which is `{ kind, stage }`. */
 export const calculateGarden = playedDayCount => {

@@ -3,6 +3,7 @@ import { DOMAIN_IDS_BY_GAME_ID } from '../constants/games';
 import { MAX_DOMAIN_SCORE, WINDOW_DAY_COUNT } from '../constants/progress';
 import { sumBy } from '../utils/arrays';
 import { addLocalDays } from '../utils/dates';
+import { groupBySortedKey } from '../utils/groups';
 
 // Floating-point error would round an exact half, such as 0.575 × 100, down.
 const ROUNDING_TOLERANCE = 1e-9;
@@ -34,12 +35,9 @@ export const getPlayedDates = results =>
 
 /** Returns `{ date, score }` per played date, oldest first. */
 export const calculateDailyScores = results =>
-  getPlayedDates(results).map(date => ({
-    date,
-    score: calculateMeanScore(
-      results.filter(result => result.playedDate === date),
-    ),
-  }));
+  groupBySortedKey(results, result => result.playedDate).map(
+    ([date, dateResults]) => ({ date, score: calculateMeanScore(dateResults) }),
+  );
 
 export const countSessions = results =>
   new Set(results.map(result => result.sessionId).filter(Boolean)).size;

@@ -1,25 +1,18 @@
-const MS_PER_DAY = 24 * 60 * 60 * 1000;
-
-// A date-only string parses as UTC, where every day has the same length.
-const getDayNumber = localDate => Date.parse(localDate) / MS_PER_DAY;
+import { addLocalDays } from '../utils/dates';
 
 /**
  * Counts consecutive played days back from the latest of tomorrow, today and
  * yesterday. A played date can be tomorrow after the user travels west.
  */
 export const calculateStreak = (playedDates, currentDate) => {
-  const playedDays = new Set(playedDates.map(getDayNumber));
-  const today = getDayNumber(currentDate);
-  const latestDay = [today + 1, today, today - 1].find(day =>
-    playedDays.has(day),
-  );
-  if (latestDay === undefined) {
-    return 0;
-  }
-
+  const playedDateSet = new Set(playedDates);
+  let date = [1, 0, -1]
+    .map(dayOffset => addLocalDays(currentDate, dayOffset))
+    .find(candidate => playedDateSet.has(candidate));
   let dayCount = 0;
-  while (playedDays.has(latestDay - dayCount)) {
+  while (playedDateSet.has(date)) {
     dayCount++;
+    date = addLocalDays(date, -1);
   }
   return dayCount;
 };

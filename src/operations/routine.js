@@ -1,5 +1,6 @@
 import { listRecords, saveRecordRow } from '../database/records';
-import { deleteRoutineTick, insertRoutineTick } from '../database/routineTicks';
+import { deleteRoutineTick } from '../database/routineTicks';
+import { insertRow } from '../database/rows';
 import { getTimestamp } from '../utils/dates';
 import { commitWrite } from './commitWrite';
 
@@ -17,7 +18,7 @@ export const setRoutineTick = ({ itemId, date }, isTicked) =>
   commitWrite(async transaction => {
     await deleteRoutineTick(transaction, { itemId, date });
     if (isTicked) {
-      await insertRoutineTick(transaction, {
+      await insertRow(transaction, 'routineTicks', {
         itemId,
         date,
         tickedAt: getTimestamp(),

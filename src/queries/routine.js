@@ -1,5 +1,5 @@
+import { hasScheduledMedication } from '../database/medications';
 import { listRoutineItems } from '../database/routineItems';
-import { hasScheduledMedication } from '../database/routineSuggestions';
 import { listUnusedSuggestions } from '../domain/routine';
 
 /** `isNewRoutine` holds through the day on which the first of `items` was added. */

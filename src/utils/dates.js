@@ -8,8 +8,9 @@ import { createRange } from './arrays';
 import { formatTime, isLocalTime, padTwoDigits } from './times';
 
 export const MS_PER_MINUTE = 60_000;
-export const MS_PER_HOUR = 60 * MS_PER_MINUTE;
-const MS_PER_DAY = 24 * MS_PER_HOUR;
+const MS_PER_DAY = 24 * 60 * MS_PER_MINUTE;
+
+const DAY_NAMES_BY_OFFSET = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 
 /**
  * Hermes's `Date` keeps the time zone it started in. A new
@@ -125,14 +126,19 @@ export const formatMonthDay = (localDate, currentDate) => {
 export const formatFullDate = (localDate, currentDate) =>
   `${formatWeekday(localDate)}, ${formatMonthDay(localDate, currentDate)}`;
 
-/** Returns "today", "yesterday" or the month and day. */
-export const formatPastDate = (localDate, currentDate) => {
-  const elapsedDayCount = countDaysBetween(localDate, currentDate);
-  // The count is negative after travel to the west.
-  if (elapsedDayCount <= 0) {
-    return 'today';
-  }
-  return elapsedDayCount === 1
-    ? 'yesterday'
-    : formatMonthDay(localDate, currentDate);
-};
+/** Returns "yesterday", "today", "tomorrow" or undefined. */
+export const findRelativeDayName = (localDate, currentDate) =>
+  DAY_NAMES_BY_OFFSET[countDaysBetween(currentDate, localDate)];
+
+/** Returns "today", "tomorrow", the weekday of the five days after those, or undefined. */
+export const findUpcomingDayName = (localDate, currentDate) =>
+  localDate >= currentDate && countDaysBetween(currentDate, localDate) < 7
+    ? (findRelativeDayName(localDate, currentDate) ?? formatWeekday(localDate))
+    : undefined;
+
+/** Returns "today", "yesterday" or the month and day. Travel west makes a past date a later one. */
+export const formatPastDate = (localDate, currentDate) =>
+  localDate > currentDate
+    ? 'today'
+    : (findRelativeDayName(localDate, currentDate) ??
+      formatMonthDay(localDate, currentDate));

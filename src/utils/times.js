@@ -10,11 +10,6 @@ const splitTime = localTime => {
 
 export const padTwoDigits = number => String(number).padStart(2, '0');
 
-export const getMinuteOfDay = localTime => {
-  const { hour, minute } = splitTime(localTime);
-  return hour * 60 + minute;
-};
-
 export const convertTo12Hour = localTime => {
   const { hour, minute } = splitTime(localTime);
   return { hour: hour % 12 || 12, minute, meridiem: hour < 12 ? 'AM' : 'PM' };

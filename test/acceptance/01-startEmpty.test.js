@@ -10,11 +10,8 @@ describe('Start empty', () => {
     await pressButton('Start');
   });
 
-  test('Today shows a streak of 0', () => {
+  test('Today has no streak, no routine and five suggestions', () => {
     expect(screen.getByText('0 days in a row')).toBeOnTheScreen();
-  });
-
-  test('the routine is empty and has five suggestions', () => {
     expect(screen.queryAllByRole('checkbox')).toEqual([]);
     expect(screen.getAllByRole('button', { name: /^Add [A-Z]/ })).toHaveLength(
       5,

@@ -2,8 +2,8 @@ import { addLocalDays, countMinutesBetween } from '../../utils/dates';
 import { groupBySortedKey } from '../../utils/groups';
 import { getListDate } from '../schedule';
 import { listDoseRows } from './doseRows';
-import { getSlotDateTime } from './slots';
 import { addLatestTicks } from './latestTicks';
+import { getSlotDateTime } from './slots';
 
 const NOW_LEAD_MIN = 60;
 const NOW_LAG_MIN = 120;

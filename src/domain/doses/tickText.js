@@ -1,5 +1,5 @@
 import {
-  countDaysBetween,
+  findRelativeDayName,
   formatFullDate,
   formatMonthDay,
   getDatePart,
@@ -21,15 +21,13 @@ import {
 // Beyond this age the date of a tick says more than its elapsed time.
 const CLOCK_CHANGE_HOUR_COUNT = 72;
 
-const DAY_NAMES_BY_OFFSET = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 const COUNT_WORDS = ['None', 'Once', 'Twice'];
 
 /** Returns "today at 6:05 PM" or "Sunday, January 3 at 7:00 AM". */
 export const formatDayAndTime = (dateTime, currentDate) => {
   const date = getDatePart(dateTime);
   const dayText =
-    DAY_NAMES_BY_OFFSET[countDaysBetween(currentDate, date)] ??
-    formatFullDate(date, currentDate);
+    findRelativeDayName(date, currentDate) ?? formatFullDate(date, currentDate);
   return `${dayText} at ${formatTime(getTimePart(dateTime))}`;
 };
 

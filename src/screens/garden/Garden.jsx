@@ -33,7 +33,9 @@ const Garden = () => {
       ...listBlooms(playedDayCount),
       { ...growingPlant, label: 'Growing' },
     ];
-    const columnCount = Math.min(maxColumnCount, plants.length);
+    // Four plants fill two shelves evenly.
+    const shelfCount = Math.ceil(plants.length / maxColumnCount);
+    const columnCount = Math.ceil(plants.length / shelfCount);
     return (
       <>
         {splitIntoChunks(plants, columnCount).map((shelfPlants, index) => (

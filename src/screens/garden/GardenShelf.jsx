@@ -7,7 +7,7 @@ import { useAppearance } from '../../context/AppearanceContext';
 const MAX_PLANT_WIDTH = 130;
 const PLANT_WIDTH_FRACTION = 0.8;
 
-/** A shelf of `plants`, each `{ kind, stage, label }`, with their labels below it. */
+/** A shelf of up to `columnCount` `plants`, each `{ kind, stage, label }`. */
 const GardenShelf = ({ plants, columnCount }) => {
   const { contentWidth } = useAppearance();
   const plantWidth = Math.min(
@@ -17,12 +17,8 @@ const GardenShelf = ({ plants, columnCount }) => {
 
   return (
     <View className="gap-1">
-      <PlantShelf
-        plants={plants}
-        columnCount={columnCount}
-        plantWidth={plantWidth}
-      />
-      <Grid columnCount={columnCount} gap={0}>
+      <PlantShelf plants={plants} plantWidth={plantWidth} />
+      <Grid columnCount={plants.length} gap={0}>
         {plants.map(({ label }) => (
           <DetailText key={label} className="text-center">
             {label}

@@ -1,16 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Circle } from 'react-native-svg';
 import { buildGameResult } from '../../../dev/scenarios/records';
-import { openTab, pressButton } from '../../../test/actions';
-import { renderApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/actions';
+import { renderScreen } from '../../../test/renderScreen';
+import DomainProgress from './DomainProgress';
 
-const openDomain = async (domainName, resultFields = []) => {
-  await renderApp({
+const renderDomain = (domainId, resultFields = []) =>
+  renderScreen(() => <DomainProgress route={{ params: { domainId } }} />, {
     records: { gameResults: resultFields.map(buildGameResult) },
   });
-  await openTab('Progress');
-  await pressButton(new RegExp(`^${domainName},`));
-};
 
 const RESULTS_ON_TWO_DAYS = [
   { playedDate: '2026-12-24', accuracy: 0.6 },
@@ -19,13 +17,13 @@ const RESULTS_ON_TWO_DAYS = [
 ];
 
 test('shows the score of the domain', async () => {
-  await openDomain('Memory', RESULTS_ON_TWO_DAYS);
+  await renderDomain('memory', RESULTS_ON_TWO_DAYS);
 
   expect(screen.getByText('80')).toBeOnTheScreen();
 });
 
 test('gives the chart a text equivalent', async () => {
-  await openDomain('Memory', RESULTS_ON_TWO_DAYS);
+  await renderDomain('memory', RESULTS_ON_TWO_DAYS);
 
   expect(screen.getByRole('img')).toHaveAccessibleName(
     'Chart of your score on each day you played. 60 on December 24. 90 on January 8.',
@@ -33,7 +31,7 @@ test('gives the chart a text equivalent', async () => {
 });
 
 test('draws a point for each played day and none for other days', async () => {
-  await openDomain('Memory', RESULTS_ON_TWO_DAYS);
+  await renderDomain('memory', RESULTS_ON_TWO_DAYS);
 
   fireEvent(screen.getByRole('img'), 'layout', {
     nativeEvent: { layout: { width: 320 } },
@@ -43,20 +41,22 @@ test('draws a point for each played day and none for other days', async () => {
 });
 
 test('replaces the chart with the next step before the first game', async () => {
-  await openDomain('Memory');
+  await renderDomain('memory');
 
   expect(screen.queryByRole('img')).toBeNull();
   expect(screen.getByText(/Play a game below/)).toBeOnTheScreen();
 });
 
 test('shows the longest span of a game', async () => {
-  await openDomain('Attention', [{ gameId: 'numberSequence', longestSpan: 6 }]);
+  await renderDomain('attention', [
+    { gameId: 'numberSequence', longestSpan: 6 },
+  ]);
 
   expect(screen.getByText('Longest sequence: 6 numbers.')).toBeOnTheScreen();
 });
 
 test('opens the tool that unlocks a locked game', async () => {
-  await openDomain('Association');
+  await renderDomain('association');
 
   await pressButton('Faces & Names, Add 3 people to unlock');
 

@@ -1,6 +1,5 @@
 import AppText from '../../components/AppText';
 import DetailText from '../../components/DetailText';
-import GardenCard from '../../components/GardenCard';
 import QueryError from '../../components/QueryError';
 import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
@@ -14,6 +13,7 @@ import { loadProgress } from '../../queries/progress';
 import { formatCount } from '../../utils/text';
 import DomainRow from './components/DomainRow';
 import ExportCard from './components/ExportCard';
+import GardenCard from './components/GardenCard';
 import NoResultsCard from './components/NoResultsCard';
 import PlayedDaysCard from './components/PlayedDaysCard';
 

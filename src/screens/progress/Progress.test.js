@@ -4,19 +4,17 @@ import {
   buildGameResult,
   getRelativeDate,
 } from '../../../dev/scenarios/records';
-import { openTab, pressButton, setAppState } from '../../../test/actions';
-import { renderApp } from '../../../test/renderApp';
+import { pressButton, resumeAppAt } from '../../../test/actions';
+import { renderScreen } from '../../../test/renderScreen';
+import Progress from './Progress';
 
-const openProgress = async records => {
-  await renderApp({ records });
-  await openTab('Progress');
-};
+const renderProgress = records => renderScreen(Progress, { records });
 
 const buildDailySessions = dayOffsets =>
   buildGameHistory(dayOffsets.map(getRelativeDate), 5);
 
 test('marks all six domains as unplayed before the first game', async () => {
-  await openProgress();
+  await renderProgress();
 
   expect(
     screen.getAllByRole('button', { name: /, Not played yet$/ }),
@@ -24,40 +22,39 @@ test('marks all six domains as unplayed before the first game', async () => {
 });
 
 test('leads to the games before the first game', async () => {
-  await openProgress();
+  await renderProgress();
 
   await pressButton('Choose a game');
 
   expect(screen.getByRole('heading', { name: 'Games' })).toBeOnTheScreen();
 });
 
-test('shows the score of a played domain', async () => {
-  await openProgress({ gameResults: [buildGameResult({ accuracy: 0.8 })] });
+test("a domain's score opens its chart", async () => {
+  await renderProgress({ gameResults: [buildGameResult({ accuracy: 0.8 })] });
 
-  expect(
-    screen.getByRole('button', { name: 'Memory, 80 out of 100' }),
-  ).toBeOnTheScreen();
+  await pressButton('Memory, 80 out of 100');
+
+  expect(screen.getByRole('heading', { name: 'Memory' })).toBeOnTheScreen();
 });
 
 test('shows the sessions count', async () => {
-  await openProgress(buildDailySessions([-9, -1, 0]));
+  await renderProgress(buildDailySessions([-9, -1, 0]));
 
   expect(screen.getByText('3 sessions')).toBeOnTheScreen();
 });
 
 test('drops the oldest day when the date changes', async () => {
-  await openProgress(buildDailySessions([-29, 0]));
+  await renderProgress(buildDailySessions([-29, 0]));
 
-  jest.setSystemTime(new Date('2027-01-09T00:02:00-05:00'));
-  await setAppState('active');
+  await resumeAppAt('2027-01-09T00:02');
 
   expect(screen.getByText(/^You played on 1 of/)).toBeOnTheScreen();
 });
 
 test('loads on "Try again" after a failed read', async () => {
-  const { device } = await renderApp();
+  const { device } = await renderProgress();
   device.failingCalls = ['database.read'];
-  await openTab('Progress');
+  await resumeAppAt('2027-01-09T09:00');
   device.failingCalls = [];
 
   await pressButton('Try again');

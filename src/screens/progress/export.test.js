@@ -9,24 +9,22 @@ import {
   pressButton,
   pressControl,
 } from '../../../test/actions';
-import { renderApp } from '../../../test/renderApp';
+import { renderScreen } from '../../../test/renderScreen';
 import { PDF_TIMEOUT_MS } from '../../operations/sharePdf';
+import ExportCard from './components/ExportCard';
 
 const ERROR_MESSAGE = "Couldn't create the file. Please try again.";
 const CHECKBOX_NAME = 'Include my medications';
 const GENERATOR_CALL = 'pdfGenerator.generatePdf';
 
-const openProgress = async device => {
-  const context = await renderApp({
+const renderCard = device =>
+  renderScreen(ExportCard, {
     device,
     records: { medications: [buildMedication({ name: 'Metformin' })] },
   });
-  await openTab('Progress');
-  return context;
-};
 
 test('leaves medications out by default', async () => {
-  const { device } = await openProgress();
+  const { device } = await renderCard();
 
   await pressButton('Export summary');
 
@@ -34,7 +32,7 @@ test('leaves medications out by default', async () => {
 });
 
 test('keeps an option after an export', async () => {
-  await openProgress();
+  await renderCard();
   await pressControl('checkbox', CHECKBOX_NAME);
 
   await pressButton('Export summary');
@@ -42,12 +40,12 @@ test('keeps an option after an export', async () => {
   expect(screen.getByRole('checkbox', { name: CHECKBOX_NAME })).toBeChecked();
 });
 
-test('clears an option when Progress is left', async () => {
-  await openProgress();
+test('clears an option when its screen is left', async () => {
+  await renderCard();
   await pressControl('checkbox', CHECKBOX_NAME);
 
+  await openTab('Games');
   await openTab('Today');
-  await openTab('Progress');
 
   expect(
     screen.getByRole('checkbox', { name: CHECKBOX_NAME }),
@@ -60,11 +58,9 @@ test.each([
 ])(
   'the emergency card %j gives %d name and allergies option',
   async (cardFields, expectedCount) => {
-    await renderApp({
-      records: { emergencyCards: [buildEmergencyCard(cardFields)] },
-    });
+    const emergencyCard = buildEmergencyCard(cardFields);
 
-    await openTab('Progress');
+    await renderScreen(() => <ExportCard emergencyCard={emergencyCard} />);
 
     expect(
       screen.queryAllByRole('checkbox', {
@@ -75,7 +71,7 @@ test.each([
 );
 
 test('shows no message when the share sheet closes', async () => {
-  const { device } = await openProgress();
+  const { device } = await renderCard();
 
   await pressButton('Export summary');
 
@@ -85,7 +81,7 @@ test('shows no message when the share sheet closes', async () => {
 
 describe('during an export', () => {
   const startPendingExport = async device => {
-    const context = await openProgress({
+    const context = await renderCard({
       ...device,
       pendingCalls: [GENERATOR_CALL],
     });
@@ -140,7 +136,7 @@ describe('during an export', () => {
 });
 
 test('exports the same content on a retry after a failure', async () => {
-  const { device } = await openProgress({ failingCalls: [GENERATOR_CALL] });
+  const { device } = await renderCard({ failingCalls: [GENERATOR_CALL] });
   await pressControl('checkbox', CHECKBOX_NAME);
   await pressButton('Export summary');
   device.failingCalls = [];

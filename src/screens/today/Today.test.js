@@ -8,6 +8,7 @@ import {
 import {
   listControlNames,
   pressButton,
+  pressControl,
   resumeAppAt,
 } from '../../../test/actions';
 import { renderApp } from '../../../test/renderApp';
@@ -79,4 +80,14 @@ test('hiding the setup steps returns to Today without their card', async () => {
   expect(listControlNames('button', /^(Start|Make it yours)/)).toEqual([
     'Start daily session',
   ]);
+});
+
+test('the next launch has the length that was chosen on the welcome card', async () => {
+  const { relaunchApp } = await renderApp({ settings: { onboarded: false } });
+  await pressControl('radio', '5 minutes');
+  await pressButton('Start');
+
+  await relaunchApp();
+
+  expect(screen.getByText('5-minute session')).toBeOnTheScreen();
 });

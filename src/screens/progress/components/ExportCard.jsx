@@ -1,15 +1,15 @@
 import { faArrowUpFromBracket } from '@fortawesome/free-solid-svg-icons/faArrowUpFromBracket';
-import { useNavigation } from '@react-navigation/native';
 import Clipboard from 'fluentui-emoji/icons/flat/clipboard.svg';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import CheckboxRow from '../../../components/CheckboxRow';
+import Decoration from '../../../components/Decoration';
 import RowText from '../../../components/RowText';
 import Tile from '../../../components/Tile';
-import { useAppearance } from '../../../context/AppearanceContext';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useBlurListener } from '../../../hooks/useBlurListener';
 import { useOperation } from '../../../hooks/useOperation';
 import { exportSummary } from '../../../operations/exportSummary';
 
@@ -19,18 +19,13 @@ const ERROR_MESSAGE = "Couldn't create the file. Please try again.";
 const DEFAULT_OPTIONS = { includesMedications: false, includesIdentity: false };
 
 const ExportCard = ({ emergencyCard }) => {
-  const navigation = useNavigation();
-  const { isStacked, textScale } = useAppearance();
   const [options, setOptions] = useState(DEFAULT_OPTIONS);
   const [runExport, isExporting] = useOperation(exportSummary, ERROR_MESSAGE);
   const hasIdentity = Boolean(emergencyCard?.name || emergencyCard?.allergies);
   useAnnouncement(isExporting ? BUSY_LABEL : null);
 
   // The tab stays mounted, and a later export may be for another reader.
-  useEffect(
-    () => navigation.addListener('blur', () => setOptions(DEFAULT_OPTIONS)),
-    [navigation],
-  );
+  useBlurListener(() => setOptions(DEFAULT_OPTIONS));
 
   const renderOption = (optionName, title) => (
     <CheckboxRow
@@ -45,13 +40,9 @@ const ExportCard = ({ emergencyCard }) => {
   return (
     <Card className="py-4">
       <View className="flex-row items-center gap-3.5 px-4">
-        {!isStacked && (
-          <Tile
-            picture={Clipboard}
-            accent="blue"
-            size={textScale > 1 ? 48 : 72}
-          />
-        )}
+        <Decoration>
+          <Tile picture={Clipboard} accent="blue" size={56} />
+        </Decoration>
         <RowText
           title="Share your progress"
           detail="A PDF to print or bring to an appointment"

@@ -8,16 +8,11 @@ import ScorePlot from './ScorePlot';
 
 const HEIGHT = 200;
 const AXIS_SCORES = [MAX_DOMAIN_SCORE, MAX_DOMAIN_SCORE / 2, 0];
-// Larger labels would leave no room for the plot on a narrow phone.
-const MAX_LABEL_SCALE = 1.3;
 
 /** A line chart with its axis labels. `dailyScores` must not be empty. */
 const ScoreChart = ({ dailyScores, startDate, accent }) => {
   const [width, setWidth] = useState(0);
-  const { fontSize, lineHeight } = useTextStyle({
-    variant: 'detail',
-    maxScale: MAX_LABEL_SCALE,
-  });
+  const { fontSize, lineHeight } = useTextStyle({ variant: 'caption' });
   // Fits three digits and the gap before the plot.
   const axisWidth = 2.4 * fontSize;
 
@@ -34,7 +29,7 @@ const ScoreChart = ({ dailyScores, startDate, accent }) => {
           style={{ width: axisWidth }}
         >
           {AXIS_SCORES.map(score => (
-            <DetailText key={score} maxScale={MAX_LABEL_SCALE}>
+            <DetailText key={score} variant="caption">
               {score}
             </DetailText>
           ))}
@@ -52,10 +47,10 @@ const ScoreChart = ({ dailyScores, startDate, accent }) => {
         )}
       </View>
       <View className="flex-row gap-2" style={{ marginLeft: axisWidth }}>
-        <DetailText maxScale={MAX_LABEL_SCALE} className="flex-1">
+        <DetailText variant="caption" className="flex-1">
           {formatWindowDate(startDate)}
         </DetailText>
-        <DetailText maxScale={MAX_LABEL_SCALE}>Today</DetailText>
+        <DetailText variant="caption">Today</DetailText>
       </View>
     </View>
   );

@@ -5,6 +5,8 @@ import DetailText from '../../../components/DetailText';
 import ListRow from '../../../components/ListRow';
 import Tile from '../../../components/Tile';
 import { useCurrentDate } from '../../../context/ClockContext';
+import { capitalizeText } from '../../../utils/capitalizeText';
+import { findRelativeDayName } from '../../../utils/dates';
 import { joinLabelParts } from '../../../utils/text';
 
 /** `date` is today or tomorrow. */
@@ -15,7 +17,7 @@ const BirthdayCard = ({
 }) => {
   const currentDate = useCurrentDate();
   const title = `${name}'s birthday`;
-  const dayText = date === currentDate ? 'Today' : 'Tomorrow';
+  const dayText = capitalizeText(findRelativeDayName(date, currentDate));
 
   return (
     <Card>

@@ -6,12 +6,13 @@ import { useAppearance } from '../../../context/AppearanceContext';
 import { useCurrentDateTime } from '../../../context/ClockContext';
 import { getGreeting, isLateNight } from '../../../domain/dayClock';
 import {
-  formatLocalDate,
   formatMonthDay,
+  formatWeekday,
   getDatePart,
   getTimePart,
 } from '../../../utils/dates';
 import { formatTime, getDayPeriod } from '../../../utils/times';
+import { getLongestWordLength } from '../../../utils/wordWidth';
 import SafetyButton from './SafetyButton';
 
 const WEEKDAY_FONT_SIZE = 40;
@@ -29,17 +30,14 @@ const DayClock = ({ isCondensed = false, hasSafetyButton }) => {
   const currentDateTime = useCurrentDateTime();
   const date = getDatePart(currentDateTime);
   const time = getTimePart(currentDateTime);
-  const weekday = formatLocalDate(date, 'EEEE');
+  const weekday = formatWeekday(date);
   const hasGreeting = !isCondensed || isLateNight(time);
   const title = hasGreeting ? weekday : `${weekday} ${getDayPeriod(time)}`;
-  const longestWordLength = Math.max(
-    ...title.split(' ').map(word => word.length),
-  );
   const isButtonBeside = hasSafetyButton && !isCompact;
   const weekdayFontSize = Math.min(
     WEEKDAY_FONT_SIZE,
     (contentWidth - (isButtonBeside ? SAFETY_BUTTON_WIDTH : 0)) /
-      (longestWordLength * LETTER_WIDTH_RATIO),
+      (getLongestWordLength(title) * LETTER_WIDTH_RATIO),
   );
 
   return (
@@ -47,7 +45,7 @@ const DayClock = ({ isCondensed = false, hasSafetyButton }) => {
       <View className="flex-row items-start gap-1">
         <View className="flex-1">
           {hasGreeting && (
-            <AppText maxScale={1.4} className="-mb-1">
+            <AppText variant="banner" className="-mb-1">
               {getGreeting(time)}
             </AppText>
           )}
@@ -60,7 +58,7 @@ const DayClock = ({ isCondensed = false, hasSafetyButton }) => {
         </View>
         {isButtonBeside && <SafetyButton />}
       </View>
-      <AppText weight="semibold" maxScale={1.5} className="-mt-1.5">
+      <AppText variant="banner" weight="semibold" className="-mt-1.5">
         {`${formatMonthDay(date, date)}, ${formatTime(time)}`}
       </AppText>
       {hasSafetyButton && isCompact && <SafetyButton isFullWidth />}

@@ -7,6 +7,7 @@ import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import Icon from '../../../components/Icon';
 import { ROUTES } from '../../../constants/routes';
+import { useAppearance } from '../../../context/AppearanceContext';
 import { useCurrentDateTime } from '../../../context/ClockContext';
 import { isLateNight } from '../../../domain/dayClock';
 import { selectSessionGames } from '../../../domain/sessionSelection';
@@ -16,6 +17,10 @@ import { getTimePart } from '../../../utils/dates';
 import SessionGameTiles from './SessionGameTiles';
 import SessionLengthButton from './SessionLengthButton';
 import SessionTitle from './SessionTitle';
+
+// The label grows only while it fits one line inside the card's and the button's padding.
+const START_LABEL_WIDTH = 192;
+const START_INSET_WIDTH = 64;
 
 /** `isFrameless` omits the card and the session's length. */
 const SessionCard = ({
@@ -27,6 +32,7 @@ const SessionCard = ({
   isFrameless,
 }) => {
   const navigation = useNavigation();
+  const { contentWidth } = useAppearance();
   const currentTime = getTimePart(useCurrentDateTime());
   const [runStartSession] = useOperation(
     startSession,
@@ -77,7 +83,7 @@ const SessionCard = ({
       <Button
         label="Start daily session"
         icon={faPlay}
-        maxScale={1.45}
+        maxScale={(contentWidth - START_INSET_WIDTH) / START_LABEL_WIDTH}
         variant={isDone || isLateNight(currentTime) ? 'tinted' : 'primary'}
         onPress={handleStart}
       />

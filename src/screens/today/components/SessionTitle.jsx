@@ -10,13 +10,13 @@ const SessionTitle = ({ title, streak, hasChevron = false }) => (
   <>
     {title && (
       <View className="flex-row items-center gap-1.5">
-        <AppText weight="bold" maxScale={1.5} className="shrink">
+        <AppText variant="banner" weight="bold" className="shrink">
           {title}
         </AppText>
         {hasChevron && <Icon icon={faChevronDown} size={16} />}
       </View>
     )}
-    <DetailText maxScale={1.6}>{formatStreak(streak)}</DetailText>
+    <DetailText>{formatStreak(streak)}</DetailText>
   </>
 );
 

@@ -15,15 +15,15 @@ const NON_TEXT_WIDTH = 110;
 const AsNeededRow = ({ row, clock, onPress }) => {
   const { notes, photoUri } = row.medication;
   const title = formatMedicationTitle(row);
-  const isStacked = useSpareWidth(title) < NON_TEXT_WIDTH;
+  const isPhotoBelow = useSpareWidth(title) < NON_TEXT_WIDTH;
 
   return (
     <View className="gap-2.5 px-4 pb-4 pt-3">
-      <View className={`gap-3 ${isStacked ? '' : 'flex-row items-center'}`}>
+      <View className={`gap-3 ${isPhotoBelow ? '' : 'flex-row items-center'}`}>
         <RowText
           title={<FittedTitle text={title} />}
           detail={formatAsNeededSummary(row, clock)}
-          className={isStacked ? '' : 'flex-1'}
+          className={isPhotoBelow ? '' : 'flex-1'}
         >
           <NotePreview text={createPreview(notes)} />
         </RowText>

@@ -3,13 +3,13 @@ import { faMoon } from '@fortawesome/free-solid-svg-icons/faMoon';
 import { faSun } from '@fortawesome/free-solid-svg-icons/faSun';
 import DetailText from '../../../components/DetailText';
 import RowGroup from '../../../components/RowGroup';
+import { useVisitState } from '../../../hooks/useVisitState';
 import { getTimePart } from '../../../utils/dates';
 import { getDayPeriod } from '../../../utils/times';
 import DoseRow from './DoseRow';
 import FinishedGroupHeader from './FinishedGroupHeader';
 import GroupHeader from './GroupHeader';
 import { formatGroupTitle, formatOpenNote } from './labels';
-import { useVisitState } from '../../../hooks/useVisitState';
 
 const PERIOD_ICONS = {
   morning: faCloudSun,

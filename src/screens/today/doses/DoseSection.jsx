@@ -1,6 +1,7 @@
 import { faPills } from '@fortawesome/free-solid-svg-icons/faPills';
 import AppText from '../../../components/AppText';
 import RowGroup from '../../../components/RowGroup';
+import { useClock } from '../../../context/ClockContext';
 import { listAsNeededRows } from '../../../domain/doses/asNeeded';
 import {
   getAsNeededConfirmation,
@@ -9,7 +10,6 @@ import {
 import { listDoseGroups } from '../../../domain/doses/doseGroups';
 import { findNextDoseDateTime } from '../../../domain/doses/nextDose';
 import { countUnscheduledMedications } from '../../../domain/medications';
-import { useClock } from '../../../context/ClockContext';
 import { useDoseTicks } from '../../../hooks/useDoseTicks';
 import AsNeededRow from './AsNeededRow';
 import DoseGroup from './DoseGroup';

@@ -11,13 +11,22 @@ import {
   resumeAppAt,
   touchElement,
 } from '../../../../test/actions';
-import { renderApp } from '../../../../test/renderApp';
+import { renderScreen } from '../../../../test/renderScreen';
+import { useCurrentDate } from '../../../context/ClockContext';
+import { useQuery } from '../../../hooks/useQuery';
+import { loadDoseRecords } from '../../../queries/doses';
+import DoseSection from './DoseSection';
 
 const ASPIRIN = buildMedication({ name: 'Aspirin', dose: '' });
 const METFORMIN = buildMedication({ dose: '', times: ['08:00', '18:00'] });
 
+const DoseScreen = () => {
+  const { data } = useQuery(loadDoseRecords, { currentDate: useCurrentDate() });
+  return data && <DoseSection doseRecords={data} />;
+};
+
 const renderDoses = (medications, doseTicks = []) =>
-  renderApp({ records: { medications, doseTicks } });
+  renderScreen(DoseScreen, { records: { medications, doseTicks } });
 
 const pressDose = name => pressControl('checkbox', name);
 
@@ -187,7 +196,7 @@ test('says how many medications it leaves out', async () => {
 
 test('the note about a restore lasts 24 hours', async () => {
   const note = 'Check marks made after the backup may be missing.';
-  await renderApp({
+  await renderScreen(DoseScreen, {
     records: { medications: [ASPIRIN] },
     settings: { restoredAt: '2027-01-07T14:42:00.000Z' },
   });

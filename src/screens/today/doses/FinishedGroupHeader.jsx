@@ -19,7 +19,7 @@ const FinishedGroupHeader = ({ title, isExpanded, onPress }) => {
       onPress={onPress}
     >
       {!isCompact && <Icon icon={faCircleCheck} color="primary" size={26} />}
-      <AppText weight="bold" maxScale={1.7} className="flex-1">
+      <AppText variant="label" className="flex-1">
         {label}
       </AppText>
       <Icon

@@ -1,11 +1,9 @@
 import { formatDayAndTime } from '../../../domain/doses/tickText';
 import { formatMedicationTitle } from '../../../domain/medications';
-import { getListDate, WEEKDAY_NAMES } from '../../../domain/schedule';
-import { getDatePart, getTimePart, getWeekday } from '../../../utils/dates';
+import { getListDate } from '../../../domain/schedule';
+import { formatWeekday, getDatePart, getTimePart } from '../../../utils/dates';
 import { formatList } from '../../../utils/text';
 import { formatTime, getDayPeriod } from '../../../utils/times';
-
-const getWeekdayName = date => WEEKDAY_NAMES[getWeekday(date)];
 
 /** Tells whether `dateTime` is on the list of the date before its own. */
 export const isAfterMidnight = dateTime =>
@@ -13,7 +11,7 @@ export const isAfterMidnight = dateTime =>
 
 export const formatSectionTitle = clock =>
   isAfterMidnight(clock.dateTime)
-    ? `${getWeekdayName(getListDate(clock.dateTime))}'s medications`
+    ? `${formatWeekday(getListDate(clock.dateTime))}'s medications`
     : 'Medications';
 
 /** Returns "9:00 AM", with its day wherever the time alone could mean two doses. */
@@ -24,7 +22,7 @@ export const formatGroupTitle = (dateTime, clock) => {
     return `${formatTime(time)}, ${time >= '18:00' ? 'last night' : 'yesterday'}`;
   }
   return isAfterMidnight(dateTime) || isAfterMidnight(clock.dateTime)
-    ? `${formatTime(time)}, ${getWeekdayName(date)}`
+    ? `${formatTime(time)}, ${formatWeekday(date)}`
     : formatTime(time);
 };
 

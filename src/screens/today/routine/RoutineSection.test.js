@@ -9,7 +9,18 @@ import {
   pressButton,
   pressElement,
 } from '../../../../test/actions';
-import { renderApp } from '../../../../test/renderApp';
+import { renderScreen } from '../../../../test/renderScreen';
+import { useCurrentDate } from '../../../context/ClockContext';
+import { useQuery } from '../../../hooks/useQuery';
+import { loadRoutine } from '../../../queries/routine';
+import RoutineSection from './RoutineSection';
+
+const RoutineScreen = () => {
+  const { data } = useQuery(loadRoutine, { currentDate: useCurrentDate() });
+  return data && <RoutineSection routine={data} />;
+};
+
+const renderRoutine = records => renderScreen(RoutineScreen, { records });
 
 const getCheckbox = () => screen.getByRole('checkbox');
 
@@ -26,7 +37,7 @@ const pressOnSlowDevice = async (device, names) => {
 
 describe('a tick', () => {
   const renderWithItem = () =>
-    renderApp({ records: { routineItems: [buildRoutineItem()] } });
+    renderRoutine({ routineItems: [buildRoutineItem()] });
 
   test('shows with its time before it is stored', async () => {
     const { device } = await renderWithItem();
@@ -53,11 +64,9 @@ describe('a tick', () => {
   test('of a medication is removed by a confirmation that spans midnight', async () => {
     jest.setSystemTime(new Date('2027-01-08T23:59'));
     const item = buildRoutineItem({ label: 'Pills', category: 'medication' });
-    await renderApp({
-      records: {
-        routineItems: [item],
-        routineTicks: [buildRoutineTick({ itemId: item.id })],
-      },
+    await renderRoutine({
+      routineItems: [item],
+      routineTicks: [buildRoutineTick({ itemId: item.id })],
     });
     await pressElement(getCheckbox());
     await advanceTime(60_000);
@@ -77,7 +86,7 @@ test('five suggestions on a slow phone are all stored, in press order', async ()
     'Take my medication',
     'Eat a good meal',
   ];
-  const { device, readTables } = await renderApp();
+  const { device, readTables } = await renderRoutine();
 
   await pressOnSlowDevice(
     device,
@@ -90,7 +99,7 @@ test('five suggestions on a slow phone are all stored, in press order', async ()
 });
 
 test('a suggestion inside "Add item" adds it and returns to Today', async () => {
-  await renderApp({ records: { routineItems: [buildRoutineItem()] } });
+  await renderRoutine({ routineItems: [buildRoutineItem()] });
   await pressButton('Add item');
 
   await pressButton('Add Rest for a while');
@@ -105,7 +114,7 @@ test('"Move up" on two rows of a slow phone moves both', async () => {
   const routineItems = ['Walk', 'Stretch', 'Nap'].map(label =>
     buildRoutineItem({ label }),
   );
-  const { device } = await renderApp({ records: { routineItems } });
+  const { device } = await renderRoutine({ routineItems });
   await pressButton('Edit routine');
 
   await pressOnSlowDevice(device, ['Move up, Stretch', 'Move up, Nap']);

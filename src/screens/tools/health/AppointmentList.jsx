@@ -1,18 +1,12 @@
-import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { useNavigation } from '@react-navigation/native';
 import AppointmentCard from '../../../components/AppointmentCard';
-import Button from '../../../components/Button';
 import DetailText from '../../../components/DetailText';
-import EmptyState from '../../../components/EmptyState';
-import ListScreen from '../../../components/ListScreen';
-import QueryError from '../../../components/QueryError';
-import Screen from '../../../components/Screen';
 import SectionHeader from '../../../components/SectionHeader';
 import { ROUTES } from '../../../constants/routes';
-import { TOOLS } from '../../../constants/tools';
 import { useCurrentDate } from '../../../context/ClockContext';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { loadAppointments } from '../../../queries/appointments';
+import HealthList from './HealthList';
 
 const createGroupItems = ({ title, appointments }) =>
   appointments.length > 0
@@ -22,14 +16,14 @@ const createGroupItems = ({ title, appointments }) =>
       ]
     : [];
 
-const createItems = ({ weeks, pastAppointments }) => [
+const createItems = (weeks, pastAppointments) => [
   ...weeks.flatMap(createGroupItems),
   {
     type: 'note',
     id: 'note',
     text:
       weeks.length > 0
-        ? 'This list does not ring or remind you.'
+        ? 'This app does not ring for appointments.'
         : 'No appointments are coming up.',
   },
   ...createGroupItems({
@@ -38,17 +32,13 @@ const createItems = ({ weeks, pastAppointments }) => [
   }),
 ];
 
-const getItemType = item => item.type;
-
-/** The appointments by week, then the past ones. `listHeader` precedes them. */
-const AppointmentList = ({ header, listHeader }) => {
+/** The appointments by week, then the past ones. */
+const AppointmentList = () => {
   const navigation = useNavigation();
   const currentDate = useCurrentDate();
-  const { data, error, retry, loadMore } = usePagedQuery(loadAppointments, {
-    currentDate,
-  });
-  const isEmpty =
-    data?.weeks.length === 0 && data.pastAppointments.length === 0;
+  const query = usePagedQuery(loadAppointments, { currentDate });
+  const { weeks = [], pastAppointments = [] } = query.data ?? {};
+  const isEmpty = weeks.length + pastAppointments.length === 0;
 
   const openEditor = id =>
     navigation.navigate(ROUTES.APPOINTMENT_EDITOR, { id });
@@ -69,41 +59,16 @@ const AppointmentList = ({ header, listHeader }) => {
     }
   };
 
-  const addButton = (
-    <Button
-      label="Add"
-      accessibilityLabel="Add an appointment"
-      icon={faPlus}
-      onPress={() => openEditor()}
-    />
-  );
-
-  if (!data || isEmpty) {
-    return (
-      <Screen header={header}>
-        {listHeader}
-        {error && <QueryError onRetry={retry} />}
-        {isEmpty && (
-          <EmptyState
-            picture={TOOLS.health.picture}
-            accent={TOOLS.health.accent}
-            message="No appointments yet. Add your next visit."
-          >
-            {addButton}
-          </EmptyState>
-        )}
-      </Screen>
-    );
-  }
   return (
-    <ListScreen
-      header={header}
-      listHeader={listHeader}
-      footer={addButton}
-      items={createItems(data)}
-      getItemType={getItemType}
+    <HealthList
+      section="appointments"
+      query={query}
+      items={isEmpty ? [] : createItems(weeks, pastAppointments)}
+      emptyMessage="No appointments yet. Add your next visit."
+      addLabel="Add an appointment"
       renderItem={renderItem}
-      onEndReached={() => loadMore(data.pastAppointments.length)}
+      onAdd={() => openEditor()}
+      onEndReached={() => query.loadMore(pastAppointments.length)}
     />
   );
 };

@@ -2,15 +2,14 @@ import { buildAppointment } from '../../../../dev/scenarios/records';
 import {
   enterText,
   listControlNames,
-  openTool,
   pressButton,
   pressControl,
 } from '../../../../test/actions';
-import { renderApp } from '../../../../test/renderApp';
+import { renderScreen } from '../../../../test/renderScreen';
+import Health from './Health';
 
 const openAppointments = async appointments => {
-  const context = await renderApp({ records: { appointments } });
-  await openTool('Health');
+  const context = await renderScreen(Health, { records: { appointments } });
   await pressControl('radio', 'Appointments');
   return context;
 };

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import ChoiceButton from '../../../components/ChoiceButton';
 import Grid from '../../../components/Grid';
 import { useColumnCount } from '../../../hooks/useColumnCount';
@@ -8,7 +9,8 @@ const SECTION_LABELS = {
 };
 
 /** Its text is smaller than a `ChoiceGroup`'s, so that a 360 pt screen fits one row. */
-const SectionChoice = ({ section, onChange }) => {
+const SectionChoice = ({ section }) => {
+  const navigation = useNavigation();
   const columnCount = useColumnCount(160, 2);
 
   return (
@@ -26,7 +28,7 @@ const SectionChoice = ({ section, onChange }) => {
           value={value}
           textVariant="detail"
           isSelected={value === section}
-          onPress={onChange}
+          onPress={() => navigation.setParams({ section: value })}
         />
       ))}
     </Grid>

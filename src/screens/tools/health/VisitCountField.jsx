@@ -14,6 +14,7 @@ import {
   getDatePart,
   isLocalDateTime,
 } from '../../../utils/dates';
+import DatePreview from './DatePreview';
 
 const LABEL = 'How many visits in all?';
 const COMMON_COUNTS = ['4', '6', '8', '12'].map(value => ({
@@ -49,11 +50,9 @@ const VisitCountField = ({ recurrence }) => {
         inputMode="numeric"
       />
       {lastStartsAt && (
-        <View className="rounded-[22px] bg-blue-tint px-4 py-2.5">
-          <AppText weight="bold" color="blue">
-            {`Last visit: ${formatFullDate(getDatePart(lastStartsAt), currentDate)}`}
-          </AppText>
-        </View>
+        <DatePreview
+          text={`Last visit: ${formatFullDate(getDatePart(lastStartsAt), currentDate)}`}
+        />
       )}
     </View>
   );

@@ -7,13 +7,12 @@ import {
   advanceTime,
   enterText,
   listControlNames,
-  openTab,
-  openTool,
   pressButton,
   pressControl,
   touchElement,
 } from '../../../../test/actions';
-import { renderApp } from '../../../../test/renderApp';
+import { renderScreen } from '../../../../test/renderScreen';
+import MedicationList from './MedicationList';
 
 const WARFARIN = buildMedication({
   name: 'Warfarin',
@@ -21,30 +20,26 @@ const WARFARIN = buildMedication({
   times: ['08:00', '18:00'],
 });
 
-const openHealth = async () => {
-  await renderApp({
-    records: { medications: [WARFARIN], doseTicks: [buildDoseTick(WARFARIN)] },
+const renderList = (medications = [WARFARIN]) =>
+  renderScreen(MedicationList, {
+    records: { medications, doseTicks: [buildDoseTick(WARFARIN)] },
   });
-  await openTool('Health');
-};
 
 const openEditor = async () => {
-  await openHealth();
+  const context = await renderList();
   await pressButton(/^Warfarin/);
+  return context;
 };
 
 test('a tick follows the time that the user changed', async () => {
-  await openEditor();
+  const { readTables } = await openEditor();
 
   await pressButton('Change 8:00 AM');
   await pressButton('Hour later');
   await pressButton('Use this time');
   await pressButton('Save');
-  await openTab('Today');
 
-  expect(listControlNames('button', /all checked off/)).toEqual([
-    '9:00 AM: all checked off',
-  ]);
+  expect((await readTables()).doseTicks).toMatchObject([{ doseTime: '09:00' }]);
 });
 
 test('"Remove" pressed twice, 500 ms apart, removes one time', async () => {
@@ -70,7 +65,7 @@ test('Back asks nothing after an unchanged time is confirmed', async () => {
 });
 
 test('adding a medication a second time asks, and shows the first', async () => {
-  await openHealth();
+  await renderList();
   await pressButton('Add a medication');
   enterText('Name', 'warfarin');
   await pressControl('radio', 'Every day');
@@ -98,9 +93,8 @@ test('History stays reachable after the last medication is deleted, as the quest
 
 test('a medication whose last day has passed is listed last, under "Finished"', async () => {
   const finished = buildMedication({ name: 'Aspirin', endDate: '2027-01-07' });
-  await renderApp({ records: { medications: [finished, WARFARIN] } });
 
-  await openTool('Health');
+  await renderList([finished, WARFARIN]);
 
   const texts = screen.getAllByText(/^(Aspirin|Warfarin|Finished)/);
   expect(texts.map(text => text.props.children.split(',')[0])).toEqual([
@@ -112,10 +106,7 @@ test('a medication whose last day has passed is listed last, under "Finished"', 
 
 test('"Instead" keeps the days and starts tomorrow, also after a change of frequency', async () => {
   const weekly = buildMedication({ frequency: 'weekly', weekdays: [1, 5] });
-  const { readTables } = await renderApp({
-    records: { medications: [weekly] },
-  });
-  await openTool('Health');
+  const { readTables } = await renderList([weekly]);
   await pressButton(/^Metformin/);
   await pressButton('Add a different dose');
 

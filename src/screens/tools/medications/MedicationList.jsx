@@ -1,21 +1,14 @@
 import { faClockRotateLeft } from '@fortawesome/free-solid-svg-icons/faClockRotateLeft';
-import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { useNavigation } from '@react-navigation/native';
-import Button from '../../../components/Button';
 import Card from '../../../components/Card';
-import DetailText from '../../../components/DetailText';
-import EmptyState from '../../../components/EmptyState';
 import LinkRow from '../../../components/LinkRow';
-import ListScreen from '../../../components/ListScreen';
-import QueryError from '../../../components/QueryError';
-import Screen from '../../../components/Screen';
 import SectionHeader from '../../../components/SectionHeader';
 import { ROUTES } from '../../../constants/routes';
-import { TOOLS } from '../../../constants/tools';
 import { useCurrentDateTime } from '../../../context/ClockContext';
 import { isFinishedMedication } from '../../../domain/schedule';
 import { useQuery } from '../../../hooks/useQuery';
 import { loadMedicationList } from '../../../queries/doses';
+import HealthList from '../health/HealthList';
 import MedicationCard from './MedicationCard';
 
 const NO_ALARM_MESSAGE = 'This app does not ring for medications.';
@@ -31,8 +24,6 @@ const HISTORY_LINK = (
     />
   </Card>
 );
-
-const getItemType = item => item.type;
 
 const createItems = (medications, currentDateTime) => {
   const items = medications.map(medication => ({
@@ -55,52 +46,23 @@ const renderItem = ({ type, medication, isFinished }) =>
     <MedicationCard medication={medication} isFinished={isFinished} />
   );
 
-/** The Medications section of Health. `listHeader` scrolls with the list. */
-const MedicationList = ({ header, listHeader }) => {
+const MedicationList = () => {
   const navigation = useNavigation();
   const currentDateTime = useCurrentDateTime();
-  const { data, error, retry } = useQuery(loadMedicationList);
-  const addButton = (
-    <Button
-      label="Add"
-      accessibilityLabel="Add a medication"
-      icon={faPlus}
-      onPress={() => navigation.navigate(ROUTES.MEDICATION_EDITOR)}
-    />
-  );
+  const query = useQuery(loadMedicationList);
+  const { medications = [], hasTicks = false } = query.data ?? {};
 
-  if (!data?.medications.length) {
-    return (
-      <Screen header={header}>
-        {listHeader}
-        {error && <QueryError onRetry={retry} />}
-        {data && (
-          <EmptyState
-            picture={TOOLS.health.picture}
-            accent={TOOLS.health.accent}
-            message={`No medications yet. Add yours to check them off each day. ${NO_ALARM_MESSAGE}`}
-          >
-            {addButton}
-          </EmptyState>
-        )}
-        {data?.hasTicks && HISTORY_LINK}
-      </Screen>
-    );
-  }
   return (
-    <ListScreen
-      header={header}
-      footer={addButton}
-      listHeader={
-        <>
-          {listHeader}
-          <DetailText>{NO_ALARM_MESSAGE}</DetailText>
-        </>
-      }
-      listFooter={HISTORY_LINK}
-      items={createItems(data.medications, currentDateTime)}
-      getItemType={getItemType}
+    <HealthList
+      section="medications"
+      query={query}
+      items={createItems(medications, currentDateTime)}
+      hint={NO_ALARM_MESSAGE}
+      emptyMessage={`No medications yet. Add yours to check them off each day. ${NO_ALARM_MESSAGE}`}
+      listFooter={(medications.length > 0 || hasTicks) && HISTORY_LINK}
+      addLabel="Add a medication"
       renderItem={renderItem}
+      onAdd={() => navigation.navigate(ROUTES.MEDICATION_EDITOR)}
     />
   );
 };

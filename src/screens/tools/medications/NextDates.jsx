@@ -1,9 +1,8 @@
 import { useFormState } from 'react-final-form';
-import { View } from 'react-native';
-import AppText from '../../../components/AppText';
 import { useCurrentDate } from '../../../context/ClockContext';
 import { parseFormValues } from '../../../domain/records/formValues';
 import { hasScheduledDates } from '../../../domain/schedule';
+import DatePreview from '../health/DatePreview';
 import { formatNextDates } from './formatNextDates';
 import { MEDICATION_FORM_FIELDS } from './medicationForm';
 
@@ -19,11 +18,7 @@ const NextDates = () => {
   return (
     Object.keys(errors).length === 0 &&
     hasScheduledDates(schedule) && (
-      <View className="rounded-3xl bg-blue-tint px-4 py-2.5">
-        <AppText weight="bold" color="blue">
-          {formatNextDates(schedule, currentDate)}
-        </AppText>
-      </View>
+      <DatePreview text={formatNextDates(schedule, currentDate)} />
     )
   );
 };

@@ -13,11 +13,7 @@ const LABEL = 'This dose is';
 const ReplacementField = ({ otherDose }) => {
   const form = useForm();
   const currentDate = useCurrentDate();
-  const {
-    value: answer,
-    setValue: setAnswer,
-    error,
-  } = useFormField('replacedId');
+  const { value, setValue, error } = useFormField('replacedId');
   const otherAmount = otherDose.dose || 'the other dose';
 
   const fillSchedule = () => {
@@ -31,9 +27,9 @@ const ReplacementField = ({ otherDose }) => {
     });
   };
 
-  const handleChange = nextAnswer => {
-    setAnswer(nextAnswer);
-    if (nextAnswer === 'instead') {
+  const handleChange = replacedId => {
+    setValue(replacedId);
+    if (replacedId) {
       fillSchedule();
     }
   };
@@ -43,10 +39,10 @@ const ReplacementField = ({ otherDose }) => {
       <ChoiceGroup
         label={LABEL}
         options={[
-          { value: 'instead', label: `Instead of ${otherAmount}` },
-          { value: 'asWell', label: `As well as ${otherAmount}` },
+          { value: otherDose.id, label: `Instead of ${otherAmount}` },
+          { value: null, label: `As well as ${otherAmount}` },
         ]}
-        value={answer}
+        value={value}
         minColumnWidth={280}
         onChange={handleChange}
       />

@@ -2,8 +2,10 @@
 // - `times` has a `{ time, storedTime }` for each row. `storedTime` is the row's
 //   time when the editor opened, or `null` in an added row.
 // - `intervalDays` is the typed text.
-// - `otherDose` is the record from which "Add a different dose" started, and
-//   `replacedId` is the answer about it: 'instead', 'asWell' or `null`.
+// - `otherDose` is the record from which "Add a different dose" started.
+// - `replacedId` is that record's id for "Instead" and `null` for "As well".
+//   It is `NO_ANSWER` until the user chooses.
+import { parseIntegerInput } from '../../../domain/parseIntegerInput';
 import {
   isFieldRequired,
   MAX_INTERVAL_DAYS,
@@ -12,20 +14,20 @@ import {
 import { formatLocalDate } from '../../../utils/dates';
 import { formatTime } from '../../../utils/times';
 
+const NO_ANSWER = '';
+
 const listTimeRows = ({ frequency, times }) =>
   frequency === 'asNeeded' ? [] : times;
 
-export const isReplacement = values => values.replacedId === 'instead';
+export const isReplacement = values => Boolean(values.replacedId);
 
 export const isStartDateRequired = values =>
   isReplacement(values) || isFieldRequired(values.frequency, 'startDate');
 
-const parseReplacedId = (answer, { values }) => {
-  if (values.otherDose && !answer) {
-    return { error: 'Please choose one of these.' };
-  }
-  return { value: isReplacement(values) ? values.otherDose.id : null };
-};
+const parseReplacedId = replacedId =>
+  replacedId === NO_ANSWER
+    ? { error: 'Please choose one of these.' }
+    : { value: replacedId };
 
 const parseFrequency = (frequency, { values }) =>
   frequency === null && values.times.length > 0
@@ -41,17 +43,10 @@ const parseWeekdays = (weekdays, { values }) => {
     : { error: 'Please choose at least one day.' };
 };
 
-const parseIntervalDays = (text, { values }) => {
-  if (!isFieldRequired(values.frequency, 'intervalDays')) {
-    return { value: null };
-  }
-  const dayCount = /^\d+$/.test(text.trim()) ? Number(text) : 0;
-  return dayCount >= MIN_INTERVAL_DAYS && dayCount <= MAX_INTERVAL_DAYS
-    ? { value: dayCount }
-    : {
-        error: `Please enter a number from ${MIN_INTERVAL_DAYS} to ${MAX_INTERVAL_DAYS}.`,
-      };
-};
+const parseIntervalDays = (text, { values }) =>
+  isFieldRequired(values.frequency, 'intervalDays')
+    ? parseIntegerInput(text, MIN_INTERVAL_DAYS, MAX_INTERVAL_DAYS)
+    : { value: null };
 
 // Merging two equal times would move one row's tick to the other row's dose.
 const parseTimes = (_, { values }) => {
@@ -122,7 +117,7 @@ export const getScheduleValues = medication => ({
 export const getMedicationFormValues = medication => ({
   ...getScheduleValues(medication),
   otherDose: medication.otherDose ?? null,
-  replacedId: null,
+  replacedId: medication.otherDose ? NO_ANSWER : null,
 });
 
 /**

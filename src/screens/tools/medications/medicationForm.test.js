@@ -15,7 +15,7 @@ const VALUES = getMedicationFormValues(MEDICATION);
 const INTERVAL = { frequency: 'interval', startDate: FRIDAY };
 const INSTEAD = {
   otherDose: { ...MEDICATION, startDate: FRIDAY },
-  replacedId: 'instead',
+  replacedId: MEDICATION.id,
 };
 
 const parseChanges = changes =>
@@ -41,7 +41,11 @@ test.each([
 });
 
 test.each([
-  ['an answer', { ...INSTEAD, replacedId: null }, 'replacedId'],
+  [
+    'an answer',
+    getMedicationFormValues({ otherDose: MEDICATION }),
+    'replacedId',
+  ],
   ['a first day', INSTEAD, 'startDate'],
   [
     'a first day after that of the other dose',

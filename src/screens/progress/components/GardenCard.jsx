@@ -1,15 +1,15 @@
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { ROUTES } from '../constants/routes';
-import { useAppearance } from '../context/AppearanceContext';
-import { formatGarden, listRecentPlants } from '../domain/garden';
-import { joinLabelParts } from '../utils/text';
-import AppPressable from './AppPressable';
-import Card from './Card';
-import Icon from './Icon';
-import PlantShelf from './PlantShelf';
-import RowText from './RowText';
+import AppPressable from '../../../components/AppPressable';
+import Card from '../../../components/Card';
+import Icon from '../../../components/Icon';
+import PlantShelf from '../../../components/PlantShelf';
+import RowText from '../../../components/RowText';
+import { ROUTES } from '../../../constants/routes';
+import { useAppearance } from '../../../context/AppearanceContext';
+import { formatGarden, listRecentPlants } from '../../../domain/garden';
+import { joinLabelParts } from '../../../utils/text';
 
 const TITLE = 'Your garden';
 
