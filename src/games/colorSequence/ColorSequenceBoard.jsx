@@ -21,12 +21,7 @@ const ColorSequenceBoard = ({
     const padWidth = Math.floor(width / 2);
     const padHeight = Math.min(height / 2, padWidth * MAX_PAD_HEIGHT_RATIO);
     return (
-      <CellGrid
-        columnCount={2}
-        cellSize={padWidth}
-        gap={0}
-        isLocked={phase === 'feedback'}
-      >
+      <CellGrid columnCount={2} cellSize={padWidth} gap={0}>
         {COLOR_NAMES.map(colorName => (
           <ColorPad
             key={colorName}
@@ -34,7 +29,7 @@ const ColorSequenceBoard = ({
             width={padWidth}
             height={Math.floor(padHeight)}
             isLit={colorName === litName}
-            disabled={phase === 'leadIn' || phase === 'showing'}
+            disabled={phase !== 'answering'}
             onPress={onInput}
           />
         ))}

@@ -34,12 +34,7 @@ const PatternBoard = ({
         {padding === FRAME_WIDTH && (
           <View className="absolute inset-2 rounded-2xl border-2 border-dashed border-piece-outline" />
         )}
-        <CellGrid
-          columnCount={gridSize}
-          cellSize={cellSize}
-          gap={gap}
-          isLocked={phase === 'feedback'}
-        >
+        <CellGrid columnCount={gridSize} cellSize={cellSize} gap={gap}>
           {createRange(gridSize ** 2).map(index => (
             <PatternCell
               key={index}
@@ -49,7 +44,7 @@ const PatternBoard = ({
               patch={PATCHES[roundIndex % PATCHES.length]}
               isFilled={filledIndexes.includes(index)}
               isMarked={phase === 'feedback' && answer.includes(index)}
-              disabled={phase === 'leadIn' || phase === 'showing'}
+              disabled={phase !== 'answering'}
               onPress={onInput}
             />
           ))}

@@ -43,12 +43,7 @@ const WordRecallBoard = ({ turn, phase, stepIndex, answer, onInput }) => {
     const choiceWidth = calculateCellSize(width, columnCount, GAP);
     const rowHeight = calculateCellSize(height, rowCount, GAP);
     return (
-      <CellGrid
-        columnCount={columnCount}
-        cellSize={choiceWidth}
-        gap={GAP}
-        isLocked={phase === 'feedback'}
-      >
+      <CellGrid columnCount={columnCount} cellSize={choiceWidth} gap={GAP}>
         {choices.map(word => (
           <ChoicePiece
             key={word}
@@ -59,6 +54,7 @@ const WordRecallBoard = ({ turn, phase, stepIndex, answer, onInput }) => {
             minHeight={Math.min(rowHeight, MAX_CHOICE_HEIGHT)}
             textVariant="title"
             maxScale={choiceWidth / UNSCALED_CHOICE_WIDTH}
+            disabled={phase === 'feedback'}
             onPress={onInput}
             {...getStateProps(word)}
           />
