@@ -37,23 +37,30 @@ const listScrollingPrompts = async (app, gameId) => {
   return prompts;
 };
 
-test('no board of level 10 scrolls on a standard phone with large text', async ({
-  page,
-}) => {
-  await applyProfile(page, PHONE_PROFILES[0]);
-  // With a screen reader, each phase waits for "Next".
-  const app = await openApp(page, {
-    scenario: 'level10',
-    textScale: 1.3,
-    isScreenReaderEnabled: true,
+const CASES = [
+  ...[1, 2, 3, 4, 5, 6, 7, 8, 9, 10].map(level => ({ level, textScale: 1.3 })),
+  { level: 10, textScale: 1 },
+];
+
+for (const { level, textScale } of CASES) {
+  test(`no board of level ${level} scrolls on a standard phone at textScale=${textScale}`, async ({
+    page,
+  }) => {
+    await applyProfile(page, PHONE_PROFILES[0]);
+    // With a screen reader, each phase waits for "Next".
+    const app = await openApp(page, {
+      scenario: `level${level}`,
+      textScale,
+      isScreenReaderEnabled: true,
+    });
+    await page.addScriptTag({ path: require.resolve('./layout/pageHelpers') });
+    await app.openTab('Games');
+
+    const scrollingPrompts = [];
+    for (const gameId of Object.keys(GAMES)) {
+      scrollingPrompts.push(...(await listScrollingPrompts(app, gameId)));
+    }
+
+    expect(scrollingPrompts).toEqual([]);
   });
-  await page.addScriptTag({ path: require.resolve('./layout/pageHelpers') });
-  await app.openTab('Games');
-
-  const scrollingPrompts = [];
-  for (const gameId of Object.keys(GAMES)) {
-    scrollingPrompts.push(...(await listScrollingPrompts(app, gameId)));
-  }
-
-  expect(scrollingPrompts).toEqual([]);
-});
+}

@@ -1,3 +1,5 @@
+import { MAX_LEVEL } from '../../src/constants/games';
+import { createRange } from '../../src/utils/arrays';
 import {
   createHeavyUseScenario,
   createLongestScenario,
@@ -39,6 +41,13 @@ const createLevelScenario = level => {
   return { ...sample, records: { ...sample.records, gameLevels } };
 };
 
+const LEVEL_SCENARIOS = Object.fromEntries(
+  createRange(MAX_LEVEL).map(index => [
+    `level${index + 1}`,
+    () => createLevelScenario(index + 1),
+  ]),
+);
+
 /** The values of the preview's `scenario` query parameter. */
 export const SCENARIOS = {
   empty: () => ({}),
@@ -47,7 +56,6 @@ export const SCENARIOS = {
   longest: createLongestScenario,
   month: () => createHeavyUseScenario(30),
   large: () => createHeavyUseScenario(DECADE_DAY_COUNT),
-  level1: () => createLevelScenario(1),
-  level10: () => createLevelScenario(10),
+  ...LEVEL_SCENARIOS,
   newerSchema: () => ({ schemaVersion: 999 }),
 };

@@ -10,6 +10,7 @@ const findBaskets = async app => {
   const hasItem = bin => bin.items.includes(item);
   const { bins } = Object.values(SETS_BY_TIER)
     .flat()
+    .flatMap(set => (set.alternateSet ? [set, set.alternateSet] : [set]))
     .find(
       set =>
         set.bins.some(hasItem) &&

@@ -23,7 +23,22 @@ const answerTurn = async app => {
   }
 };
 
-const findPressTarget = page =>
-  page.getByRole('button', { name: /face down$/ }).first();
+/** Returns the open card's partner, found by its hidden picture, or else a new card. */
+const findPressTarget = async page => {
+  const index = await page
+    .getByRole('button', { name: /^Card / })
+    .evaluateAll(cards => {
+      const getPicture = card => card.querySelectorAll('svg')[1].innerHTML;
+      const openCard = cards.find(
+        card => !/(face down|matched)$/.test(card.ariaLabel),
+      );
+      return cards.findIndex(
+        card =>
+          card.ariaLabel.endsWith('face down') &&
+          (!openCard || getPicture(card) === getPicture(openCard)),
+      );
+    });
+  return findCard(page, index);
+};
 
 module.exports = { answerTurn, findCard, findPressTarget };

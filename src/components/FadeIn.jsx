@@ -2,11 +2,11 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useAnimatedNumber } from '../hooks/useAnimatedNumber';
 
-/** Fades its children in on mount. With `isGrowing` it fills the free height. */
-const FadeIn = ({ isGrowing = false, className = '', children }) => {
+/** Fades its children in on mount. With `fillsHeight` it fills the free height. */
+const FadeIn = ({ fillsHeight = false, className = '', children }) => {
   const opacity = useAnimatedNumber(1, 'fade', 0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  const layoutStyle = { flexGrow: isGrowing ? 1 : 0 };
+  const layoutStyle = { flexGrow: fillsHeight ? 1 : 0 };
 
   return (
     <Animated.View style={[layoutStyle, fadeStyle]}>

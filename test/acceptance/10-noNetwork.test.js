@@ -11,6 +11,7 @@ import {
 import { playGame } from '../players';
 import { renderApp } from '../renderApp';
 import { confirmReplacement } from '../restoreActions';
+import { shortenGames } from '../shortenGames';
 
 const NETWORK_API_NAMES = ['fetch', 'XMLHttpRequest', 'WebSocket'];
 
@@ -108,6 +109,8 @@ const FLOWS = {
 };
 
 describe('No network', () => {
+  shortenGames(['wordRecall']);
+
   test.each(Object.entries(FLOWS))('%s', async (_, runFlow) => {
     const networkCallNames = blockNetwork();
     const { device } = await renderApp(createSampleScenario());

@@ -47,7 +47,7 @@ const RecallBoard = ({
 
   return (
     <View className="grow gap-2">
-      <FadeIn key={turnIndex} isGrowing>
+      <FadeIn key={turnIndex} fillsHeight>
         <Cue record={record} isRepeat={isRepeat} phase={phase} />
       </FadeIn>
       {phase !== 'study' && choices.map(renderChoice)}

@@ -56,7 +56,7 @@ const GameShell = ({
 
   return (
     <GameTheme color={game.color}>
-      <FadeIn key={stage.name} isGrowing className="basis-0">
+      <FadeIn key={stage.name} fillsHeight className="basis-0">
         {stage.name === 'instructions' && (
           <InstructionsScreen
             game={game}

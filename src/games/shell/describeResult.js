@@ -12,6 +12,6 @@ export const describeResult = (game, marks, bestSpan) => {
     note: game.getResultNote?.(score),
     bestText:
       bestSpan &&
-      `Your best yet: ${formatCount(bestSpan, SPAN_NOUNS_BY_GAME_ID[game.id].item)}`,
+      `Your best yet: ${formatCount(bestSpan, SPAN_NOUNS_BY_GAME_ID[game.id].item).replace(' ', '\u00A0')}`,
   };
 };

@@ -45,7 +45,7 @@ const SessionSummary = ({
       footer={<Button label="Back to Today" onPress={onClose} />}
     >
       {!isLoading && (
-        <FadeIn isGrowing className="justify-center gap-3">
+        <FadeIn fillsHeight className="justify-center gap-3">
           {growth && !isCompact && (
             <GrowingPlant {...growth.plant} hasGrown={hasAddedPlayedDate} />
           )}
