@@ -8,6 +8,7 @@ import {
   listControlNames,
   pressButton,
   pressControl,
+  pressElement,
   resumeAppAt,
   touchElement,
 } from '../../../../test/actions';
@@ -106,6 +107,20 @@ test('pressing a confirmed early dose again during its slow write offers no unti
   expect(screen.queryByText('Remove the check mark?')).not.toBeOnTheScreen();
   await advanceTime(15_000);
   expect(countTickedRows()).toBe(1);
+});
+
+test.each([
+  ['on Today', [/Aspirin/, 'Remove']],
+  ['in History', ['History', /^9:41 AM/, 'Remove', 'Back']],
+])('a new tick that is removed %s reopens its row', async (_, labels) => {
+  await renderDoses([ASPIRIN]);
+  await pressDose(/Aspirin/);
+
+  for (const label of labels) {
+    await pressElement(screen.getByLabelText(label));
+  }
+
+  expect(listControlNames('checkbox')).toEqual(['8:00 AM, Aspirin']);
 });
 
 test('a ticked dose that is pressed twice, 500 ms apart, stays ticked', async () => {
