@@ -68,9 +68,13 @@ module.exports = [
   },
   {
     name: 'today simplified',
-    query: { scenario: 'sample', simplified: true },
+    query: {
+      scenario: 'sample',
+      simplified: true,
+      restoredAt: '2027-01-08T12:00:00.000Z',
+    },
     run: async app => {
-      await app.checkState('filled', 'Coming up');
+      await app.checkState('restored', 'may be missing');
       await app.openTab('Games');
       await app.updateDevice({ failingCalls: ['database.read'] });
       await app.openTab('Today');

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import ChoiceGroup from '../../components/ChoiceGroup';
+import TwoColumnChoice from '../../components/TwoColumnChoice';
 import LateDoseList from './components/LateDoseList';
 import TickList from './components/TickList';
 
@@ -15,11 +15,10 @@ const DoseHistory = () => {
   return (
     <SectionList
       sectionChoice={
-        <ChoiceGroup
+        <TwoColumnChoice
           label="Doses to show"
           options={SECTION_OPTIONS}
           value={section}
-          minColumnWidth={130}
           onChange={setSection}
         />
       }

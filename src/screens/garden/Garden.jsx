@@ -31,7 +31,10 @@ const Garden = () => {
     const { growingPlant } = calculateGarden(playedDayCount);
     const plants = [
       ...listBlooms(playedDayCount),
-      { ...growingPlant, label: 'Growing' },
+      {
+        ...growingPlant,
+        label: growingPlant.stage === 0 ? 'Just planted' : 'Growing',
+      },
     ];
     // Four plants fill two shelves evenly.
     const shelfCount = Math.ceil(plants.length / maxColumnCount);

@@ -22,7 +22,7 @@ const NextBloomCard = ({ growingPlant: { kind, stage } }) => {
       <View className="flex-1 gap-3">
         <RowText
           title={`Next to bloom: ${PLANTS[kind].name}`}
-          detail={`After ${daysText} of play. Nothing wilts on a day off.`}
+          detail={`After ${daysText} of play.\nNothing wilts on a day off.`}
           className=""
         />
         <ProgressBar fraction={stage / BLOOM_STAGE} />

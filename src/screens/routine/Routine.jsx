@@ -1,9 +1,9 @@
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
-import Clipboard from 'fluentui-emoji/icons/flat/clipboard.svg';
+import Notes from '../../../assets/images/tools/notes.svg';
 import Button from '../../components/Button';
 import ListRow from '../../components/ListRow';
 import ListScreen from '../../components/ListScreen';
-import NoticeCard from '../../components/NoticeCard';
+import EmptyState from '../../components/EmptyState';
 import QueryError from '../../components/QueryError';
 import ReorderCard from '../../components/ReorderCard';
 import ScreenHeader from '../../components/ScreenHeader';
@@ -43,8 +43,9 @@ const Routine = ({ navigation }) => {
   };
 
   const emptyCard = items?.length === 0 && (
-    <NoticeCard
-      picture={Clipboard}
+    <EmptyState
+      picture={Notes}
+      accent="amber"
       message="No items yet. Add something you do each day."
     />
   );

@@ -32,11 +32,11 @@ const Setup = ({ navigation }) => {
       {error && <QueryError onRetry={retry} />}
       {steps && (
         <>
-          <View className="gap-2">
-            <AppText weight="bold">{formatSetupProgress(steps)}</AppText>
-            <ProgressBar fraction={countDoneSteps(steps) / steps.length} />
-          </View>
           <RowGroup>
+            <View className="gap-2 p-4">
+              <AppText weight="bold">{formatSetupProgress(steps)}</AppText>
+              <ProgressBar fraction={countDoneSteps(steps) / steps.length} />
+            </View>
             {steps.map(step => (
               <SetupStepRow key={step.id} step={step} />
             ))}

@@ -1,5 +1,5 @@
 import Ambulance from 'fluentui-emoji/icons/flat/ambulance.svg';
-import FileBox from 'fluentui-emoji/icons/flat/card-file-box.svg';
+import Box from '../../../assets/images/backup/box.svg';
 import Objects from '../../../assets/images/tools/objects.svg';
 import People from '../../../assets/images/tools/people.svg';
 import Safety from '../../../assets/images/tools/safety.svg';
@@ -34,7 +34,7 @@ export const SETUP_STEPS = {
   backups: {
     title: 'Save a backup',
     detail: 'In case this phone is lost',
-    picture: FileBox,
+    picture: Box,
     route: ROUTES.SAVE_BACKUP,
   },
 };

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import {
   buildGameResult,
   buildRoutineItem,
@@ -7,6 +8,7 @@ import {
 } from '../../../dev/scenarios/records';
 import {
   listControlNames,
+  openTab,
   pressButton,
   pressControl,
   resumeAppAt,
@@ -42,6 +44,19 @@ test("a resumed app shows no earlier day's result while it reloads", async () =>
   await resumeAppAt('2027-01-11T09:00');
 
   expect(screen.queryAllByText(/^Done/)).toHaveLength(0);
+});
+
+test('a day that began on another tab scrolls Today to the top on return', async () => {
+  await renderApp({ settings: { simplified: true } });
+  await openTab('Safety');
+  await resumeAppAt('2027-01-09T09:00');
+  // A hidden scroll view ignores this call.
+  const { scrollTo } = ScrollView.prototype;
+  scrollTo.mockClear();
+
+  await openTab('Today');
+
+  expect(scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 }));
 });
 
 test('the plain day clock does not call 2 AM "Saturday night"', async () => {

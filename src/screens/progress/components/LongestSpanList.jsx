@@ -17,7 +17,7 @@ const LongestSpanList = ({ games }) => {
             <RowText
               key={game.gameId}
               title={GAMES[game.gameId].name}
-              detail={formatLongestSpan(game)}
+              detail={formatLongestSpan(game).replace('. ', '.\n')}
               className="px-4 py-3.5"
             />
           ))}

@@ -26,7 +26,8 @@ const TodayPage = ({ data, onRetry }) => {
   const currentDate = useCurrentDate();
   const screenRef = useRef(null);
 
-  useEffect(() => screenRef.current.scrollToTop(), [currentDate]);
+  // A hidden view cannot scroll, and `data` changes only while Today is visible.
+  useEffect(() => screenRef.current.scrollToTop(), [data?.date]);
 
   const dayClock = (
     <DayClock isCondensed={!hasPorch} hasSafetyButton={!simplified} />

@@ -8,7 +8,7 @@ import { useAppearance } from '../../../context/AppearanceContext';
 
 const FinishedGroupHeader = ({ title, isExpanded, onPress }) => {
   const { isCompact } = useAppearance();
-  const label = `${title}: all checked off`;
+  const label = `${title}: all\u00A0checked off`;
 
   return (
     <AppPressable

@@ -40,7 +40,7 @@ export const formatNextDose = (dateTime, clock) => {
 /** Names the open rows if the note could be read as about a ticked one. */
 export const formatOpenNote = rows => {
   const openRows = rows.filter(row => !row.tick);
-  const note = 'Not checked off. It may still have been taken.';
+  const note = 'Not checked off.\nIt may still have been taken.';
   return openRows.length === rows.length
     ? note
     : `${formatList(openRows.map(formatMedicationTitle))}: ${note}`;

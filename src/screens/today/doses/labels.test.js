@@ -39,6 +39,6 @@ test('the note of a half-ticked group names its open rows', () => {
   ];
 
   expect(formatOpenNote(rows)).toBe(
-    'Aspirin: Not checked off. It may still have been taken.',
+    'Aspirin: Not checked off.\nIt may still have been taken.',
   );
 });

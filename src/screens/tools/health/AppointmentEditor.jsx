@@ -37,7 +37,7 @@ const AppointmentEditor = ({ route }) => {
       findSaveWarnings={findSaveWarnings}
       {...seriesProps}
     >
-      <TextField name="title" label="Title" hint="For example, eye check" />
+      <TextField name="title" label="Title" hint="Such as an eye check" />
       <StartsAtField />
       <RecurrenceFields />
       <TextField name="place" label="Place" isOptional autoCapitalize="words" />

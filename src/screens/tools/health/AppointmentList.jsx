@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Calendar from '../../../../assets/images/tools/appointments.svg';
 import AppointmentCard from '../../../components/AppointmentCard';
 import DetailText from '../../../components/DetailText';
 import SectionHeader from '../../../components/SectionHeader';
@@ -7,6 +8,11 @@ import { useCurrentDate } from '../../../context/ClockContext';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { loadAppointments } from '../../../queries/appointments';
 import HealthList from './HealthList';
+
+const EMPTY_STATE = {
+  picture: Calendar,
+  message: 'No appointments yet.\nAdd your next visit.',
+};
 
 const createGroupItems = ({ title, appointments }) =>
   appointments.length > 0
@@ -64,7 +70,7 @@ const AppointmentList = () => {
       section="appointments"
       query={query}
       items={isEmpty ? [] : createItems(weeks, pastAppointments)}
-      emptyMessage="No appointments yet. Add your next visit."
+      emptyState={EMPTY_STATE}
       addLabel="Add an appointment"
       renderItem={renderItem}
       onAdd={() => openEditor()}

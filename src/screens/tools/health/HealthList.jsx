@@ -1,65 +1,63 @@
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
+import { useNavigation } from '@react-navigation/native';
 import Button from '../../../components/Button';
 import DetailText from '../../../components/DetailText';
 import EmptyState from '../../../components/EmptyState';
 import ListScreen from '../../../components/ListScreen';
 import QueryError from '../../../components/QueryError';
-import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
+import TwoColumnChoice from '../../../components/TwoColumnChoice';
 import { TOOLS } from '../../../constants/tools';
-import SectionChoice from './SectionChoice';
 
-/** A `section` of Health with the `items` from `query`, a value of `useQuery`. */
+const SECTION_OPTIONS = [
+  { value: 'medications', label: 'Medications' },
+  { value: 'appointments', label: 'Appointments' },
+];
+
+/**
+ * A `section` of Health with the `items` from `query`, a value of `useQuery`.
+ * `emptyState` is the `{ picture, message }` of an empty list.
+ */
 const HealthList = ({
   section,
   query,
   items,
   hint,
-  emptyMessage,
-  listFooter,
+  emptyState,
   addLabel,
   onAdd,
   ...listProps
 }) => {
-  const header = <ScreenHeader title="Health" />;
-  const addButton = (
-    <Button
-      label="Add"
-      accessibilityLabel={addLabel}
-      icon={faPlus}
-      onPress={onAdd}
-    />
-  );
+  const navigation = useNavigation();
 
-  if (items.length === 0) {
-    return (
-      <Screen header={header}>
-        <SectionChoice section={section} />
-        {query.error && <QueryError onRetry={query.retry} />}
-        {query.data && (
-          <EmptyState
-            picture={TOOLS.health.picture}
-            accent={TOOLS.health.accent}
-            message={emptyMessage}
-          >
-            {addButton}
-          </EmptyState>
-        )}
-        {listFooter}
-      </Screen>
-    );
-  }
   return (
     <ListScreen
-      header={header}
-      footer={addButton}
+      header={<ScreenHeader title="Health" />}
       listHeader={
         <>
-          <SectionChoice section={section} />
+          <TwoColumnChoice
+            label="Section"
+            options={SECTION_OPTIONS}
+            value={section}
+            onChange={value => navigation.setParams({ section: value })}
+          />
           {hint && <DetailText>{hint}</DetailText>}
+          {query.error && <QueryError onRetry={query.retry} />}
+          {query.data && items.length === 0 && (
+            <EmptyState accent={TOOLS.health.accent} {...emptyState} />
+          )}
         </>
       }
-      listFooter={listFooter}
+      footer={
+        query.data && (
+          <Button
+            label="Add"
+            accessibilityLabel={addLabel}
+            icon={faPlus}
+            onPress={onAdd}
+          />
+        )
+      }
       items={items}
       getItemType={item => item.type}
       {...listProps}

@@ -1,4 +1,4 @@
-import ChoiceGroup from '../../../components/ChoiceGroup';
+import TwoColumnChoice from '../../../components/TwoColumnChoice';
 import DetailText from '../../../components/DetailText';
 import FieldFrame from '../../../components/form/FieldFrame';
 import { useEditor } from '../../../components/form/useEditor';
@@ -28,12 +28,10 @@ const RecurrenceFields = () => {
   return (
     <>
       <FieldFrame name="recurrence" label={LABEL} error={error}>
-        <ChoiceGroup
+        <TwoColumnChoice
           label={LABEL}
           options={OPTIONS}
           value={value}
-          columnCount={2}
-          minColumnWidth={130}
           onChange={setValue}
         />
       </FieldFrame>

@@ -1,4 +1,4 @@
-import { faCalendarDay } from '@fortawesome/free-solid-svg-icons/faCalendarDay';
+import { faCalendarDays } from '@fortawesome/free-solid-svg-icons/faCalendarDays';
 import { useState } from 'react';
 import { useForm } from 'react-final-form';
 import FieldFrame from '../../../components/form/FieldFrame';
@@ -41,7 +41,7 @@ const DateField = ({ name, label, hint, isOptional }) => {
       <RemovableValue
         label={`${label}: ${text}`}
         text={text}
-        icon={faCalendarDay}
+        icon={faCalendarDays}
         removeLabel={date && isOptional && `Remove the ${label.toLowerCase()}`}
         onPress={() => setIsPickerOpen(true)}
         onRemove={() => setDate(null)}

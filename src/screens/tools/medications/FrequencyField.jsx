@@ -1,4 +1,4 @@
-import ChoiceGroup from '../../../components/ChoiceGroup';
+import TwoColumnChoice from '../../../components/TwoColumnChoice';
 import FieldFrame from '../../../components/form/FieldFrame';
 import { useFormField } from '../../../components/form/useFormField';
 
@@ -17,12 +17,10 @@ const FrequencyField = () => {
 
   return (
     <FieldFrame name="frequency" label={LABEL} error={error}>
-      <ChoiceGroup
+      <TwoColumnChoice
         label={LABEL}
         options={OPTIONS}
         value={value}
-        columnCount={2}
-        minColumnWidth={160}
         onChange={setValue}
       />
     </FieldFrame>

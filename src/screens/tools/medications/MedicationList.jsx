@@ -4,6 +4,7 @@ import Card from '../../../components/Card';
 import LinkRow from '../../../components/LinkRow';
 import SectionHeader from '../../../components/SectionHeader';
 import { ROUTES } from '../../../constants/routes';
+import { TOOLS } from '../../../constants/tools';
 import { useCurrentDateTime } from '../../../context/ClockContext';
 import { isFinishedMedication } from '../../../domain/schedule';
 import { useQuery } from '../../../hooks/useQuery';
@@ -11,7 +12,11 @@ import { loadMedicationList } from '../../../queries/doses';
 import HealthList from '../health/HealthList';
 import MedicationCard from './MedicationCard';
 
-const NO_ALARM_MESSAGE = 'This app does not ring for medications.';
+const EMPTY_STATE = {
+  picture: TOOLS.health.picture,
+  message: 'No medications yet. Add yours to check them off each day.',
+};
+
 const FINISHED_HEADING = { type: 'heading', id: 'finished' };
 
 const HISTORY_LINK = (
@@ -57,8 +62,8 @@ const MedicationList = () => {
       section="medications"
       query={query}
       items={createItems(medications, currentDateTime)}
-      hint={NO_ALARM_MESSAGE}
-      emptyMessage={`No medications yet. Add yours to check them off each day. ${NO_ALARM_MESSAGE}`}
+      hint="This app does not ring for medications."
+      emptyState={EMPTY_STATE}
       listFooter={(medications.length > 0 || hasTicks) && HISTORY_LINK}
       addLabel="Add a medication"
       renderItem={renderItem}
