@@ -71,7 +71,7 @@ module.exports = [
     query: {
       scenario: 'sample',
       simplified: true,
-      restoredAt: '2027-01-08T12:00:00.000Z',
+      restoredAt: JSON.stringify('2027-01-08T12:00:00.000Z'),
     },
     run: async app => {
       await app.checkState('restored', 'may be missing');

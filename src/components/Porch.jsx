@@ -1,14 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
-import { StatusBar, View } from 'react-native';
+import { StatusBar, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PORCH_SCENES } from '../constants/porchScenes';
 import { useCurrentDateTime } from '../context/ClockContext';
 import { getTimePart } from '../utils/dates';
 import { getDayPeriod } from '../utils/times';
 import ContentColumn from './ContentColumn';
-import PorchScenery from './PorchScenery';
 import ThemeRoot from './ThemeRoot';
 
+const PICTURE_HEIGHT = 480;
 // Heights above the picture's bottom edge.
 const RAIL_TOP = 46;
 const PLANTS_TOP = 130;
@@ -21,6 +21,7 @@ const SUN_TOP = 150;
  * Without `hasScenery`, only the sky and its text remain.
  */
 const Porch = ({ plants, isTextWide, hasScenery = true, children }) => {
+  const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const dayPeriod = getDayPeriod(getTimePart(useCurrentDateTime()));
@@ -34,7 +35,15 @@ const Porch = ({ plants, isTextWide, hasScenery = true, children }) => {
     >
       {/* The last one mounted wins. A remount would override `StatusBarBackdrop`. */}
       <StatusBar barStyle={isFocused ? barStyle : undefined} />
-      {hasScenery && <PorchScenery source={Picture} />}
+      {hasScenery && (
+        <View aria-hidden className="absolute bottom-0">
+          <Picture
+            width={width}
+            height={PICTURE_HEIGHT}
+            preserveAspectRatio="xMidYMax slice"
+          />
+        </View>
+      )}
       <View style={{ paddingTop: Math.max(insets.top, 16) }}>
         <ContentColumn className={hasScenery ? '' : 'pb-8'}>
           {children}

@@ -28,6 +28,7 @@ export const TEXT_VARIANTS = {
   button: { fontSize: 22, weight: 'bold', maxScale: 1.7 },
   label: { fontSize: 20, weight: 'bold', maxScale: 1.7 },
   banner: { fontSize: 20, weight: 'regular', maxScale: 1.5 },
+  bannerDetail: { fontSize: 18, weight: 'regular', maxScale: 1.6 },
   body: { fontSize: 20, weight: 'regular', maxScale: 2 },
   paragraph: { fontSize: 20, weight: 'regular', maxScale: 1.7 },
   notice: { fontSize: 20, weight: 'bold', maxScale: 1.4 },

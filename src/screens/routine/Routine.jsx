@@ -1,9 +1,9 @@
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import Notes from '../../../assets/images/tools/notes.svg';
 import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
 import ListRow from '../../components/ListRow';
 import ListScreen from '../../components/ListScreen';
-import EmptyState from '../../components/EmptyState';
 import QueryError from '../../components/QueryError';
 import ReorderCard from '../../components/ReorderCard';
 import ScreenHeader from '../../components/ScreenHeader';

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import {
   buildGameResult,
@@ -48,6 +48,9 @@ test("a resumed app shows no earlier day's result while it reloads", async () =>
 
 test('a day that began on another tab scrolls Today to the top on return', async () => {
   await renderApp({ settings: { simplified: true } });
+  fireEvent.scroll(screen.getByText('Daily routine'), {
+    nativeEvent: { contentOffset: { y: 500 } },
+  });
   await openTab('Safety');
   await resumeAppAt('2027-01-09T09:00');
   // A hidden scroll view ignores this call.

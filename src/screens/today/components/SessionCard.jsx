@@ -18,9 +18,10 @@ import SessionGameTiles from './SessionGameTiles';
 import SessionLengthButton from './SessionLengthButton';
 import SessionTitle from './SessionTitle';
 
-// The label grows only while it fits one line inside the card's and the button's padding.
-const START_LABEL_WIDTH = 192;
-const START_INSET_WIDTH = 64;
+// The start button's label grows only while it fits one line.
+const LABEL_WIDTH = 192;
+// The horizontal padding of the card, and also of the button.
+const PADDING_WIDTH = 32;
 
 /** `isFrameless` omits the card and the session's length. */
 const SessionCard = ({
@@ -43,6 +44,7 @@ const SessionCard = ({
   const lengthTitle = isFrameless ? null : `${lengthMin}-minute session`;
   const title = isDone ? 'Done for today' : lengthTitle;
   const Frame = isFrameless ? View : Card;
+  const maxLabelWidth = contentWidth - (isFrameless ? 1 : 2) * PADDING_WIDTH;
 
   const handleStart = async () => {
     const { status } = await runStartSession(lengthMin);
@@ -83,7 +85,7 @@ const SessionCard = ({
       <Button
         label="Start daily session"
         icon={faPlay}
-        maxScale={(contentWidth - START_INSET_WIDTH) / START_LABEL_WIDTH}
+        maxScale={maxLabelWidth / LABEL_WIDTH}
         variant={isDone || isLateNight(currentTime) ? 'tinted' : 'primary'}
         onPress={handleStart}
       />

@@ -16,7 +16,7 @@ const SessionTitle = ({ title, streak, hasChevron = false }) => (
         {hasChevron && <Icon icon={faChevronDown} size={16} />}
       </View>
     )}
-    <DetailText>{formatStreak(streak)}</DetailText>
+    <DetailText variant="bannerDetail">{formatStreak(streak)}</DetailText>
   </>
 );
 

@@ -47,7 +47,7 @@ const RoutineList = ({ routine, openDialog }) => {
       {suggestionRows.length > 0 && (
         <RowGroup>
           <DetailText className="px-4 py-3">
-            Some suggestions. Tap to add.
+            {'Some suggestions. Tap\u00A0to\u00A0add.'}
           </DetailText>
           {suggestionRows.map(renderSuggestionRow)}
         </RowGroup>

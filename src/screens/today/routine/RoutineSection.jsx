@@ -1,11 +1,11 @@
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { useNavigation } from '@react-navigation/native';
 import Button from '../../../components/Button';
-import SectionHeader from '../../../components/SectionHeader';
 import { ROUTES } from '../../../constants/routes';
 import { useAppearance } from '../../../context/AppearanceContext';
 import { useCurrentDate } from '../../../context/ClockContext';
 import { useConfirmDialog } from '../../../hooks/useConfirmDialog';
+import ActionSection from '../components/ActionSection';
 import RoutineList from './RoutineList';
 
 const RoutineSection = ({ routine }) => {
@@ -16,20 +16,19 @@ const RoutineSection = ({ routine }) => {
   const [dialog, openDialog] = useConfirmDialog();
 
   return (
-    <>
-      <SectionHeader
-        title="Daily routine"
-        action={
-          <Button
-            label="Add item"
-            // With larger text, the icon would push the button below the heading.
-            icon={textScale > 1 ? undefined : faPlus}
-            variant="tinted"
-            isSmall
-            onPress={() => navigation.navigate(ROUTES.ROUTINE_ITEM_EDITOR)}
-          />
-        }
-      />
+    <ActionSection
+      title="Daily routine"
+      action={
+        <Button
+          label="Add item"
+          // With larger text, the icon would push the button below the heading.
+          icon={textScale > 1 ? undefined : faPlus}
+          variant="tinted"
+          isSmall
+          onPress={() => navigation.navigate(ROUTES.ROUTINE_ITEM_EDITOR)}
+        />
+      }
+    >
       {/* Until the reload on a new date, `routine` has an earlier day's ticks. */}
       {routine.date === currentDate && (
         <RoutineList
@@ -39,7 +38,7 @@ const RoutineSection = ({ routine }) => {
         />
       )}
       {dialog}
-    </>
+    </ActionSection>
   );
 };
 

@@ -1,8 +1,8 @@
-import TwoColumnChoice from '../../../components/TwoColumnChoice';
 import DetailText from '../../../components/DetailText';
 import FieldFrame from '../../../components/form/FieldFrame';
 import { useEditor } from '../../../components/form/useEditor';
 import { useFormField } from '../../../components/form/useFormField';
+import TwoColumnChoice from '../../../components/TwoColumnChoice';
 import VisitCountField from './VisitCountField';
 
 const LABEL = 'How often?';

@@ -1,6 +1,6 @@
-import TwoColumnChoice from '../../../components/TwoColumnChoice';
 import FieldFrame from '../../../components/form/FieldFrame';
 import { useFormField } from '../../../components/form/useFormField';
+import TwoColumnChoice from '../../../components/TwoColumnChoice';
 
 const LABEL = 'How often?';
 
