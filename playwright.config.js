@@ -27,8 +27,8 @@ module.exports = defineConfig({
   expect: { timeout: 20_000 },
   reporter: 'dot',
   projects: [
-    { name: 'tests', testMatch: '*.spec.js' },
-    { name: 'layout', testMatch: 'layoutMatrix.js' },
+    { name: 'tests', testMatch: 'e2e/*.spec.js' },
+    { name: 'layout', testMatch: 'layout/*.spec.js' },
     { name: 'screenshots', testMatch: 'screenshots.js' },
   ],
   use: {

@@ -1,8 +1,8 @@
 const { expect, test } = require('@playwright/test');
-const { FLOWS } = require('./flows');
-const { findLayoutProblems } = require('./layout/findLayoutProblems');
-const { PHONE_PROFILES } = require('./profiles');
-const { runFlow } = require('./runFlow');
+const { FLOWS } = require('../flows');
+const { PHONE_PROFILES } = require('../profiles');
+const { runFlow } = require('../runFlow');
+const { findLayoutProblems } = require('./findLayoutProblems');
 
 for (const profile of PHONE_PROFILES) {
   for (const flow of FLOWS) {

@@ -1,11 +1,11 @@
 const { expect, test } = require('@playwright/test');
-const { buildSample } = require('../dev/scenarios/areas/safety');
-const { buildMedication } = require('../dev/scenarios/records');
-const { createCardContent } = require('../src/domain/emergencyCard');
+const { buildSample } = require('../../dev/scenarios/areas/safety');
+const { buildMedication } = require('../../dev/scenarios/records');
+const { createCardContent } = require('../../src/domain/emergencyCard');
 const {
   createEmergencyCardHtml,
-} = require('../src/domain/pdf/emergencyCardHtml');
-const { createRange } = require('../src/utils/arrays');
+} = require('../../src/domain/pdf/emergencyCardHtml');
+const { createRange } = require('../../src/utils/arrays');
 
 const CURRENT_DATE = '2027-01-08';
 // The 540 by 720 pt between the margins, in WebKit's CSS pixels of 0.8 pt.

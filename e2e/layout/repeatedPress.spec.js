@@ -1,7 +1,7 @@
 const { expect, test } = require('@playwright/test');
-const { GAMES, loadPlayer } = require('./players');
-const { waitForAnswerPhase } = require('./players/span');
-const { openTouchApp } = require('./touches');
+const { GAMES, loadPlayer } = require('../players');
+const { waitForAnswerPhase } = require('../players/span');
+const { openTouchApp } = require('../touches');
 
 const VIEWPORTS = [
   { width: 390, height: 844 },
@@ -56,7 +56,7 @@ const checkEditors = async app => {
 };
 
 const checkGame = async (app, gameId, checkBoard) => {
-  const findPiece = () => loadPlayer(gameId).findPressTarget(app.page, 0);
+  const findPiece = () => await loadPlayer(gameId).findPressTarget(app.page, 0);
   await app.pressButton(new RegExp(`^${GAMES[gameId].name},`));
   await checkButtons(app, 'Start');
   await checkBoard(() => app.expectOneAction(findPiece()));

@@ -1,10 +1,12 @@
 const { expect, test } = require('@playwright/test');
-const { buildMedication } = require('../dev/scenarios/records');
-const { renderDocument } = require('../src/domain/pdf/markup');
-const { renderMedications } = require('../src/domain/pdf/summaryMedications');
-const { SUMMARY_STYLES } = require('../src/domain/pdf/summaryStyles');
-const { findLayoutProblems } = require('./layout/findLayoutProblems');
-const { openApp } = require('./openApp');
+const { buildMedication } = require('../../dev/scenarios/records');
+const { renderDocument } = require('../../src/domain/pdf/markup');
+const {
+  renderMedications,
+} = require('../../src/domain/pdf/summaryMedications');
+const { SUMMARY_STYLES } = require('../../src/domain/pdf/summaryStyles');
+const { openApp } = require('../openApp');
+const { findLayoutProblems } = require('./findLayoutProblems');
 
 // WebKit prints a CSS pixel as 0.8 pt, and Chromium as 0.75 pt.
 const WEBKIT_PRINT_SCALE = 0.8 / 0.75;

@@ -1,6 +1,6 @@
 const { expect, test } = require('@playwright/test');
-const { openApp } = require('./openApp');
-const { applyProfile, PHONE_PROFILES } = require('./profiles');
+const { openApp } = require('../openApp');
+const { applyProfile, PHONE_PROFILES } = require('../profiles');
 
 const MS_PER_HOUR = 3_600_000;
 const STANDARD_PHONE = PHONE_PROFILES.find(({ name }) => name === 'standard');

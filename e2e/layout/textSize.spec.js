@@ -1,5 +1,5 @@
 const { expect, test } = require('@playwright/test');
-const { openApp } = require('./openApp');
+const { openApp } = require('../openApp');
 
 const VIEWPORTS = [
   { width: 390, height: 844 },

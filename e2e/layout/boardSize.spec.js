@@ -1,7 +1,7 @@
 const { expect, test } = require('@playwright/test');
-const { openApp } = require('./openApp');
-const { GAMES, loadPlayer } = require('./players');
-const { applyProfile, PHONE_PROFILES } = require('./profiles');
+const { openApp } = require('../openApp');
+const { GAMES, loadPlayer } = require('../players');
+const { applyProfile, PHONE_PROFILES } = require('../profiles');
 
 const isScrolling = async app => {
   // A board's measurement takes a frame and a timer.
@@ -53,7 +53,7 @@ for (const { level, textScale } of CASES) {
       textScale,
       isScreenReaderEnabled: true,
     });
-    await page.addScriptTag({ path: require.resolve('./layout/pageHelpers') });
+    await page.addScriptTag({ path: require.resolve('./pageHelpers') });
     await app.openTab('Games');
 
     const scrollingPrompts = [];

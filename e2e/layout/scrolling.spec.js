@@ -1,6 +1,6 @@
 const { expect, test } = require('@playwright/test');
-const { PHONE_PROFILES } = require('./profiles');
-const { openTouchApp } = require('./touches');
+const { PHONE_PROFILES } = require('../profiles');
+const { openTouchApp } = require('../touches');
 
 const { viewport, query } = PHONE_PROFILES.at(-1);
 
