@@ -44,18 +44,18 @@ const listClosestWords = (typedWord, knownWords) => {
  * Returns a term for the known words that are spelled most like `term`. A
  * number, a date and a word of one or two letters are never corrected.
  */
-export const correctSpelling = (term, vocabulary) => {
+export const correctSpelling = (term, listWords) => {
   const { text } = term;
   if (!/^[^\d ]{3,}$/.test(text)) {
     return term;
   }
-  const knownWords = [...vocabulary, ...SYNONYMS];
+  const knownWords = [...listWords(''), ...SYNONYMS];
   let closestWords = listClosestWords(text, knownWords);
   if (closestWords.length === 0 && text.endsWith('s')) {
     closestWords = listClosestWords(text.slice(0, -1), knownWords);
   }
   return createTerm({
     text,
-    variants: closestWords.flatMap(word => listVariants(word, vocabulary)),
+    variants: closestWords.flatMap(word => listVariants(word, listWords)),
   });
 };

@@ -5,7 +5,7 @@ import { parseQuery } from './parseQuery';
 
 const PADDING = 'Water the ferns on the porch. '.repeat(10);
 
-const parseTerms = query => parseQuery(query, []).terms;
+const parseTerms = query => parseQuery(query, () => []).terms;
 
 test('shows a short text whole', () => {
   const notes = 'Mondays only. Take methotrexate with food.';

@@ -95,7 +95,7 @@ const KEYWORD_LISTERS = {
   routineItems: () => ['daily today'],
 };
 
-/** Returns `getKeywords(table, record)`, which returns the keywords as one text. */
+/** Returns `getKeywords(table, record)`, whose text has the form of `createSearchText`. */
 export const createKeywordGetter = currentDate => {
   const calendar = {
     periods: listPeriods(currentDate),
@@ -104,6 +104,6 @@ export const createKeywordGetter = currentDate => {
   return (table, record) => {
     const { singular, plural } = RECORD_TYPES[table].nouns;
     const keywords = KEYWORD_LISTERS[table]?.(record, calendar) ?? [];
-    return `${singular} ${plural} ${keywords.join(' ')}`;
+    return ` ${[singular, plural, ...keywords].join(' ').toLowerCase()} `;
   };
 };

@@ -14,7 +14,7 @@ const SPACE_BETWEEN_LETTERS = /\b([a-z]) (?=[a-z]\b)/g;
  * "Will" is also a name and "the" starts "Theresa". `isFillerOnly` is then true,
  * unless that word is a noun, as in "my will".
  */
-export const parseQuery = (query, vocabulary) => {
+export const parseQuery = (query, listWords) => {
   const { phraseTerms, words } = extractPhrases(
     query.slice(0, MAX_QUERY_LENGTH),
   );
@@ -30,7 +30,7 @@ export const parseQuery = (query, vocabulary) => {
   return {
     terms: [
       ...phraseTerms,
-      ...termWords.map(word => createWordTerm(word, vocabulary)),
+      ...termWords.map(word => createWordTerm(word, listWords)),
     ],
     preferredTables: words.flatMap(
       word => TABLES_BY_QUESTION_WORD.get(word) ?? [],

@@ -1,3 +1,4 @@
+import { memoize } from '../../utils/memoize';
 import { getMonthDay } from '../../utils/monthDays';
 import { compareText } from '../../utils/text';
 import { formatBirthDateWithAge } from '../birthDate';
@@ -53,9 +54,20 @@ const sortByNextBirthday = (people, currentDate) => {
   ];
 };
 
+const listDistinctWords = (entries, prefix) => {
+  const wordPattern = new RegExp(` ${prefix}[^ ]*`, 'g');
+  const matches = entries
+    .filter(entry => entry.joinedText.includes(prefix))
+    .map(entry => entry.nameText + entry.bodyText + entry.keywordText)
+    .join('')
+    .match(wordPattern);
+  return [...new Set(matches)].map(word => word.trim());
+};
+
 /**
  * Folds each record's text once, so that a keystroke only compares. Returns the
- * `entries`, and the `vocabulary` of their distinct words.
+ * `entries`, and `listWords(prefix)`, which returns their distinct words that
+ * start with the folded `prefix`.
  */
 export const createSearchIndex = (recordsByTable, currentDate) => {
   const { appointments, people, emergencyCards } = recordsByTable;
@@ -69,21 +81,21 @@ export const createSearchIndex = (recordsByTable, currentDate) => {
     emergencyCards: emergencyCards.length > 0 ? emergencyCards : [{}],
   };
   const getKeywords = createKeywordGetter(currentDate);
-  const vocabulary = new Set();
 
   const createEntry = (table, record) => {
     const { name, texts } = getRecordTexts(table, record, currentDate);
     const nameText = createSearchText(name);
     const bodyText = createSearchText(texts.join(' '));
-    const keywordText = createSearchText(getKeywords(table, record));
-    const words = `${nameText}${bodyText}${keywordText}`.split(' ');
-    words.forEach(word => vocabulary.add(word));
-    const joinedText = words.join('');
+    const keywordText = getKeywords(table, record);
+    const joinedText = (nameText + bodyText + keywordText).replace(/ /g, '');
     return { table, record, nameText, bodyText, keywordText, joinedText };
   };
 
   const entries = SEARCH_TABLES.flatMap(table =>
     orderedRecords[table].map(record => createEntry(table, record)),
   );
-  return { entries, vocabulary: [...vocabulary] };
+  return {
+    entries,
+    listWords: memoize(prefix => listDistinctWords(entries, prefix)),
+  };
 };

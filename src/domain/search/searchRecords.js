@@ -63,7 +63,7 @@ const findMatches = (entries, terms, scoreEntry) =>
     .filter(({ score }) => score > 0);
 
 /** Returns the first of the attempts, from strict to lenient, that has a match. */
-const findBestAttempt = ({ entries, vocabulary }, { terms, isFillerOnly }) => {
+const findBestAttempt = ({ entries, listWords }, { terms, isFillerOnly }) => {
   const runAttempt = (status, attemptTerms, scoreEntry) => {
     const matches = findMatches(entries, attemptTerms, scoreEntry);
     return matches.length > 0 ? { status, terms: attemptTerms, matches } : null;
@@ -90,7 +90,7 @@ const findBestAttempt = ({ entries, vocabulary }, { terms, isFillerOnly }) => {
   const correctedTerms = terms.map(term =>
     entries.some(entry => scoreTerm(entry, term) > 0)
       ? term
-      : correctSpelling(term, vocabulary),
+      : correctSpelling(term, listWords),
   );
   return (
     runAttempt('similar', correctedTerms, scoreEveryTerm) ??
@@ -111,7 +111,7 @@ const findBestAttempt = ({ entries, vocabulary }, { terms, isFillerOnly }) => {
  * - 'incomplete' if the query has no word to search for yet, or else 'none'.
  */
 export const searchRecords = (searchIndex, query, currentDateTime) => {
-  const parsedQuery = parseQuery(query, searchIndex.vocabulary);
+  const parsedQuery = parseQuery(query, searchIndex.listWords);
   const { status, terms, matches } = findBestAttempt(searchIndex, parsedQuery);
   return {
     status,

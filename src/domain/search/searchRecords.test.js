@@ -26,6 +26,7 @@ test.each([
   ['Old check book', 'checkbook'],
   ['Check book', 'checkb'],
   ['Checkbook', 'check book'],
+  ['Plumber 202.555.0199', '2025550199'],
   ['Aspirin 81mg', '81 mg'],
   ['Party on Jan 15th', 'January 15'],
   ['Əliyev', 'aliyev'],
@@ -92,6 +93,21 @@ describe('drugs with similar names', () => {
   ])('%j finds only Prednisone, with the status %j', (query, status) => {
     expect(runSearch(query)).toEqual({ status, names: ['Prednisone'] });
   });
+});
+
+test.each([
+  ['warfarin 5 mg', ['Warfarin A']],
+  ['2.5mg', ['Warfarin B']],
+  ['25 mg', []],
+])('a decimal amount is one number: %j finds %j', (query, expectedNames) => {
+  const runSearch = createSearchRunner({
+    medications: [
+      buildMedication({ name: 'Warfarin B', dose: '2.5 mg' }),
+      buildMedication({ name: 'Warfarin A', dose: '5 mg' }),
+    ],
+  });
+
+  expect(runSearch(query).names).toEqual(expectedNames);
 });
 
 describe('the order of matches', () => {

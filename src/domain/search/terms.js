@@ -43,21 +43,19 @@ export const createTerm = ({ text, variants = [], isWholeOnly = false }) => {
 export const findMatchType = (term, searchText) =>
   term.patterns.find(({ regExp }) => regExp.test(searchText))?.matchType;
 
-/** Returns the stem of `word`, and the words of `vocabulary` that share it. */
-const listInflections = (word, vocabulary) => {
+/** Returns the stem of `word`, and the indexed words that share it. */
+const listInflections = (word, listWords) => {
   const stem = stemmer(word);
   // The stem of "keys" is "kei", so only its other letters start each inflection.
   const prefix = stem.slice(0, Math.max(stem.length - 1, 2));
   return [
     stem,
-    ...vocabulary.filter(
-      candidate => candidate.startsWith(prefix) && stemmer(candidate) === stem,
-    ),
+    ...listWords(prefix).filter(candidate => stemmer(candidate) === stem),
   ];
 };
 
 /** Returns the inflections and synonyms of `word`. */
-export const listVariants = (word, vocabulary) => {
+export const listVariants = (word, listWords) => {
   if (word.length === 1) {
     return [];
   }
@@ -67,9 +65,9 @@ export const listVariants = (word, vocabulary) => {
   ).flatMap(({ recordWords }) => recordWords);
   return [word, ...relatedWords].flatMap(variant => [
     variant,
-    ...listInflections(variant, vocabulary),
+    ...listInflections(variant, listWords),
   ]);
 };
 
-export const createWordTerm = (word, vocabulary) =>
-  createTerm({ text: word, variants: listVariants(word, vocabulary) });
+export const createWordTerm = (word, listWords) =>
+  createTerm({ text: word, variants: listVariants(word, listWords) });
