@@ -11,8 +11,14 @@ const SEPARATORS = /[\s()[\].·\u2212\p{Pd}]+/gu;
 const AREA_CODE_SLASH = /^((?:\+\d{1,3} )?\(?\d{2,5}\)? ?)\/(?=(?:\D*\d){6})/;
 const EXTENSION =
   /\d{2}[\s)]*(?:[,;]?\s*(?:extension|ext|[x#,;])[\s.:=,]*\d{1,6}#?|\((?:ext|x)?[\s.]*\d{1,6}\))$/i;
-// libphonenumber-js has no data for these. 116 starts the European helplines.
-const SERVICE_NUMBER = /^(\d ?\d ?\d|\d{4}|116 ?\d{3})$/;
+// libphonenumber-js has no data for short numbers. These patterns cover the common
+// ones, and leave out most area codes and other fragments of a longer number.
+const SERVICE_NUMBER_PATTERNS = [
+  /^(000|988|99\d|\d11)$/,
+  /^1(?!800|888)\d{2,3}$/,
+  // The European helplines.
+  /^116\d{3}$/,
+];
 // The library also allows 7 digits, and takes the 1 of "1 202 555 014" as an area code's.
 const INCOMPLETE_NANP_NUMBER = /^\+1(?![2-9]\d{9}$)/;
 
@@ -101,8 +107,9 @@ export const parsePhoneNumber = (input, regionCode) => {
   if (error) {
     return { error };
   }
-  if (SERVICE_NUMBER.test(spacedText)) {
-    return { value: removeSpaces(spacedText) };
+  const digits = removeSpaces(spacedText);
+  if (SERVICE_NUMBER_PATTERNS.some(pattern => pattern.test(digits))) {
+    return { value: digits };
   }
   const groupedText = formatPossibleNumber(spacedText, regionCode);
   return groupedText
