@@ -88,6 +88,15 @@ test.each([
   );
 });
 
+test('a return to the foreground while it runs leaves no reminder', async () => {
+  const context = await createUsedStore();
+  await startStalledDeletion(context, 'fileSystem.deleteFile');
+
+  await context.store.dispatch(syncReminder());
+
+  expect(context.device.reminder).toBeNull();
+});
+
 describe('after an interruption', () => {
   const interruptBeforeFirstWrite = async () => {
     const context = await createUsedStore();

@@ -1,4 +1,5 @@
 import { getNextReminderDate } from '../domain/reminder';
+import { selectExclusiveOperation } from '../store/exclusiveOperationSlice';
 import { selectSettings } from '../store/settingsSlice';
 import { readSettings, updateSettings } from './settings';
 
@@ -49,6 +50,10 @@ export const syncReminder =
   () =>
   async (dispatch, getState, { notifications }) => {
     const hasPermission = await notifications.hasPermission();
+    // "Delete all data" cancels the reminder before it resets the settings.
+    if (selectExclusiveOperation(getState())) {
+      return;
+    }
     const { reminderEnabled, reminderPermissionDenied } =
       selectSettings(getState());
     if (reminderEnabled && !hasPermission) {
