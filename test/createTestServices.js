@@ -6,8 +6,14 @@ import { selectRows } from '../src/database/rows';
 import { TABLE_NAMES } from '../src/domain/records';
 import { readSettings } from '../src/operations/settings';
 import { createStore } from '../src/store/createStore';
+import { memoize } from '../src/utils/memoize';
 
 const sqlJsPromise = initSqlJs();
+
+// Many tests of a file share a scenario, and its migrations are slow.
+const loadStoredData = memoize(async scenarioJson =>
+  createStoredData(JSON.parse(scenarioJson), await sqlJsPromise),
+);
 
 /** Resolves an object that maps each table name to its records. */
 const readAllTables = async transaction => {
@@ -29,12 +35,13 @@ export const createTestServices = async ({
   device: overrides,
   ...scenario
 } = {}) => {
-  const sqlJs = await sqlJsPromise;
+  const storedData = await loadStoredData(JSON.stringify(scenario));
   const device = createDevice({
-    ...(await createStoredData(scenario, sqlJs)),
+    ...storedData,
+    files: new Map(storedData.files),
     ...overrides,
   });
-  const services = createFakeServices(device, sqlJs);
+  const services = createFakeServices(device, await sqlJsPromise);
   const readTables = () => services.database.transaction(readAllTables);
   return { device, services, readTables };
 };

@@ -1,13 +1,12 @@
 // What a user does to restore a backup in a rendered app.
-import { openTab, pressButton } from './actions';
-import { renderApp } from './renderApp';
+import { ROUTES } from '../src/constants/routes';
+import { pressButton } from './actions';
+import { renderRoute } from './renderScreen';
 
-/** Launches the app with `options` and picks a file with `bytes` from Settings. */
+/** Opens the restore screen with `options` and picks a file with `bytes`. */
 export const renderWithPickedFile = async (bytes, options) => {
-  const context = await renderApp(options);
+  const context = await renderRoute(ROUTES.RESTORE_BACKUP, options);
   context.device.pickedDocument = bytes;
-  await openTab('Settings');
-  await pressButton(/^Restore a backup/);
   await pressButton('Choose a file');
   return context;
 };

@@ -4,16 +4,17 @@ import {
   buildEmergencyContact,
   buildMedication,
 } from '../dev/scenarios/records';
+import { ROUTES } from '../src/constants/routes';
 import {
   advanceTime,
   enterText,
   listControlNames,
-  openTool,
   pressButton,
   pressElement,
   touchElement,
 } from './actions';
 import { renderApp } from './renderApp';
+import { renderRoute } from './renderScreen';
 
 const getButton = name => screen.getByRole('button', { name });
 
@@ -23,16 +24,15 @@ const touchButtonAfter = async (delayMs, name) => {
 };
 
 describe('with a contact', () => {
-  const renderContact = device =>
-    renderApp({
-      records: { emergencyContacts: [buildEmergencyContact({ name: 'Rosa' })] },
-      device,
-    });
+  const contact = buildEmergencyContact({ name: 'Rosa' });
+  const records = { emergencyContacts: [contact] };
 
   const openDeleteDialog = async device => {
-    const context = await renderContact(device);
-    await pressButton('Safety');
-    await pressButton(/^Edit Rosa/);
+    const context = await renderRoute(ROUTES.CONTACT_EDITOR, {
+      params: { id: contact.id },
+      records,
+      device,
+    });
     await touchButtonAfter(0, 'Delete this contact');
     return context;
   };
@@ -58,7 +58,7 @@ describe('with a contact', () => {
   });
 
   test('a touch 650 ms after "Safety" dials nothing, even if handled late', async () => {
-    const { device } = await renderContact();
+    const { device } = await renderApp({ records });
     const touchButtonAt = (timestamp, name) =>
       pressElement(getButton(name), {
         nativeEvent: { pageX: 300, pageY: 90, timestamp },
@@ -76,10 +76,11 @@ describe('in the editor of a medication with two times', () => {
   const listRemoveButtons = () => listControlNames('button', /^Remove \d/);
 
   beforeEach(async () => {
-    const medications = [buildMedication({ times: ['08:00', '18:00'] })];
-    await renderApp({ records: { medications } });
-    await openTool('Health');
-    await pressButton(/^Metformin/);
+    const medication = buildMedication({ times: ['08:00', '18:00'] });
+    await renderRoute(ROUTES.MEDICATION_EDITOR, {
+      params: { id: medication.id },
+      records: { medications: [medication] },
+    });
   });
 
   test.each([

@@ -25,9 +25,9 @@ module.exports = [
       await app.pressControl('radio', 'September');
       await app.pressControl('radio', 'September 30');
       await app.pressButton(/^Change birthday/);
-      await app.checkState('birthday month', 'Which month?');
+      await app.checkState('birthday month', 'Choose a month');
       await app.pressControl('radio', 'September');
-      await app.checkState('birthday day', 'Which day in September?');
+      await app.checkState('birthday day', 'Choose a day');
       await app.pressControl('radio', 'September 28');
 
       await app.updateDevice({ imagePickerStatus: 'denied' });

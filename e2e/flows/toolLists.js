@@ -42,6 +42,9 @@ module.exports = [
       await app.pressButton('Photo album');
       await app.pressButton(/^Anna Lee/);
       await app.checkState('square photo', 'Drives me on Thursdays.');
+      await app.pressButton('Edit');
+      await app.pressButton('Save');
+      await app.checkState('saved view', /^Saved$/);
       await app.pressButton('Back');
       await app.checkState('album', 'Anna Lee');
     },

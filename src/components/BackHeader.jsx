@@ -1,18 +1,11 @@
-import { faArrowLeft } from '@fortawesome/free-solid-svg-icons/faArrowLeft';
 import { View } from 'react-native';
-import Button from './Button';
+import BackButton from './BackButton';
 import Heading from './Heading';
 
 /** "Back" beside a title. The title moves below it if both do not fit. */
 const BackHeader = ({ title, titleRef, onBack }) => (
   <View className="flex-row flex-wrap items-center gap-x-3.5 gap-y-2">
-    <Button
-      label="Back"
-      icon={faArrowLeft}
-      variant="raised"
-      isSmall
-      onPress={onBack}
-    />
+    <BackButton onPress={onBack} />
     <Heading ref={titleRef}>{title}</Heading>
   </View>
 );

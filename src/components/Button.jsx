@@ -17,7 +17,6 @@ const VARIANTS = {
   },
   danger: { className: 'border-2 border-danger bg-surface', color: 'danger' },
   tinted: { className: 'bg-primary-tint', color: 'primary' },
-  inverse: { className: 'bg-surface', color: 'primary' },
   outlined: {
     className: 'border-2 border-outline bg-surface',
     color: 'foreground',

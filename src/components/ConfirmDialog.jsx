@@ -5,6 +5,7 @@ import Dialog from './Dialog';
  * Asks before an action, with `children` above the buttons. The safe choice,
  * `cancelLabel`, is the prominent one. `isConfirmFirst` swaps the two buttons,
  * for a second confirmation. `extraConfirmLabel` adds another confirming button.
+ * A button without a label is omitted.
  */
 const ConfirmDialog = ({
   confirmLabel,
@@ -18,14 +19,15 @@ const ConfirmDialog = ({
   children,
   ...dialogProps
 }) => {
-  const renderConfirmButton = (label, onPress) => (
-    <Button
-      label={label}
-      variant={isDestructive ? 'danger' : 'secondary'}
-      debounce="confirm"
-      onPress={onPress}
-    />
-  );
+  const renderConfirmButton = (label, onPress) =>
+    label && (
+      <Button
+        label={label}
+        variant={isDestructive ? 'danger' : 'secondary'}
+        debounce="confirm"
+        onPress={onPress}
+      />
+    );
   const confirmButton = renderConfirmButton(confirmLabel, onConfirm);
 
   return (
@@ -36,10 +38,9 @@ const ConfirmDialog = ({
     >
       {children}
       {isConfirmFirst && confirmButton}
-      <Button label={cancelLabel} onPress={onCancel} />
+      {cancelLabel && <Button label={cancelLabel} onPress={onCancel} />}
       {!isConfirmFirst && confirmButton}
-      {extraConfirmLabel &&
-        renderConfirmButton(extraConfirmLabel, onExtraConfirm)}
+      {renderConfirmButton(extraConfirmLabel, onExtraConfirm)}
     </Dialog>
   );
 };

@@ -2,18 +2,24 @@ import { useState } from 'react';
 import ConfirmDialog from './ConfirmDialog';
 
 /**
- * Asks two `questions`, each the text props of a `ConfirmDialog`. The second
- * swaps its buttons, so that a repeated press cannot confirm both.
+ * Asks twice in one `ConfirmDialog`, which takes `firstStepProps` and then
+ * `secondStepProps`. The second step swaps the buttons, so that a repeated press
+ * cannot confirm both.
  */
-const DoubleConfirmDialog = ({ questions, onConfirm, ...dialogProps }) => {
-  const [isSecondQuestion, setIsSecondQuestion] = useState(false);
+const DoubleConfirmDialog = ({
+  firstStepProps,
+  secondStepProps,
+  onConfirm,
+  ...dialogProps
+}) => {
+  const [isSecondStep, setIsSecondStep] = useState(false);
 
   return (
     <ConfirmDialog
       {...dialogProps}
-      {...questions[isSecondQuestion ? 1 : 0]}
-      isConfirmFirst={isSecondQuestion}
-      onConfirm={isSecondQuestion ? onConfirm : () => setIsSecondQuestion(true)}
+      {...(isSecondStep ? secondStepProps : firstStepProps)}
+      isConfirmFirst={isSecondStep}
+      onConfirm={isSecondStep ? onConfirm : () => setIsSecondStep(true)}
     />
   );
 };

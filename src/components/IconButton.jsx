@@ -1,10 +1,10 @@
 import AppPressable from './AppPressable';
 import Icon from './Icon';
 
-/** A square button whose `label` is for the screen reader only. */
+/** A button whose `label` is for the screen reader only. It stretches with its row. */
 const IconButton = ({ icon, ...pressableProps }) => (
   <AppPressable
-    className="h-16 w-16 items-center justify-center rounded-[18px] border-2 border-outline bg-surface"
+    className="min-h-16 w-16 items-center justify-center rounded-[18px] border-2 border-outline bg-surface"
     {...pressableProps}
   >
     <Icon icon={icon} />

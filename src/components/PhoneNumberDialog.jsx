@@ -1,3 +1,4 @@
+import { faPhone } from '@fortawesome/free-solid-svg-icons/faPhone';
 import { faPhoneSlash } from '@fortawesome/free-solid-svg-icons/faPhoneSlash';
 import { formatPhoneNumber } from '../domain/phoneNumber';
 import { hideMessage } from '../utils/messages';
@@ -5,13 +6,15 @@ import AppText from './AppText';
 import Button from './Button';
 import Dialog from './Dialog';
 
-/** Shows a number to dial by hand. Without a `reason`, `contactName` is the title. */
-const PhoneNumberDialog = ({ reason, contactName, phoneNumber }) => (
+/** Shows a number to dial by hand. Unless `isUnavailable`, the user may have canceled the call. */
+const PhoneNumberDialog = ({ isUnavailable, contactName, phoneNumber }) => (
   <Dialog
-    title={reason ?? contactName}
-    message={reason && contactName}
-    icon={reason && faPhoneSlash}
-    accent="amber"
+    title={
+      isUnavailable ? "Calling isn't available on this device" : contactName
+    }
+    message={isUnavailable ? contactName : 'You can also dial this number.'}
+    icon={isUnavailable ? faPhoneSlash : faPhone}
+    accent={isUnavailable ? 'amber' : 'primary'}
     onClose={hideMessage}
   >
     <AppText variant="display" className="text-center">

@@ -1,5 +1,5 @@
 // Runs an operation once without a fault, then once per service call with that
-// call failing. `operationCases.js` documents the fields of an `operationCase`.
+// call failing. `describeWriteFaults.js` documents the fields of an `operationCase`.
 import { SimulatedFailure } from '../../dev/fakes/faults';
 import { readSettings } from '../../src/operations/settings';
 import { selectSession } from '../../src/store/sessionSlice';
@@ -17,7 +17,7 @@ const GENERATED_ID = /(?!00000000-0000)[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/g;
 const maskGeneratedIds = state =>
   JSON.parse(JSON.stringify(state).replace(GENERATED_ID, 'generated-id'));
 
-/** Rejects if a person refers to a photo file that does not exist. */
+/** Rejects if a record refers to a photo file that does not exist. */
 const readAppState = async context => {
   const { device, services, store } = context;
   return maskGeneratedIds({

@@ -1,4 +1,4 @@
-// The stored data that each fault test starts from. Every table has a record.
+// The stored data that each fault test starts from.
 import portraits from '../../dev/scenarios/portraits.json';
 import {
   buildAppointment,
@@ -26,7 +26,7 @@ export const MEDICATION = buildMedication({
 export const APPOINTMENT = buildAppointment({ startsAt: '2027-01-12T10:30' });
 export const NOTE = buildNote();
 export const FIRST_CONTACT = buildEmergencyContact();
-export const SECOND_CONTACT = buildEmergencyContact({ name: 'Sam Okafor' });
+const SECOND_CONTACT = buildEmergencyContact({ name: 'Sam Okafor' });
 export const TICKED_ITEM = buildRoutineItem();
 export const UNTICKED_ITEM = buildRoutineItem({ label: 'Stretch' });
 

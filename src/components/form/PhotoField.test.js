@@ -3,18 +3,19 @@ import { buildObjectPlace } from '../../../dev/scenarios/records';
 import {
   advanceTime,
   listControlNames,
-  openTool,
   pressButton,
 } from '../../../test/actions';
-import { renderApp } from '../../../test/renderApp';
+import { renderRoute } from '../../../test/renderScreen';
+import { ROUTES } from '../../constants/routes';
+
+const GLASSES = buildObjectPlace({ photoUri: 'old.jpg' });
 
 const openPhotoChoices = async () => {
-  const context = await renderApp({
-    records: { objectPlaces: [buildObjectPlace({ photoUri: 'old.jpg' })] },
+  const context = await renderRoute(ROUTES.OBJECT_EDITOR, {
+    params: { id: GLASSES.id },
+    records: { objectPlaces: [GLASSES] },
     photos: { 'old.jpg': 'AAAA' },
   });
-  await openTool('Objects');
-  await pressButton(/^Reading glasses/);
   await pressButton('Change photo');
   return context;
 };
@@ -24,13 +25,24 @@ test('replaces the photo when Save is pressed during a slow import', async () =>
   device.callDelayMs = 300;
 
   await pressButton('Choose photo');
-  await pressButton(/^Sav/);
+  await pressButton('Save');
   await advanceTime(10_000);
 
   device.callDelayMs = 0;
   const [{ photoUri }] = (await readTables()).objectPlaces;
   expect(photoUri).not.toBe('old.jpg');
   expect(await services.fileSystem.listPhotoNames()).toEqual([photoUri]);
+});
+
+test('stays open when Save is pressed during a slow import that fails', async () => {
+  const { device } = await openPhotoChoices();
+  Object.assign(device, { callDelayMs: 300, imagePickerStatus: 'denied' });
+
+  await pressButton('Choose photo');
+  await pressButton('Save');
+  await advanceTime(10_000);
+
+  expect(screen.getByText(/^Photo access is off/)).toBeOnTheScreen();
 });
 
 test('deletes the file of a removed photo', async () => {

@@ -1,12 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { buildNote } from '../../../dev/scenarios/records';
-import { enterText, openTool, pressButton } from '../../../test/actions';
-import { renderApp } from '../../../test/renderApp';
+import { enterText, pressButton } from '../../../test/actions';
+import { renderRoute } from '../../../test/renderScreen';
+import { ROUTES } from '../../constants/routes';
 
 const relaunchWithNoteDraft = async () => {
-  const context = await renderApp({ records: { notes: [buildNote()] } });
-  await openTool('Notes');
-  await pressButton(/^Trash day/);
+  const note = buildNote();
+  const context = await renderRoute(ROUTES.NOTE_EDITOR, {
+    params: { id: note.id },
+    records: { notes: [note] },
+  });
   enterText('Note', 'Tuesday nig');
   await context.relaunchApp();
   return context;
@@ -33,9 +36,9 @@ test('leaving a reopened draft asks, then clears it', async () => {
 });
 
 test("a new person's photo survives two launches", async () => {
-  const { readTables, relaunchApp, services } = await renderApp();
-  await openTool('People');
-  await pressButton('Add');
+  const { readTables, relaunchApp, services } = await renderRoute(
+    ROUTES.PERSON_EDITOR,
+  );
   enterText('Name', 'Rosa');
   await pressButton('Take photo');
 
@@ -48,9 +51,7 @@ test("a new person's photo survives two launches", async () => {
 });
 
 test('leaving an unchanged form deletes a photo that was removed', async () => {
-  const { services } = await renderApp();
-  await openTool('People');
-  await pressButton('Add');
+  const { services } = await renderRoute(ROUTES.PERSON_EDITOR);
   await pressButton('Take photo');
   await pressButton('Change photo');
   await pressButton('Remove photo');

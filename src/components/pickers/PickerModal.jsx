@@ -4,7 +4,7 @@ import BackHeader from '../BackHeader';
 import Button from '../Button';
 import Screen from '../Screen';
 
-/** A full page for choosing one value, above a pinned confirming button. */
+/** A full page for choosing one value. `confirmLabel` adds a pinned button. */
 const PickerModal = ({
   title,
   confirmLabel,
@@ -12,17 +12,24 @@ const PickerModal = ({
   onCancel,
   children,
 }) => {
-  const titleRef = useAccessibilityFocus();
+  const titleRef = useAccessibilityFocus(title);
 
   return (
     <AppModal label={title} className="bg-page" onClose={onCancel}>
       <Screen
+        key={title}
         hasMoreButton
         header={
           <BackHeader title={title} titleRef={titleRef} onBack={onCancel} />
         }
         footer={
-          <Button label={confirmLabel} debounce="confirm" onPress={onConfirm} />
+          confirmLabel && (
+            <Button
+              label={confirmLabel}
+              debounce="confirm"
+              onPress={onConfirm}
+            />
+          )
         }
       >
         {children}

@@ -28,7 +28,7 @@ const StepperField = ({ label, text, onChangeText, onStep }) => {
     >
       <AppText weight="bold">{label}</AppText>
       <View
-        className="flex-row items-center gap-2"
+        className="flex-row gap-2"
         style={{ width: isSideBySide ? STEPPER_WIDTH : contentWidth }}
       >
         <IconButton

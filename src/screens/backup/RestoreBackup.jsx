@@ -46,10 +46,13 @@ const RestoreBackup = () => {
     );
   }
   if (isSaveStep) {
+    const savedNotice = save.omitsPhotos
+      ? RESTORE_NOTICES.savedFirstWithoutPhotos
+      : RESTORE_NOTICES.savedFirst;
     return (
       <NoticeScreen
         title="Save a backup"
-        notice={save.isSaved ? RESTORE_NOTICES.savedFirst : save.notice}
+        notice={save.isSaved ? savedNotice : save.notice}
         percent={save.percent}
         onPress={save.isSaved ? handleReturnToPreview : save.startSave}
       />

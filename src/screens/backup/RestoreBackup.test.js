@@ -26,10 +26,6 @@ const renderPreview = () =>
     records: { people: [buildPerson()], medications: [buildMedication()] },
   });
 
-/** Only Today shows the routine as checkboxes. */
-const getRestoredCheckbox = () =>
-  screen.getByRole('checkbox', { name: /^Feed the cat/ });
-
 test('shows the date, the medications and the records that would be lost', async () => {
   await renderPreview();
 
@@ -48,7 +44,7 @@ test('shows the date, the medications and the records that would be lost', async
 });
 
 test('restores the same file after saving a backup first', async () => {
-  const { device } = await renderPreview();
+  const { device, readTables } = await renderPreview();
   await pressButton('Save a backup first');
   await pressButton('Back');
   await pressButton('Save a backup first');
@@ -56,10 +52,11 @@ test('restores the same file after saving a backup first', async () => {
   await pressButton('Continue');
 
   await confirmReplacement();
-  await pressButton('Go to Today');
 
   expect(device.savedDocuments).toHaveLength(1);
-  expect(getRestoredCheckbox()).toBeOnTheScreen();
+  expect((await readTables()).routineItems).toMatchObject([
+    { label: 'Feed the cat' },
+  ]);
 });
 
 test('opens Today on Android back after a restore from the welcome screen', async () => {
@@ -73,7 +70,24 @@ test('opens Today on Android back after a restore from the welcome screen', asyn
 
   await pressAndroidBack();
 
-  expect(getRestoredCheckbox()).toBeOnTheScreen();
+  expect(
+    screen.getByRole('checkbox', { name: /^Feed the cat/ }),
+  ).toBeOnTheScreen();
+});
+
+test('says so when the backup saved first has no photos', async () => {
+  const { device } = await renderWithPickedFile(BACKUP_FILE, {
+    records: { people: [buildPerson({ photoUri: 'anna.jpg' })] },
+  });
+  device.files.set('/documents/photos/anna.jpg', { length: 2_000_000_000 });
+
+  await pressButton('Save a backup first');
+  await pressButton('Choose where to save');
+  await pressButton('Save without photos');
+
+  expect(
+    screen.getByText(/Restoring will remove the photos/),
+  ).toBeOnTheScreen();
 });
 
 test('deletes the unpacked files when the preview is left', async () => {

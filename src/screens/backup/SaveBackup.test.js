@@ -1,15 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { buildPerson } from '../../../dev/scenarios/records';
-import { openTab, pressAndroidBack, pressButton } from '../../../test/actions';
+import { pressAndroidBack, pressButton } from '../../../test/actions';
 import { readArchiveJson } from '../../../test/backupFiles';
-import { renderApp } from '../../../test/renderApp';
+import { renderRoute } from '../../../test/renderScreen';
+import { ROUTES } from '../../constants/routes';
 
-const openSaveScreen = async options => {
-  const context = await renderApp(options);
-  await openTab('Settings');
-  await pressButton(/^Save a backup/);
-  return context;
-};
+const openSaveScreen = options => renderRoute(ROUTES.SAVE_BACKUP, options);
 
 test('announces the saved backup after a failure and "Try again"', async () => {
   const { device } = await openSaveScreen({

@@ -1,16 +1,18 @@
 import { formatMedicationName } from '../../domain/medications';
 import { formatSchedule } from '../../domain/schedule';
-import { formatList, joinLabelParts } from '../../utils/text';
+import { formatList } from '../../utils/text';
 
 const LABELS_BY_UNLISTED_FIELD = { notes: 'notes', photoUri: 'photo' };
 
 const describeChange = ({ stored, restored, changedFields }, currentDate) => {
   const [storedText, restoredText] = [stored, restored].map(medication =>
-    joinLabelParts(
+    [
       changedFields.includes('name') && medication.name,
       medication.dose,
       formatSchedule(medication, currentDate),
-    ),
+    ]
+      .filter(Boolean)
+      .join('\n'),
   );
   const labels = formatList(
     changedFields.map(name => LABELS_BY_UNLISTED_FIELD[name]).filter(Boolean),

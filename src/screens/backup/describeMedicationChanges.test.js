@@ -5,15 +5,15 @@ import { describeMedicationChanges } from './describeMedicationChanges';
 const STORED = buildMedication({ frequency: 'asNeeded', times: [] });
 
 test.each([
-  [{ dose: '250 mg' }, ['500 mg, As needed', '250 mg, As needed']],
+  [{ dose: '250 mg' }, ['500 mg\nAs needed', '250 mg\nAs needed']],
   [
     { name: 'Aspirin' },
-    ['Metformin, 500 mg, As needed', 'Aspirin, 500 mg, As needed'],
+    ['Metformin\n500 mg\nAs needed', 'Aspirin\n500 mg\nAs needed'],
   ],
   [{ notes: 'With food', photoUri: 7 }, ['Its notes and photo will change.']],
   [
     { dose: '', notes: 'With food' },
-    ['500 mg, As needed', 'As needed', 'Its notes will change too.'],
+    ['500 mg\nAs needed', 'As needed', 'Its notes will change too.'],
   ],
   [{ startDate: '2026-05-01' }, ['Its details will change.']],
 ])('describes the change %j', (changes, expectedTexts) => {

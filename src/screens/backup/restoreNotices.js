@@ -16,6 +16,15 @@ export const RESTORE_NOTICES = {
     paragraphs: ['Nothing has been restored yet.'],
     buttonLabel: 'Continue',
   },
+  savedFirstWithoutPhotos: {
+    band: PROBLEM_BAND,
+    headline: 'What is on this phone is saved, without photos.',
+    paragraphs: [
+      'Restoring will remove the photos that are here now.',
+      'Nothing has been restored yet.',
+    ],
+    buttonLabel: 'Continue',
+  },
   restoring: {
     band: BACKUP_BAND,
     headline: 'Restoring your backup.',

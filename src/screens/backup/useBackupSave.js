@@ -25,6 +25,7 @@ export const useBackupSave = () => {
     percent,
     isSaving,
     isSaved: status === 'saved' || status === 'savedWithoutPhotos',
+    omitsPhotos: status === 'savedWithoutPhotos',
     startSave,
   };
 };

@@ -7,12 +7,10 @@ import {
   pressControl,
 } from '../../../test/actions';
 import { renderApp } from '../../../test/renderApp';
+import { renderRoute } from '../../../test/renderScreen';
+import { ROUTES } from '../../constants/routes';
 
-const openSettings = async options => {
-  const context = await renderApp(options);
-  await openTab('Settings');
-  return context;
-};
+const openSettings = options => renderRoute(ROUTES.SETTINGS, options);
 
 test.each([
   ['Large', 1.5, 39],
@@ -40,7 +38,8 @@ test('high contrast recolors the text at once', async () => {
 });
 
 test('the default length applies to Today at once', async () => {
-  await openSettings();
+  await renderApp();
+  await openTab('Settings');
 
   await pressControl('radio', '10 minutes');
   await openTab('Today');

@@ -8,7 +8,7 @@ import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
 export const PRIVACY_POLICY = [
   {
     title: 'Nothing is collected',
-    text: 'Memory Porch has no account, no ads and no tracking. It never uses the internet, so we cannot see anything you save.',
+    text: "Memory Porch has no account, no ads and no tracking. It never uses the internet, so we can't see anything you save.",
     icon: faEyeSlash,
     accent: 'primary',
   },
@@ -32,7 +32,7 @@ export const PRIVACY_POLICY = [
   },
   {
     title: 'You can delete it',
-    text: '"Delete all data" in Settings removes everything, and so does removing the app. Files you saved or shared stay where you put them.',
+    text: '“Delete all data” in Settings removes everything, and so does removing the app. Files you saved or shared stay where you put them.',
     icon: faTrashCan,
     accent: 'rose',
   },

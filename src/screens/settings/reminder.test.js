@@ -1,13 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import {
   enterText,
-  openTab,
   pressButton,
   pressControl,
   resumeAppAt,
   setAppState,
 } from '../../../test/actions';
 import { renderApp } from '../../../test/renderApp';
+import { renderRoute } from '../../../test/renderScreen';
+import { ROUTES } from '../../constants/routes';
 
 const HINT = "Reminders are off in your phone's settings";
 
@@ -20,8 +21,7 @@ const getReminderSwitch = () =>
   screen.getByRole('switch', { name: 'Daily reminder' });
 
 const toggleReminder = async options => {
-  const context = await renderApp(options);
-  await openTab('Settings');
+  const context = await renderRoute(ROUTES.SETTINGS, options);
   await pressControl('switch', 'Daily reminder');
   return context;
 };
@@ -52,8 +52,10 @@ test('stays off, with a message, if scheduling fails', async () => {
 });
 
 test('changing 09:00 to 11:15 moves the trigger', async () => {
-  const { device } = await renderApp(createReminderOptions('09:00'));
-  await openTab('Settings');
+  const { device } = await renderRoute(
+    ROUTES.SETTINGS,
+    createReminderOptions('09:00'),
+  );
 
   await pressButton('Reminder time, 9:00 AM');
   enterText('Hour', '11');
@@ -80,8 +82,10 @@ test('10:00 in Madrid becomes 10:00 in Toronto', async () => {
 });
 
 test('a permission revoked in system settings turns the switch off and shows the hint', async () => {
-  const { device } = await renderApp(createReminderOptions('09:00'));
-  await openTab('Settings');
+  const { device } = await renderRoute(
+    ROUTES.SETTINGS,
+    createReminderOptions('09:00'),
+  );
 
   device.hasNotificationPermission = false;
   await setAppState('active');

@@ -2,12 +2,12 @@ import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { Provider as StoreProvider } from 'react-redux';
 import { openTab, pressAndroidBack } from '../../../test/actions';
-import { renderApp } from '../../../test/renderApp';
+import { renderScreen } from '../../../test/renderScreen';
 import { runExclusively } from '../../operations/commitWrite';
 
 /** Resolves a function that ends the operation. */
 const startOperationInSettings = async () => {
-  await renderApp();
+  await renderScreen(() => null);
   await openTab('Settings');
   const { store } = screen.UNSAFE_getByType(StoreProvider).props;
   const platform = jest.replaceProperty(Platform, 'OS', 'android');

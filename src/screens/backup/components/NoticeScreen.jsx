@@ -4,12 +4,8 @@ import EmptyState from '../../../components/EmptyState';
 import Heading from '../../../components/Heading';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
-import { TEXT_VARIANTS } from '../../../constants/theme';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import PercentBar from './PercentBar';
-
-// The paragraphs stop growing with the headline, so they stay smaller than it.
-const MAX_PARAGRAPH_SCALE = TEXT_VARIANTS.button.maxScale;
 
 /**
  * One state of saving or restoring: an announced `notice` above one button. A
@@ -29,7 +25,7 @@ const NoticeScreen = ({ title, notice, percent, onPress }) => {
       key={headline}
       header={
         isBusy || isBackHidden ? (
-          <Heading variant="title">{title}</Heading>
+          <Heading className="py-3 text-center">{title}</Heading>
         ) : (
           <ScreenHeader title={title} />
         )
@@ -45,8 +41,8 @@ const NoticeScreen = ({ title, notice, percent, onPress }) => {
         {paragraphs.map(paragraph => (
           <AppText
             key={paragraph}
+            variant="paragraph"
             color="foreground-muted"
-            maxScale={MAX_PARAGRAPH_SCALE}
             className="text-center"
           >
             {paragraph}

@@ -15,13 +15,13 @@ import ContentsCard from './ContentsCard';
 import MedicationChangesCard from './MedicationChangesCard';
 import ReplacementCard from './ReplacementCard';
 
-const createConfirmations = (dateText, changeCount) => [
-  {
+const createDialogProps = (dateText, changeCount) => ({
+  firstStepProps: {
     title: 'Replace your records?',
     message: `The records from ${dateText} will replace the ones on this phone.`,
     confirmLabel: 'Continue',
   },
-  {
+  secondStepProps: {
     title: 'Are you sure?',
     message:
       changeCount > 0
@@ -29,7 +29,7 @@ const createConfirmations = (dateText, changeCount) => [
         : "This can't be undone.",
     confirmLabel: 'Replace everything',
   },
-];
+});
 
 /** Shows `backup` and its `effects`. If it replaces any record, it asks twice more. */
 const PreviewStep = ({
@@ -87,7 +87,7 @@ const PreviewStep = ({
       {isConfirming && (
         <DoubleConfirmDialog
           icon={faRotateLeft}
-          questions={createConfirmations(dateText, changeCount)}
+          {...createDialogProps(dateText, changeCount)}
           cancelLabel="Keep my records"
           onCancel={() => setIsConfirming(false)}
           onConfirm={onConfirm}

@@ -2,9 +2,9 @@ import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
+import Decoration from '../../../components/Decoration';
 import Heading from '../../../components/Heading';
 import Picture from '../../../components/Picture';
-import { useAppearance } from '../../../context/AppearanceContext';
 import { useAccessibilityFocus } from '../../../hooks/useAccessibilityFocus';
 import { BACKUP_BAND } from '../noticeBands';
 
@@ -15,13 +15,14 @@ const ReplacementCard = ({
   isPhoneSaved,
   onSaveFirst,
 }) => {
-  const { isStacked } = useAppearance();
   const headingRef = useAccessibilityFocus();
 
   return (
     <Card className="gap-3 p-4">
       <View className="flex-row items-center gap-3">
-        {!isStacked && <Picture source={BACKUP_BAND.picture} size={72} />}
+        <Decoration>
+          <Picture source={BACKUP_BAND.picture} size={72} />
+        </Decoration>
         <Heading ref={headingRef} variant="button" className="flex-1">
           {`Saved on\n${dateText}`}
         </Heading>

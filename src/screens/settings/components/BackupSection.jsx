@@ -19,8 +19,8 @@ const BackupSection = ({ lastBackupDate }) => {
           title="Save a backup"
           detail={
             lastBackupDate
-              ? `Last made ${formatPastDate(lastBackupDate, currentDate)}`
-              : 'None made yet'
+              ? `Last saved ${formatPastDate(lastBackupDate, currentDate)}`
+              : 'None saved yet'
           }
           icon={faFloppyDisk}
           route={ROUTES.SAVE_BACKUP}

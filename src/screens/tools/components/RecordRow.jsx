@@ -1,39 +1,56 @@
 import { View } from 'react-native';
 import ListRow from '../../../components/ListRow';
 import { useAppearance } from '../../../context/AppearanceContext';
+import { useSpareWidth } from '../../../hooks/useSpareWidth';
+import { joinLabelParts } from '../../../utils/text';
 import RecordThumbnail from './RecordThumbnail';
 
 const ILLUSTRATION_SIZE = 60;
 const STACKED_PHOTO_SIZE = 152;
 // Below this content width at text scale 1, a long name needs the chevron's space.
 const MIN_CHEVRON_WIDTH = 330;
+// A card's border, the row's padding and the gap before a trailing photo.
+const ROW_SPACING = 50;
 
 /**
- * A `ListRow` led by a record's thumbnail. With large text a photo moves under
- * the text, which keeps a search result's answer above the keyboard.
+ * A `ListRow` led by a record's thumbnail. With large text a photo replaces the
+ * chevron, or moves under the text if a word needs its space.
  */
 const RecordRow = ({
   table,
   record,
   photoSize = 96,
+  title,
+  detail,
+  label = joinLabelParts(title, detail),
+  onPress,
   children,
-  ...rowProps
 }) => {
-  const { contentWidth, textScale, isStacked } = useAppearance();
-  const hasChevron = isStacked || contentWidth / textScale >= MIN_CHEVRON_WIDTH;
+  const { contentWidth, textScale, isStacked, isCompact } = useAppearance();
+  const isPhotoFitting =
+    useSpareWidth(label) >= photoSize + ROW_SPACING && !isCompact;
+  const hasMovedPhoto = isStacked && Boolean(record.photoUri);
+  const hasChevron = isStacked
+    ? !hasMovedPhoto
+    : contentWidth / textScale >= MIN_CHEVRON_WIDTH;
 
   const renderThumbnail = width => (
     <RecordThumbnail table={table} record={record} width={width} />
   );
+  const trailingPhoto =
+    hasMovedPhoto && isPhotoFitting && renderThumbnail(photoSize);
 
   return (
     <ListRow
+      title={title}
+      detail={detail}
+      label={label}
       leading={renderThumbnail(record.photoUri ? photoSize : ILLUSTRATION_SIZE)}
-      trailing={hasChevron ? undefined : null}
-      {...rowProps}
+      trailing={hasChevron ? undefined : trailingPhoto}
+      onPress={onPress}
     >
       {children}
-      {isStacked && record.photoUri && (
+      {hasMovedPhoto && !isPhotoFitting && (
         <View className="pt-2">{renderThumbnail(STACKED_PHOTO_SIZE)}</View>
       )}
     </ListRow>

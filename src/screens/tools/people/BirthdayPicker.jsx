@@ -1,10 +1,12 @@
+import Cake from 'fluentui-emoji/icons/flat/birthday-cake.svg';
 import { useState } from 'react';
-import AppModal from '../../../components/AppModal';
-import BackHeader from '../../../components/BackHeader';
+import { View } from 'react-native';
 import ChoiceButton from '../../../components/ChoiceButton';
+import Decoration from '../../../components/Decoration';
 import Grid from '../../../components/Grid';
-import Screen from '../../../components/Screen';
-import { useAccessibilityFocus } from '../../../hooks/useAccessibilityFocus';
+import Heading from '../../../components/Heading';
+import PickerModal from '../../../components/pickers/PickerModal';
+import Picture from '../../../components/Picture';
 import { useColumnCount } from '../../../hooks/useColumnCount';
 import {
   formatAnnualDate,
@@ -33,10 +35,7 @@ const listDayOptions = (birthday, monthIndex) =>
 const BirthdayPicker = ({ birthday, onConfirm, onCancel }) => {
   const [monthIndex, setMonthIndex] = useState(null);
   const hasMonth = monthIndex !== null;
-  const title = hasMonth
-    ? `Which day in ${MONTH_NAMES[monthIndex]}?`
-    : 'Which month?';
-  const titleRef = useAccessibilityFocus(title);
+  const title = hasMonth ? 'Choose a day' : 'Choose a month';
   const monthColumnCount = useColumnCount(134, 2);
   const dayColumnCount = Math.max(3, useColumnCount(76, 5));
   const options = hasMonth
@@ -46,31 +45,32 @@ const BirthdayPicker = ({ birthday, onConfirm, onCancel }) => {
   const handleBack = () => (hasMonth ? setMonthIndex(null) : onCancel());
 
   return (
-    <AppModal label="Birthday" className="bg-page" onClose={handleBack}>
-      <Screen
-        key={title}
-        header={
-          <BackHeader title={title} titleRef={titleRef} onBack={handleBack} />
-        }
+    <PickerModal title={title} onCancel={handleBack}>
+      <View className="flex-row items-center justify-center gap-3 rounded-3xl bg-rose-tint p-3">
+        <Decoration>
+          <Picture source={Cake} size={48} />
+        </Decoration>
+        <Heading variant="title" color="rose">
+          {hasMonth ? MONTH_NAMES[monthIndex] : 'Birthday'}
+        </Heading>
+      </View>
+      <Grid
+        role="radiogroup"
+        aria-label={title}
+        columnCount={hasMonth ? dayColumnCount : monthColumnCount}
+        gap={8}
       >
-        <Grid
-          role="radiogroup"
-          aria-label={title}
-          columnCount={hasMonth ? dayColumnCount : monthColumnCount}
-          gap={8}
-        >
-          {options.map(option => (
-            <ChoiceButton
-              key={option.value}
-              role="radio"
-              textVariant={hasMonth ? 'button' : 'body'}
-              {...option}
-              onPress={hasMonth ? onConfirm : setMonthIndex}
-            />
-          ))}
-        </Grid>
-      </Screen>
-    </AppModal>
+        {options.map(option => (
+          <ChoiceButton
+            key={option.value}
+            role="radio"
+            textVariant={hasMonth ? 'button' : 'body'}
+            {...option}
+            onPress={hasMonth ? onConfirm : setMonthIndex}
+          />
+        ))}
+      </Grid>
+    </PickerModal>
   );
 };
 

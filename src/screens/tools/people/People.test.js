@@ -1,11 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildPerson } from '../../../../dev/scenarios/records';
-import {
-  listControlNames,
-  openTool,
-  pressButton,
-} from '../../../../test/actions';
-import { renderApp } from '../../../../test/renderApp';
+import { listControlNames, pressButton } from '../../../../test/actions';
+import { renderRoute } from '../../../../test/renderScreen';
+import { ROUTES } from '../../../constants/routes';
 
 const HIDDEN = { includeHiddenElements: true };
 const SCENARIO = {
@@ -18,19 +15,17 @@ const SCENARIO = {
   photos: { 'rosa.jpg': 'AAAA' },
 };
 
-test('shows no empty state while the list loads', async () => {
-  const { device } = await renderApp(SCENARIO);
-  device.pendingCalls = ['database.read'];
+const openPeople = device =>
+  renderRoute(ROUTES.PEOPLE, { ...SCENARIO, device });
 
-  await openTool('People');
+test('shows no empty state while the list loads', async () => {
+  await openPeople({ pendingCalls: ['database.read'] });
 
   expect(screen.queryByText(/^No people yet/)).not.toBeOnTheScreen();
 });
 
 test('lists the people by name on "Try again" after a failed read', async () => {
-  const { device } = await renderApp(SCENARIO);
-  device.failingCalls = ['database.read'];
-  await openTool('People');
+  const { device } = await openPeople({ failingCalls: ['database.read'] });
   device.failingCalls = [];
 
   await pressButton('Try again');
@@ -42,13 +37,10 @@ test('lists the people by name on "Try again" after a failed read', async () => 
 });
 
 test('loads a photo after the documents directory moves', async () => {
-  const { device } = await renderApp(SCENARIO);
-  device.documentsDirectory = '/moved';
-  device.files = new Map([
-    ['/moved/photos/rosa.jpg', device.files.get('/documents/photos/rosa.jpg')],
-  ]);
-
-  await openTool('People');
+  await openPeople({
+    documentsDirectory: '/moved',
+    files: new Map([['/moved/photos/rosa.jpg', Buffer.from('AAAA', 'base64')]]),
+  });
 
   expect(screen.getByLabelText('Photo of Rosa Diaz', HIDDEN)).toHaveProp(
     'source',
@@ -57,8 +49,7 @@ test('loads a photo after the documents directory moves', async () => {
 });
 
 test('shows initials in place of a photo that does not load', async () => {
-  await renderApp(SCENARIO);
-  await openTool('People');
+  await openPeople();
 
   fireEvent(screen.getByLabelText('Photo of Rosa Diaz', HIDDEN), 'error');
 
@@ -66,8 +57,7 @@ test('shows initials in place of a photo that does not load', async () => {
 });
 
 test('puts the people with a photo first in the album', async () => {
-  await renderApp(SCENARIO);
-  await openTool('People');
+  await openPeople();
 
   await pressButton('Photo album');
 

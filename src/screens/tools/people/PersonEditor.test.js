@@ -2,19 +2,19 @@ import { buildPerson } from '../../../../dev/scenarios/records';
 import {
   enterText,
   listControlNames,
-  openTool,
   pressButton,
   pressControl,
 } from '../../../../test/actions';
-import { renderApp } from '../../../../test/renderApp';
+import { renderRoute } from '../../../../test/renderScreen';
+import { ROUTES } from '../../../constants/routes';
 
 /** Resolves a function that saves the form and resolves the stored person. */
 const openEditor = async fields => {
-  const { readTables } = await renderApp({
-    records: { people: [buildPerson(fields)] },
+  const person = buildPerson(fields);
+  const { readTables } = await renderRoute(ROUTES.PERSON_EDITOR, {
+    params: { id: person.id },
+    records: { people: [person] },
   });
-  await openTool('People');
-  await pressButton('Anna Lee');
   return async () => {
     await pressButton('Save');
     return (await readTables()).people[0];

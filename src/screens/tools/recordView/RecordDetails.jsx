@@ -13,7 +13,7 @@ import UncroppedPhoto from './UncroppedPhoto';
 // The heights that a photo leaves free, so that the name is on the first screen.
 const BARS_HEIGHT = 300;
 const TITLE_HEIGHT = 140;
-const FOOTER_HEIGHT = 140;
+const FOOTER_HEIGHT = 124;
 
 const RecordDetails = ({ table, record, hasFooter }) => {
   const { contentWidth, textScale, isShortScreen, isStacked } = useAppearance();
@@ -51,9 +51,8 @@ const RecordDetails = ({ table, record, hasFooter }) => {
         <Heading variant={isStacked ? 'button' : 'title'}>{title}</Heading>
         {summary !== '' && (
           <AppText
-            variant={isStacked ? 'body' : 'heading'}
+            variant={isStacked ? 'paragraph' : 'heading'}
             weight="semibold"
-            maxScale={1.7}
             color={status ? 'foreground-muted' : 'primary'}
           >
             {summary}

@@ -1,14 +1,17 @@
-import { faArrowLeft } from '@fortawesome/free-solid-svg-icons/faArrowLeft';
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { useEffect } from 'react';
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import BackButton from '../../../components/BackButton';
 import Button from '../../../components/Button';
 import QueryError from '../../../components/QueryError';
+import SavedMarker from '../../../components/SavedMarker';
 import Screen from '../../../components/Screen';
 import { EDITOR_ROUTES_BY_TABLE } from '../../../constants/routes';
 import { useAppearance } from '../../../context/AppearanceContext';
 import { findRecord } from '../../../database/records';
 import { useQuery } from '../../../hooks/useQuery';
+import { selectSavedRecordId } from '../../../store/editorSlice';
 import CallButton from '../safety/CallButton';
 import RecordDetails from './RecordDetails';
 
@@ -17,6 +20,7 @@ const RecordView = ({ navigation, route }) => {
   const { table, id } = route.params;
   const { isCompact } = useAppearance();
   const { data: record, error, retry } = useQuery(findRecord, { table, id });
+  const isSaved = useSelector(selectSavedRecordId) === id;
   const isDeleted = record === null || record?.active === false;
   const hasRecord = record !== undefined && !isDeleted;
   const hasCallButton = hasRecord && table === 'emergencyContacts';
@@ -29,13 +33,7 @@ const RecordView = ({ navigation, route }) => {
 
   const header = (
     <View className="flex-row justify-between gap-2">
-      <Button
-        label="Back"
-        icon={faArrowLeft}
-        variant="raised"
-        isSmall
-        onPress={navigation.goBack}
-      />
+      <BackButton onPress={navigation.goBack} />
       {hasRecord && (
         <Button
           label="Edit"
@@ -56,6 +54,7 @@ const RecordView = ({ navigation, route }) => {
       footer={hasCallButton && <CallButton contact={record} />}
     >
       {error && <QueryError onRetry={retry} />}
+      {isSaved && <SavedMarker id={id} />}
       {hasRecord && (
         <RecordDetails
           table={table}

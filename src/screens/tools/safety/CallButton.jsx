@@ -11,10 +11,7 @@ const CallButton = ({ contact: { name, phone } }) => {
     const { status, value: dialerStatus } = await runCall(phone);
     if (status === 'succeeded' && dialerStatus !== 'opened') {
       showPhoneNumberMessage({
-        reason:
-          dialerStatus === 'unavailable'
-            ? "Calling isn't available on this device"
-            : undefined,
+        isUnavailable: dialerStatus === 'unavailable',
         contactName: name,
         phoneNumber: phone,
       });
@@ -27,7 +24,7 @@ const CallButton = ({ contact: { name, phone } }) => {
       accessibilityLabel={`Call ${name}`}
       icon={faPhone}
       debounce="call"
-      className="mx-4 mb-4 h-[72px]"
+      className="h-[72px]"
       onPress={handlePress}
     />
   );

@@ -28,12 +28,10 @@ const ContactCard = ({ contact }) => {
       >
         <DetailText>{phoneText}</DetailText>
       </ListRow>
-      <View className="flex-row">
+      <View className="flex-row gap-4 px-4 pb-4">
         {/* Above large text, the photo would move Call below the first screen. */}
         {isStacked && photoUri && (
-          <View className="pl-4">
-            <Avatar name={name} photoUri={photoUri} size={72} />
-          </View>
+          <Avatar name={name} photoUri={photoUri} size={72} />
         )}
         <View className="flex-1">
           <CallButton contact={contact} />

@@ -1,3 +1,5 @@
+import AdaptiveRow from '../../../components/AdaptiveRow';
+import Avatar from '../../../components/Avatar';
 import ListScreen from '../../../components/ListScreen';
 import QueryError from '../../../components/QueryError';
 import ReorderCard from '../../../components/ReorderCard';
@@ -13,14 +15,22 @@ const ContactOrder = () => {
     retry,
   } = useQuery(listRecords, { table: 'emergencyContacts' });
 
-  const renderContact = ({ name, relationship }, index) => (
+  const renderContact = ({ name, relationship, photoUri }, index) => (
     <ReorderCard
       name={name}
       items={contacts}
       index={index}
       table="emergencyContacts"
     >
-      <RowText title={name} detail={relationship} isLarge className="p-4" />
+      <AdaptiveRow className="gap-3.5 p-3">
+        <Avatar name={name} photoUri={photoUri} />
+        <RowText
+          title={name}
+          detail={relationship}
+          isLarge
+          className="shrink grow"
+        />
+      </AdaptiveRow>
     </ReorderCard>
   );
 

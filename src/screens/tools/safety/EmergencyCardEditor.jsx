@@ -40,7 +40,7 @@ const EmergencyCardEditor = () => {
       <TextField
         name="allergies"
         label="Allergies"
-        hint={'If you have none, write "None known".'}
+        hint="If you have none, write “None known.”"
         isOptional
         multiline
         isTall={false}

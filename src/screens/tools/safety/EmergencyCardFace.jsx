@@ -2,8 +2,8 @@ import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import DetailText from '../../../components/DetailText';
+import FittedTitle from '../../../components/FittedTitle';
 import Heading from '../../../components/Heading';
-import EmergencyCardEntry from './EmergencyCardEntry';
 
 /** `content` comes from `createCardContent`. */
 const EmergencyCardFace = ({ content: { name, birthText, sections } }) => (
@@ -21,8 +21,11 @@ const EmergencyCardFace = ({ content: { name, birthText, sections } }) => (
       >
         <DetailText role="heading">{title}</DetailText>
         <View className="gap-2">
-          {entries.map((entry, entryIndex) => (
-            <EmergencyCardEntry key={entryIndex} {...entry} />
+          {entries.map(({ text, detail }, entryIndex) => (
+            <View key={entryIndex} className="gap-0.5">
+              <FittedTitle text={text} />
+              {detail && <DetailText>{detail}</DetailText>}
+            </View>
           ))}
         </View>
       </View>

@@ -53,7 +53,7 @@ const Safety = ({ navigation }) => {
         <>
           <EmergencyCardLink />
           <Button
-            label="Add"
+            label="Add a contact"
             icon={faPlus}
             variant="secondary"
             onPress={handleAdd}

@@ -7,23 +7,17 @@ import {
   advanceTime,
   enterText,
   listControlNames,
-  openTab,
+  openTool,
   pressButton,
   touchElement,
 } from '../../../../test/actions';
-import { renderApp } from '../../../../test/renderApp';
+import { renderRoute } from '../../../../test/renderScreen';
+import { ROUTES } from '../../../constants/routes';
 
 const FALLBACK_MESSAGE = "Calling isn't available on this device";
 
-const openSafety = async (records, device) => {
-  const context = await renderApp({
-    records,
-    device,
-    settings: { simplified: true },
-  });
-  await openTab('Safety');
-  return context;
-};
+const openSafety = (records, device) =>
+  renderRoute(ROUTES.SAFETY, { records, device });
 
 const openContactList = device =>
   openSafety(
@@ -101,7 +95,7 @@ test('lists the Call buttons in a changed order, before the emergency card', asy
   await pressButton('Move down, Rosa');
   // A mounted FlashList moves its cells without reordering them in the tree.
   await relaunchApp();
-  await openTab('Safety');
+  await openTool('Safety');
 
   expect(listControlNames('button', /^(Call|Emergency card)/)).toEqual([
     'Call Sam',
@@ -112,8 +106,7 @@ test('lists the Call buttons in a changed order, before the emergency card', asy
 
 describe('the emergency card', () => {
   test('shows a typed birth date with the age', async () => {
-    await openSafety({});
-    await pressButton(/^Emergency card/);
+    await renderRoute(ROUTES.EMERGENCY_CARD);
     await pressButton('Fill in your card');
 
     enterText('Date of birth', '5/2/44');
@@ -123,10 +116,11 @@ describe('the emergency card', () => {
   });
 
   test('prints an edited field with the unchanged birth date', async () => {
-    const { device } = await openSafety({
-      emergencyCards: [buildEmergencyCard({ birthDate: '1944-05-02' })],
+    const { device } = await renderRoute(ROUTES.EMERGENCY_CARD, {
+      records: {
+        emergencyCards: [buildEmergencyCard({ birthDate: '1944-05-02' })],
+      },
     });
-    await pressButton(/^Emergency card/);
     await pressButton('Edit');
     enterText('Allergies', 'Penicillin');
     await pressButton('Save');

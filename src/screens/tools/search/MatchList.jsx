@@ -1,3 +1,4 @@
+import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
 import { useState } from 'react';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
@@ -15,7 +16,7 @@ const STATUS_MESSAGES = {
   partial: 'No exact match. These have some of your words:',
   similar: 'No exact match.\nDid you mean:',
   incomplete: "Keep typing the name of what you're looking for.",
-  none: 'Nothing matches that. Try another word.',
+  none: 'Nothing matches that.\nTry another word.',
 };
 
 const MatchList = ({ searchIndex, query, onClear }) => {
@@ -34,7 +35,7 @@ const MatchList = ({ searchIndex, query, onClear }) => {
 
   if (matches.length === 0) {
     return (
-      <NoticeCard message={message}>
+      <NoticeCard icon={faMagnifyingGlass} accent="blue" message={message}>
         <Button label="Show all tools" variant="secondary" onPress={onClear} />
       </NoticeCard>
     );
@@ -44,7 +45,7 @@ const MatchList = ({ searchIndex, query, onClear }) => {
       {status === 'exact' ? (
         <DetailText>{message}</DetailText>
       ) : (
-        <AppText weight="bold" color="amber" maxScale={1.5}>
+        <AppText variant="notice" color="amber">
           {message}
         </AppText>
       )}

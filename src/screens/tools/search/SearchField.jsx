@@ -12,14 +12,14 @@ const SearchField = ({ query, onChange, onFocus }) => {
   const { textScale } = useAppearance();
 
   return (
-    <View className="flex-row items-center gap-2">
+    <View className="flex-row gap-2">
       <View className="flex-1 justify-center">
         <AppTextInput
           label={LABEL}
           placeholder={textScale > 1 ? 'Search' : LABEL}
           value={query}
           onChangeText={onChange}
-onFocus={onFocus}
+          onFocus={onFocus}
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="search"

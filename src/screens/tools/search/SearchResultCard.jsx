@@ -50,8 +50,8 @@ const SearchResultCard = ({ table, record, terms }) => {
         <StatusBadge status={status} />
         {answer !== '' && (
           <AppText
+            variant="paragraph"
             weight="semibold"
-            maxScale={1.7}
             color={status ? 'foreground-muted' : 'primary'}
           >
             {answer}

@@ -13,7 +13,9 @@ import {
   pressButton,
 } from '../../../../test/actions';
 import { renderApp } from '../../../../test/renderApp';
+import { renderRoute } from '../../../../test/renderScreen';
 import { SEARCH_RECORDS } from '../../../../test/searchData';
+import { ROUTES } from '../../../constants/routes';
 import { createRange } from '../../../utils/arrays';
 
 const enterQuery = async query => {
@@ -22,10 +24,8 @@ const enterQuery = async query => {
 };
 
 const searchFor = async (query, records = SEARCH_RECORDS) => {
-  const context = await renderApp({ records });
-  await openTab('Memory Tools');
+  await renderRoute(ROUTES.TOOLS, { records });
   await enterQuery(query);
-  return context;
 };
 
 test('shows the answer on the result of each record type', async () => {
@@ -50,7 +50,7 @@ test('shows the answer on the result of each record type', async () => {
   const labels = {};
   for (const query of Object.keys(expectedLabels)) {
     await enterQuery(query);
-    labels[query] = listControlNames('button')[1];
+    labels[query] = listControlNames('button', /^(?!Back|Clear search)/)[0];
   }
 
   expect(labels).toEqual(expectedLabels);
@@ -82,11 +82,13 @@ test('offers the tools again when only a deleted routine item would match', asyn
 
   await pressButton('Show all tools');
 
-  expect(listControlNames('button')[0]).toMatch(/^Safety/);
+  expect(screen.getByRole('button', { name: /^Safety,/ })).toBeOnTheScreen();
 });
 
 test('shows the tools again when the tab is reopened', async () => {
-  await searchFor('zebra', {});
+  await renderApp();
+  await openTab('Memory Tools');
+  await enterQuery('zebra');
   await openTab('Today');
 
   await openTab('Memory Tools');
