@@ -63,6 +63,10 @@ module.exports = [
         await (await downloadPromise).path(),
       );
       await app.checkState('own preview', 'Saved on');
+      await app.pressButton('Save a backup first');
+      await app.pressButton('Choose where to save');
+      await app.pressButton('Save without photos');
+      await app.checkState('saved first without photos', 'remove the photos');
     },
   },
   {

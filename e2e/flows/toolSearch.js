@@ -19,6 +19,7 @@ module.exports = [
         ['past appointment', 'dentist', 'Past'],
         ['near spelling', 'glases', 'Did you mean'],
         ['partial match', 'bad allergies', 'some of your words'],
+        ['incomplete', 'where did I put', 'Keep typing'],
         ['no match', 'zebra', 'Nothing matches that'],
       ]) {
         await app.enterText(SEARCH_LABEL, query);

@@ -35,23 +35,24 @@ test('leaving a reopened draft asks, then clears it', async () => {
   expect(device.draftText).toBeUndefined();
 });
 
-test("a new person's photo survives two launches", async () => {
+test("a new contact's photo survives two launches", async () => {
   const { readTables, relaunchApp, services } = await renderRoute(
-    ROUTES.PERSON_EDITOR,
+    ROUTES.CONTACT_EDITOR,
   );
   enterText('Name', 'Rosa');
+  enterText('Phone number', '911');
   await pressButton('Take photo');
 
   await relaunchApp();
   await relaunchApp();
   await pressButton('Save');
 
-  const [{ photoUri }] = (await readTables()).people;
+  const [{ photoUri }] = (await readTables()).emergencyContacts;
   expect(await services.fileSystem.listPhotoNames()).toEqual([photoUri]);
 });
 
 test('leaving an unchanged form deletes a photo that was removed', async () => {
-  const { services } = await renderRoute(ROUTES.PERSON_EDITOR);
+  const { services } = await renderRoute(ROUTES.CONTACT_EDITOR);
   await pressButton('Take photo');
   await pressButton('Change photo');
   await pressButton('Remove photo');

@@ -7,23 +7,34 @@ import {
   pressControl,
 } from '../../../test/actions';
 import { renderApp } from '../../../test/renderApp';
-import { renderRoute } from '../../../test/renderScreen';
+import { renderRoute, renderScreen } from '../../../test/renderScreen';
+import AppText from '../../components/AppText';
 import { ROUTES } from '../../constants/routes';
+import DeleteAllDataButton from './components/DeleteAllDataButton';
 
 const openSettings = options => renderRoute(ROUTES.SETTINGS, options);
 
+test('a chosen text size applies at once', async () => {
+  await openSettings();
+
+  await pressControl('radio', 'Large');
+
+  expect(screen.getByText('High contrast')).toHaveStyle({ fontSize: 26 });
+});
+
 test.each([
-  ['Large', 1.5, 39],
-  ['Standard', 0.8, 20],
-  ['Extra large', 3, 40],
+  [1.3, 1.5, 39],
+  [1, 0.8, 20],
+  [1.6, 3, 40],
 ])(
-  'the text size %s with a system scale of %d gives body text of %i',
-  async (choice, fontScale, fontSize) => {
-    await openSettings({ device: { fontScale } });
+  'the text scale %d with a system scale of %d gives body text of %i',
+  async (textScale, fontScale, fontSize) => {
+    await renderScreen(() => <AppText>Body</AppText>, {
+      settings: { textScale },
+      device: { fontScale },
+    });
 
-    await pressControl('radio', choice);
-
-    expect(screen.getByText('High contrast')).toHaveStyle({ fontSize });
+    expect(screen.getByText('Body')).toHaveStyle({ fontSize });
   },
 );
 
@@ -98,7 +109,7 @@ describe('the simplified layout', () => {
 
 describe('"Delete all data"', () => {
   const confirmOnce = async () => {
-    const context = await openSettings({
+    const context = await renderScreen(DeleteAllDataButton, {
       records: { people: [buildPerson()] },
     });
     await pressButton('Delete all data');

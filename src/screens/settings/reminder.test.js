@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { useSelector } from 'react-redux';
 import {
   enterText,
   pressButton,
@@ -6,11 +7,18 @@ import {
   resumeAppAt,
   setAppState,
 } from '../../../test/actions';
-import { renderApp } from '../../../test/renderApp';
-import { renderRoute } from '../../../test/renderScreen';
-import { ROUTES } from '../../constants/routes';
+import { renderScreen } from '../../../test/renderScreen';
+import Screen from '../../components/Screen';
+import { selectSettings } from '../../store/settingsSlice';
+import ReminderSection from './components/ReminderSection';
 
 const HINT = "Reminders are off in your phone's settings";
+
+const ReminderScreen = () => (
+  <Screen>
+    <ReminderSection settings={useSelector(selectSettings)} />
+  </Screen>
+);
 
 const createReminderOptions = reminderTime => ({
   settings: { reminderEnabled: true, reminderTime },
@@ -21,7 +29,7 @@ const getReminderSwitch = () =>
   screen.getByRole('switch', { name: 'Daily reminder' });
 
 const toggleReminder = async options => {
-  const context = await renderRoute(ROUTES.SETTINGS, options);
+  const context = await renderScreen(ReminderScreen, options);
   await pressControl('switch', 'Daily reminder');
   return context;
 };
@@ -52,8 +60,8 @@ test('stays off, with a message, if scheduling fails', async () => {
 });
 
 test('changing 09:00 to 11:15 moves the trigger', async () => {
-  const { device } = await renderRoute(
-    ROUTES.SETTINGS,
+  const { device } = await renderScreen(
+    ReminderScreen,
     createReminderOptions('09:00'),
   );
 
@@ -66,14 +74,20 @@ test('changing 09:00 to 11:15 moves the trigger', async () => {
 });
 
 test('a launch restores a trigger that the system dropped', async () => {
-  const { device } = await renderApp(createReminderOptions('09:00'));
+  const { device } = await renderScreen(
+    () => null,
+    createReminderOptions('09:00'),
+  );
 
   expect(device.reminder.date).toEqual(new Date('2027-01-09T09:00'));
 });
 
 test('10:00 in Madrid becomes 10:00 in Toronto', async () => {
   setTimeZone('Europe/Madrid');
-  const { device } = await renderApp(createReminderOptions('10:00'));
+  const { device } = await renderScreen(
+    () => null,
+    createReminderOptions('10:00'),
+  );
 
   setTimeZone('America/Toronto');
   await resumeAppAt('2027-01-09T07:00-05:00');
@@ -82,8 +96,8 @@ test('10:00 in Madrid becomes 10:00 in Toronto', async () => {
 });
 
 test('a permission revoked in system settings turns the switch off and shows the hint', async () => {
-  const { device } = await renderRoute(
-    ROUTES.SETTINGS,
+  const { device } = await renderScreen(
+    ReminderScreen,
     createReminderOptions('09:00'),
   );
 

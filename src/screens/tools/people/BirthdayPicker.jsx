@@ -37,7 +37,7 @@ const BirthdayPicker = ({ birthday, onConfirm, onCancel }) => {
   const hasMonth = monthIndex !== null;
   const title = hasMonth ? 'Choose a day' : 'Choose a month';
   const monthColumnCount = useColumnCount(134, 2);
-  const dayColumnCount = Math.max(3, useColumnCount(76, 5));
+  const dayColumnCount = Math.max(3, useColumnCount(66, 4));
   const options = hasMonth
     ? listDayOptions(birthday, monthIndex)
     : listMonthOptions(birthday);

@@ -13,7 +13,7 @@ import UncroppedPhoto from './UncroppedPhoto';
 // The heights that a photo leaves free, so that the name is on the first screen.
 const BARS_HEIGHT = 300;
 const TITLE_HEIGHT = 140;
-const FOOTER_HEIGHT = 124;
+const FOOTER_HEIGHT = 140;
 
 const RecordDetails = ({ table, record, hasFooter }) => {
   const { contentWidth, textScale, isShortScreen, isStacked } = useAppearance();

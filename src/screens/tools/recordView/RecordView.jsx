@@ -48,11 +48,15 @@ const RecordView = ({ navigation, route }) => {
     </View>
   );
 
+  // The padding keeps an inexact press on a tab from dialing.
+  const footer = hasCallButton && (
+    <View className="pb-4">
+      <CallButton contact={record} />
+    </View>
+  );
+
   return (
-    <Screen
-      header={header}
-      footer={hasCallButton && <CallButton contact={record} />}
-    >
+    <Screen header={header} footer={footer}>
       {error && <QueryError onRetry={retry} />}
       {isSaved && <SavedMarker id={id} />}
       {hasRecord && (

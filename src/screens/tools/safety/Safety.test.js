@@ -11,39 +11,34 @@ import {
   pressButton,
   touchElement,
 } from '../../../../test/actions';
-import { renderRoute } from '../../../../test/renderScreen';
+import { renderRoute, renderScreen } from '../../../../test/renderScreen';
 import { ROUTES } from '../../../constants/routes';
+import CallButton from './CallButton';
 
 const FALLBACK_MESSAGE = "Calling isn't available on this device";
 
-const openSafety = (records, device) =>
-  renderRoute(ROUTES.SAFETY, { records, device });
-
-const openContactList = device =>
-  openSafety(
-    {
-      emergencyContacts: [
-        buildEmergencyContact({ name: 'Rosa', phone: '2025550143' }),
-      ],
-    },
-    device,
+const renderCallButton = device =>
+  renderScreen(
+    () => <CallButton contact={{ name: 'Rosa', phone: '2025550143' }} />,
+    { device },
   );
 
 const addContact = async (phoneText, device) => {
-  const context = await openSafety({}, device);
-  await pressButton('Add');
+  const context = await renderRoute(ROUTES.CONTACT_EDITOR, { device });
   enterText('Name', 'Rosa');
   enterText('Phone number', phoneText);
   await pressButton('Save');
   return context;
 };
 
-test("saves and dials a number of the phone's region", async () => {
-  const { device } = await addContact('020-7946 0958', { regionCode: 'GB' });
+test("saves a number of the phone's region without a question", async () => {
+  const { readTables } = await addContact('020-7946 0958', {
+    regionCode: 'GB',
+  });
 
-  await pressButton('Call Rosa');
-
-  expect(device.dialedUrls).toEqual(['tel:02079460958']);
+  expect((await readTables()).emergencyContacts).toMatchObject([
+    { phone: '020 7946 0958' },
+  ]);
 });
 
 test('saves an impossible number through "Save anyway"', async () => {
@@ -57,7 +52,7 @@ test('saves an impossible number through "Save anyway"', async () => {
 });
 
 test('dials once when Call is pressed again after a second', async () => {
-  const { device } = await openContactList();
+  const { device } = await renderCallButton();
   const callButton = screen.getByRole('button', { name: 'Call Rosa' });
 
   await touchElement(callButton);
@@ -68,7 +63,7 @@ test('dials once when Call is pressed again after a second', async () => {
 });
 
 test('shows the fallback if the dialer fails', async () => {
-  await openContactList({ failingCalls: ['dialer.openDialer'] });
+  await renderCallButton({ failingCalls: ['dialer.openDialer'] });
 
   await pressButton('Call Rosa');
 
@@ -76,19 +71,21 @@ test('shows the fallback if the dialer fails', async () => {
 });
 
 test('shows the grouped number alone if the call is unconfirmed', async () => {
-  await openContactList({ dialerStatus: 'unconfirmed' });
+  await renderCallButton({ dialerStatus: 'unconfirmed' });
 
   await pressButton('Call Rosa');
 
-  expect(screen.getAllByText('202 555 0143')).toHaveLength(2);
+  expect(screen.getByText('202 555 0143')).toBeOnTheScreen();
   expect(screen.queryByText(FALLBACK_MESSAGE)).not.toBeOnTheScreen();
 });
 
 test('lists the Call buttons in a changed order, before the emergency card', async () => {
-  const { relaunchApp } = await openSafety({
-    emergencyContacts: ['Rosa', 'Sam'].map(name =>
-      buildEmergencyContact({ name }),
-    ),
+  const { relaunchApp } = await renderRoute(ROUTES.SAFETY, {
+    records: {
+      emergencyContacts: ['Rosa', 'Sam'].map(name =>
+        buildEmergencyContact({ name }),
+      ),
+    },
   });
 
   await pressButton('Change order');
