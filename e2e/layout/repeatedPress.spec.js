@@ -56,10 +56,10 @@ const checkEditors = async app => {
 };
 
 const checkGame = async (app, gameId, checkBoard) => {
-  const findPiece = () => await loadPlayer(gameId).findPressTarget(app.page, 0);
+  const findPiece = () => loadPlayer(gameId).findPressTarget(app.page, 0);
   await app.pressButton(new RegExp(`^${GAMES[gameId].name},`));
   await checkButtons(app, 'Start');
-  await checkBoard(() => app.expectOneAction(findPiece()));
+  await checkBoard(async () => app.expectOneAction(await findPiece()));
   await app.pressButton('Pause');
   await app.pressButton('Stop');
 };
