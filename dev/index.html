@@ -28,6 +28,12 @@
       #root {
         display: flex;
       }
+      /* A covered screen keeps its layout on a phone. Without one, a list would
+         measure every row as empty and render them all. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       /* A multiline input grows with its text on a phone. */
       textarea {
         field-sizing: content;
