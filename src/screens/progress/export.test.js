@@ -90,17 +90,12 @@ describe('during an export', () => {
     return context;
   };
 
-  test('shows the busy state', async () => {
-    await startPendingExport();
-
-    expect(screen.getByRole('button', { name: 'Making your PDF' })).toBeBusy();
-  });
-
-  test('announces the busy state to a screen reader', async () => {
+  test('shows and announces the busy state', async () => {
     const { device } = await startPendingExport({
       isScreenReaderEnabled: true,
     });
 
+    expect(screen.getByRole('button', { name: 'Making your PDF' })).toBeBusy();
     expect(device.announcements).toContain('Making your PDF');
   });
 
