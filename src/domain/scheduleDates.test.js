@@ -1,5 +1,5 @@
 // The dates that a schedule starts on, counts from and ends on.
-import { buildMedication } from '../../dev/scenarios/records';
+import { buildDoseTick, buildMedication } from '../../dev/scenarios/records';
 import { readClock } from '../utils/dates';
 import { findNextDoseDateTime } from './doses/nextDose';
 import {
@@ -51,6 +51,20 @@ test('the replacement of a weekly dose starts tomorrow, whatever its weekday', (
 
   expect(createReplacementSchedule(medication, CURRENT_DATE).startDate).toBe(
     '2027-01-09',
+  );
+});
+
+test('the next dose skips a time that was ticked early', () => {
+  const medication = buildMedication({ times: ['10:00', '18:00'] });
+  const ticks = [
+    buildDoseTick(medication, {
+      doseTime: '10:00',
+      tickedAt: readClock().timestamp,
+    }),
+  ];
+
+  expect(findNextDoseDateTime([medication], ticks, readClock())).toBe(
+    '2027-01-08T18:00',
   );
 });
 
