@@ -4,18 +4,6 @@ import { insertRow, selectRow, selectRows } from './rows';
 export const insertGameResult = (transaction, result) =>
   insertRow(transaction, 'gameResults', result);
 
-/**
- * Resolves each local date that has a completed game. They arrive as one value,
- * because converting thousands of rows costs more than the query.
- */
-export const listPlayedDates = async transaction => {
-  const [{ dates }] = await transaction.execute(
-    `SELECT json_group_array(playedDate) AS dates
-     FROM (SELECT DISTINCT playedDate FROM gameResults WHERE skipped = 0)`,
-  );
-  return JSON.parse(dates);
-};
-
 export const isPlayedDate = async (transaction, date) =>
   (await selectRow(
     transaction,

@@ -6,7 +6,13 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-fc.configureGlobal({ seed: 20270108, numRuns: 100 });
+fc.configureGlobal({
+  seed: 20270108,
+  numRuns: 100,
+  // Shrinking a long counterexample would otherwise look like a hang.
+  interruptAfterTimeLimit: 60_000,
+  markInterruptAsFailure: true,
+});
 
 // React captures a stack for each element. Jest's limit of 100 makes that slow.
 Error.stackTraceLimit = 12;
