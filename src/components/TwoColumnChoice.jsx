@@ -18,7 +18,7 @@ const TwoColumnChoice = ({ label, options, value, onChange }) => {
           key={option.value}
           role="radio"
           {...option}
-          textVariant={columnCount === 2 ? 'detail' : 'body'}
+          textVariant={columnCount === 2 ? 'detail' : 'label'}
           isSelected={option.value === value}
           onPress={onChange}
         />
