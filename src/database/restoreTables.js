@@ -2,7 +2,7 @@
 import { hasField, TABLE_NAMES } from '../domain/records';
 import { clearTables } from './allTables';
 import { listUsedPhotoNames } from './photos';
-import { insertRows } from './rows';
+import { insertRows, updateRow } from './rows';
 
 const REPLACED_TABLES = TABLE_NAMES.filter(table => table !== 'doseTicks');
 
@@ -20,13 +20,19 @@ export const countReplacedRecords = async transaction => {
   return counts;
 };
 
-const insertMissingTicks = async (transaction, ticks) => {
+/** A stored tick that followed a later time change returns to the restored time. */
+const mergeTicks = async (transaction, ticks) => {
   const ticksById = new Map(ticks.map(tick => [tick.id, tick]));
   const storedTicks = await transaction.execute(
-    'SELECT id FROM doseTicks WHERE id IN (SELECT value FROM json_each(?))',
+    `SELECT id, date, doseTime FROM doseTicks
+     WHERE id IN (SELECT value FROM json_each(?))`,
     [JSON.stringify([...ticksById.keys()])],
   );
-  for (const { id } of storedTicks) {
+  for (const storedTick of storedTicks) {
+    const { id, date, doseTime } = ticksById.get(storedTick.id);
+    if (storedTick.date !== date || storedTick.doseTime !== doseTime) {
+      await updateRow(transaction, 'doseTicks', id, { date, doseTime });
+    }
     ticksById.delete(id);
   }
   await insertRows(transaction, 'doseTicks', [...ticksById.values()]);
@@ -59,7 +65,7 @@ export const restoreTables = async (transaction, insertPages) => {
   await clearTables(transaction, REPLACED_TABLES);
   await insertPages((table, records) =>
     table === 'doseTicks'
-      ? insertMissingTicks(transaction, records)
+      ? mergeTicks(transaction, records)
       : insertRows(transaction, table, records),
   );
   await deleteSupersededTicks(transaction, lastRowId);

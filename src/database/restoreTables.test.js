@@ -37,12 +37,12 @@ test.each([
   },
 );
 
-test('keeps the stored version of a tick that moved after the backup', async () => {
+test('returns a tick that moved after the backup to the restored dose time', async () => {
   const restoredTick = buildTick();
   const storedTick = { ...restoredTick, doseTime: '09:00' };
 
   expect(await restoreTicks([storedTick], [restoredTick])).toEqual([
-    storedTick,
+    restoredTick,
   ]);
 });
 
