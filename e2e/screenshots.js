@@ -23,9 +23,10 @@ const captureState = async (page, pathPrefix) => {
   await page.addScriptTag({ path: require.resolve('./layout/pageHelpers') });
   let isLastPage = false;
   for (let index = 0; index < MAX_PAGE_COUNT && !isLastPage; index++) {
-    // Scroll events are throttled by the page's clock, which is paused.
-    await page.clock.fastForward(index > 0 ? SCROLL_INTERVAL_MS : 0);
     isLastPage = await scrollToPage(page, index);
+    // Scroll events are throttled by the page's clock, which is paused.
+    await page.waitForTimeout(30);
+    await page.clock.fastForward(SCROLL_INTERVAL_MS);
     await page.screenshot({ path: `${pathPrefix}-${index + 1}.png` });
   }
   await scrollToPage(page, 0);

@@ -74,8 +74,9 @@ window.findGeometryProblems = ({ isUnscrolled }) => {
 
     element.scrollIntoView({ block: 'end' });
     const [tabBar] = findActiveElements('[role="tablist"]');
+    // A message appears below the tab bar.
     const lowerLimit =
-      tabBar && !tabBar.contains(element)
+      tabBar && !element.closest('[role="tablist"], [role="alert"]')
         ? tabBar.getBoundingClientRect().top
         : window.innerHeight;
     const { bottom } = element.getBoundingClientRect();

@@ -4,21 +4,15 @@ import AppText from './AppText';
 import Card from './Card';
 import Tile from './Tile';
 
-/** An empty or error state: an optional picture or icon, `message`, then the actions in `children`. */
-const NoticeCard = ({ picture, icon, accent, message, children }) => {
+/** An empty or error state: an optional icon, `message`, then the actions in `children`. */
+const NoticeCard = ({ icon, accent, message, children }) => {
   const { isCompact } = useAppearance();
 
   return (
     <Card className={`gap-4 py-7 ${isCompact ? 'px-4' : 'px-6'}`}>
       <View className="items-center gap-4">
-        {(picture || icon) && !isCompact && (
-          <Tile
-            picture={picture}
-            icon={icon}
-            accent={accent}
-            size={picture ? 140 : 88}
-            isRound
-          />
+        {icon && !isCompact && (
+          <Tile icon={icon} accent={accent} size={88} isRound />
         )}
         <AppText variant="button" weight="regular" className="text-center">
           {message}

@@ -1,7 +1,7 @@
 import { pressEach, readCue, readTitle } from './prompt';
 
 /** Returns the person whose relationship the question announces. */
-export const findAskedPerson = people =>
+const findAskedPerson = people =>
   people.find(person => person.relationship === readCue().split(', ').at(-1));
 
 export const answerTurn = async ({ people }) => {

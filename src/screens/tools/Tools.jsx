@@ -3,6 +3,7 @@ import Grid from '../../components/Grid';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import { TOOLS } from '../../constants/tools';
+import { useBlurListener } from '../../hooks/useBlurListener';
 import SafetyLink from './components/SafetyLink';
 import ToolCard from './components/ToolCard';
 import SearchField from './search/SearchField';
@@ -21,13 +22,19 @@ const Tools = ({ navigation }) => {
     [navigation],
   );
 
-  useEffect(() => navigation.addListener('blur', () => setWasSearchFocused(false)), [navigation]);
+  useBlurListener(() => setWasSearchFocused(false));
 
   return (
     <Screen header={<ScreenHeader title="Memory Tools" />}>
-      <SearchField query={query} onChange={setQuery} onFocus={() => setWasSearchFocused(true)} />
-{/* Mounting on focus loads the index while the keyboard opens. */}
-      {(hasQuery || wasSearchFocused) && <SearchResults query={query.trim()} onClear={() => setQuery('')} />}
+      <SearchField
+        query={query}
+        onChange={setQuery}
+        onFocus={() => setWasSearchFocused(true)}
+      />
+      {/* Mounting on focus loads the index while the keyboard opens. */}
+      {(hasQuery || wasSearchFocused) && (
+        <SearchResults query={query.trim()} onClear={() => setQuery('')} />
+      )}
       {!hasQuery && (
         <>
           <SafetyLink />

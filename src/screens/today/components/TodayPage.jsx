@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useEffect, useRef } from 'react';
+import { memo, useDeferredValue, useEffect, useRef } from 'react';
 import { useSelector } from 'react-redux';
 import Button from '../../../components/Button';
 import QueryError from '../../../components/QueryError';
@@ -25,6 +25,8 @@ const TodayPage = ({ data, onRetry }) => {
   const hasPorch = isPorchVisible(useAppearance());
   const currentDate = useCurrentDate();
   const screenRef = useRef(null);
+  // The launch does not wait for the sections below the medications.
+  const hasPainted = useDeferredValue(true, false);
 
   // A hidden view cannot scroll, and `data` changes only while Today is visible.
   useEffect(() => screenRef.current.scrollToTop(), [data?.date]);
@@ -65,9 +67,9 @@ const TodayPage = ({ data, onRetry }) => {
           onPress={() => navigation.navigate(ROUTES.TOOLS)}
         />
       )}
-      {data && (
+      {data && <DoseSection doseRecords={data.doseRecords} />}
+      {data && hasPainted && (
         <>
-          <DoseSection doseRecords={data.doseRecords} />
           <UpcomingSection upcomingRecords={data.upcomingRecords} />
           <RoutineSection routine={data.routine} />
           <SetupCard setupCounts={data.setupCounts} />
