@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const { mergeConfig } = require('@react-native/metro-config');
 const baseConfig = require('../metro.base.config');
 
@@ -5,6 +6,8 @@ const isDevelopment = process.env.NODE_ENV !== 'production';
 
 module.exports = mergeConfig(baseConfig, {
   watchFolders: [baseConfig.projectRoot],
+  // Metro's default leaves one of two cores idle.
+  maxWorkers: availableParallelism(),
   server: {
     port: Number(process.env.PORT ?? 8090),
     rewriteRequestUrl: url =>
