@@ -7,7 +7,11 @@ import MatchList from './MatchList';
 /** Loads the search index while mounted, and shows the matches of a non-empty `query`. */
 const SearchResults = ({ query, onClear }) => {
   const currentDate = useCurrentDate();
-  const { data: searchIndex, error, retry } = useQuery(loadSearchIndex, { currentDate });
+  const {
+    data: searchIndex,
+    error,
+    retry,
+  } = useQuery(loadSearchIndex, { currentDate });
 
   if (query === '') {
     return null;
@@ -16,7 +20,9 @@ const SearchResults = ({ query, onClear }) => {
     return <QueryError onRetry={retry} />;
   }
   return (
-    searchIndex && <MatchList searchIndex={searchIndex} query={query} onClear={onClear} />
+    searchIndex && (
+      <MatchList searchIndex={searchIndex} query={query} onClear={onClear} />
+    )
   );
 };
 
