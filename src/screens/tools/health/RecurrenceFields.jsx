@@ -1,11 +1,9 @@
 import DetailText from '../../../components/DetailText';
-import FieldFrame from '../../../components/form/FieldFrame';
+import ChoiceField from '../../../components/form/ChoiceField';
 import { useEditor } from '../../../components/form/useEditor';
 import { useFormField } from '../../../components/form/useFormField';
-import TwoColumnChoice from '../../../components/TwoColumnChoice';
 import VisitCountField from './VisitCountField';
 
-const LABEL = 'How often?';
 const OPTIONS = [
   { value: 'once', label: 'Just once' },
   { value: 'weekly', label: 'Every week' },
@@ -16,7 +14,7 @@ const OPTIONS = [
 /** Lets an appointment start a series, unless it already belongs to one. */
 const RecurrenceFields = () => {
   const { storedRecord } = useEditor();
-  const { value, setValue, error } = useFormField('recurrence');
+  const { value } = useFormField('recurrence');
 
   if (storedRecord?.seriesId) {
     return (
@@ -27,14 +25,7 @@ const RecurrenceFields = () => {
   }
   return (
     <>
-      <FieldFrame name="recurrence" label={LABEL} error={error}>
-        <TwoColumnChoice
-          label={LABEL}
-          options={OPTIONS}
-          value={value}
-          onChange={setValue}
-        />
-      </FieldFrame>
+      <ChoiceField name="recurrence" label="How often?" options={OPTIONS} />
       {value !== 'once' && <VisitCountField recurrence={value} />}
     </>
   );

@@ -1,8 +1,4 @@
-import FieldFrame from '../../../components/form/FieldFrame';
-import { useFormField } from '../../../components/form/useFormField';
-import TwoColumnChoice from '../../../components/TwoColumnChoice';
-
-const LABEL = 'How often?';
+import ChoiceField from '../../../components/form/ChoiceField';
 
 const OPTIONS = [
   { value: 'daily', label: 'Every day' },
@@ -12,19 +8,8 @@ const OPTIONS = [
   { value: 'asNeeded', label: 'As needed' },
 ];
 
-const FrequencyField = () => {
-  const { value, setValue, error } = useFormField('frequency');
-
-  return (
-    <FieldFrame name="frequency" label={LABEL} error={error}>
-      <TwoColumnChoice
-        label={LABEL}
-        options={OPTIONS}
-        value={value}
-        onChange={setValue}
-      />
-    </FieldFrame>
-  );
-};
+const FrequencyField = () => (
+  <ChoiceField name="frequency" label="How often?" options={OPTIONS} />
+);
 
 export default FrequencyField;
