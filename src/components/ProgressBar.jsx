@@ -9,27 +9,30 @@ const ProgressBar = ({ fraction, accent = 'primary', height = 14 }) => {
   const { colors, animationScale, isHighContrast, isReduceMotionEnabled } =
     useAppearance();
   // `Bar` animates changes only, so it mounts empty.
-  const [animatedFraction, setAnimatedFraction] = useState(0);
+  const [isFilled, setIsFilled] = useState(isReduceMotionEnabled);
 
-  useEffect(() => setAnimatedFraction(fraction), [fraction]);
+  useEffect(() => setIsFilled(true), []);
 
   return (
-    <View aria-hidden className="self-stretch">
-      <Bar
-        progress={isReduceMotionEnabled ? fraction : animatedFraction}
-        animated={!isReduceMotionEnabled}
-        animationType="timing"
-        animationConfig={{
-          duration: ANIMATION_DURATIONS_MS.fill * animationScale,
-        }}
-        width={null}
-        height={height}
-        borderRadius={height}
-        borderWidth={isHighContrast ? 2 : 0}
-        borderColor={colors.outline}
-        color={colors[accent]}
-        unfilledColor={colors.inset}
-      />
+    <View
+      aria-hidden
+      className={`self-stretch rounded-full border-outline bg-inset ${isHighContrast ? 'border-2' : ''}`}
+    >
+      {/* `Bar` rounds only its outer ends, so it spans just the filled part. */}
+      <View style={{ width: `${fraction * 100}%` }}>
+        <Bar
+          progress={isFilled ? 1 : 0}
+          animationType="timing"
+          animationConfig={{
+            duration: ANIMATION_DURATIONS_MS.fill * animationScale,
+          }}
+          width={null}
+          height={height}
+          borderRadius={height}
+          borderWidth={0}
+          color={colors[accent]}
+        />
+      </View>
     </View>
   );
 };
