@@ -12,6 +12,7 @@ const ChoiceGroup = ({
   value,
   columnCount = options.length,
   minColumnWidth,
+  textVariant = 'body',
   onChange,
 }) => {
   const fittingCount = useColumnCount(minColumnWidth, columnCount);
@@ -28,7 +29,7 @@ const ChoiceGroup = ({
           key={option.value}
           role="radio"
           {...option}
-          textVariant="body"
+          textVariant={textVariant}
           isSelected={option.value === value}
           onPress={onChange}
         />

@@ -1,29 +1,19 @@
 import { useColumnCount } from '../hooks/useColumnCount';
-import ChoiceButton from './ChoiceButton';
-import Grid from './Grid';
+import ChoiceGroup from './ChoiceGroup';
 
-/** Like `ChoiceGroup`, with smaller text, so that two long labels fit a 360 pt screen. */
-const TwoColumnChoice = ({ label, options, value, onChange }) => {
-  const columnCount = useColumnCount(160, 2);
+const MIN_COLUMN_WIDTH = 160;
+
+/** A `ChoiceGroup` with smaller text, so that two long labels fit a 360 pt screen. */
+const TwoColumnChoice = groupProps => {
+  const columnCount = useColumnCount(MIN_COLUMN_WIDTH, 2);
 
   return (
-    <Grid
-      role="radiogroup"
-      aria-label={label}
+    <ChoiceGroup
+      {...groupProps}
       columnCount={columnCount}
-      gap={8}
-    >
-      {options.map(option => (
-        <ChoiceButton
-          key={option.value}
-          role="radio"
-          {...option}
-          textVariant={columnCount === 2 ? 'detail' : 'label'}
-          isSelected={option.value === value}
-          onPress={onChange}
-        />
-      ))}
-    </Grid>
+      minColumnWidth={MIN_COLUMN_WIDTH}
+      textVariant={columnCount === 2 ? 'detail' : 'label'}
+    />
   );
 };
 

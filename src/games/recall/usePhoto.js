@@ -1,27 +1,15 @@
-import { useEffect, useState } from 'react';
-import { Image } from 'react-native';
-import { useServices } from '../../context/ServicesContext';
+import { useState } from 'react';
+import { usePhotoAspectRatio } from '../../hooks/usePhotoAspectRatio';
 
 /**
  * Returns the props of a `FittedPhoto`, or `null` if `photoUri` is `null` or
  * its file cannot be read. `photoUri` must not change while mounted.
  */
 export const usePhoto = photoUri => {
-  const { fileSystem } = useServices();
-  const [aspectRatio, setAspectRatio] = useState(1);
-  const [hasFailed, setHasFailed] = useState(false);
+  const { aspectRatio = 1, hasFailed } = usePhotoAspectRatio(photoUri);
+  const [hasDecodeError, setHasDecodeError] = useState(false);
 
-  useEffect(() => {
-    if (photoUri !== null) {
-      Image.getSize(
-        fileSystem.getPhotoUri(photoUri),
-        (width, height) => setAspectRatio(width / height),
-        () => setHasFailed(true),
-      );
-    }
-  }, [fileSystem, photoUri]);
-
-  return photoUri === null || hasFailed
+  return photoUri === null || hasFailed || hasDecodeError
     ? null
-    : { photoUri, aspectRatio, onError: () => setHasFailed(true) };
+    : { photoUri, aspectRatio, onError: () => setHasDecodeError(true) };
 };
