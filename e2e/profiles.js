@@ -32,6 +32,12 @@ const SCREENSHOT_PROFILES = [
     ...STANDARD_PHONE,
     query: { textScale: 1.6 },
   },
+  {
+    name: 'darkContrast',
+    ...STANDARD_PHONE,
+    colorScheme: 'dark',
+    query: { highContrast: true },
+  },
   { name: 'tablet', viewport: { width: 820, height: 1180 }, query: {} },
 ];
 

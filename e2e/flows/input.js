@@ -62,6 +62,28 @@ module.exports = [
   },
 
   {
+    name: 'input deleted record',
+    query: { scenario: 'single' },
+    run: async app => {
+      await app.openTab('Memory Tools');
+      await app.pressButton(/^Notes/);
+      await app.pressButton(/^Trash day/);
+      await app.pressButton('Delete this note');
+      // The list's reload is delayed, so the deleted row can still be pressed.
+      await app.page.evaluate(() => {
+        window.device.onStorageChange = () => {
+          window.device.callDelayMs = 5000;
+        };
+      });
+      await app.pressButton('Delete');
+      await app.pressButton(/^Trash day/);
+      await app.updateDevice({ callDelayMs: 0 });
+      await app.advanceTime(5000);
+      await app.checkState('notice', 'This note has been deleted.');
+    },
+  },
+
+  {
     name: 'input draft',
     query: { draftText: JSON.stringify(JSON.stringify(NOTE_DRAFT)) },
     run: app => app.checkState('reopened', "It isn't saved yet."),

@@ -44,6 +44,16 @@ module.exports = [
     },
   },
   {
+    name: 'dose history longest',
+    query: { scenario: 'longest' },
+    run: async app => {
+      await app.pressButton('History');
+      await app.checkState('clock change', 'before the clock changed');
+      await app.pressControl('radio', 'Not checked');
+      await app.checkState('other tick', 'Another dose was checked off');
+    },
+  },
+  {
     name: 'medications new',
     run: async app => {
       await openMedications(app);

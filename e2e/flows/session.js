@@ -20,7 +20,8 @@ module.exports = [
       await app.checkState('result', /^Next$/);
       await app.pressButton('Next');
       await app.pressButton('Skip this game');
-      await app.pressButton('Skip this game');
+      await playGame(app);
+      await app.pressButton('Next');
       await app.checkState('summary', "That's today's session");
       await app.pressButton('Back to Today');
       await app.checkState('done for today', 'Done for today');

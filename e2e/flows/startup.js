@@ -15,6 +15,14 @@ module.exports = [
     run: app => app.checkState('message', "Couldn't open your information"),
   },
   {
+    name: 'startup deletion failure',
+    query: {
+      settingsText: JSON.stringify('{"deletionPending":true}'),
+      failingCalls: 'database.write',
+    },
+    run: app => app.checkState('message', "Couldn't finish deleting"),
+  },
+  {
     name: 'render error',
     query: { scenario: 'sample' },
     run: async app => {

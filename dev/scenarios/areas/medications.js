@@ -135,7 +135,14 @@ export const buildLongest = () => {
       buildMedication({ ...texts, frequency: 'asNeeded', times: [] }),
       buildMedication({ ...texts, frequency: null }),
     ],
-    doseTicks: excludeFutureTicks([buildDoseTick(scheduled)]),
+    doseTicks: excludeFutureTicks([
+      // One tick is from another time zone, and one is for a removed time.
+      buildDoseTick(scheduled, { utcOffsetMin: -480 }),
+      buildDoseTick(scheduled, {
+        date: getRelativeDate(-1),
+        doseTime: '21:00',
+      }),
+    ]),
   };
 };
 
