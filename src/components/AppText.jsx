@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text } from 'react-native';
 import { useTextStyle } from '../hooks/useTextStyle';
 
@@ -22,4 +23,4 @@ const AppText = ({
   );
 };
 
-export default AppText;
+export default memo(AppText);

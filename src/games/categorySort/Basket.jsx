@@ -2,17 +2,10 @@ import AppPressable from '../../components/AppPressable';
 import { joinLabelParts } from '../../utils/text';
 import BasketFace from './BasketFace';
 
-const Basket = ({
-  bin,
-  frame,
-  isEnabled,
-  isCorrect,
-  onPress,
-  ...faceProps
-}) => (
+const Basket = ({ bin, frame, disabled, isCorrect, onPress, ...faceProps }) => (
   <AppPressable
     label={joinLabelParts(bin.name, isCorrect && 'Correct answer')}
-    disabled={!isEnabled}
+    disabled={disabled}
     onPress={() => onPress(bin.name)}
     className="absolute items-center justify-end pb-1"
     style={frame}

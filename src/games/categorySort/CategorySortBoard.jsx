@@ -16,9 +16,9 @@ const CategorySortBoard = ({
   turnIndex,
   phase,
   answer,
+  isDisabled,
   onInput,
 }) => {
-  const isAnswering = phase === 'answering';
   const isSorted = answer === correctBinName;
   const correctIndex = bins.findIndex(bin => bin.name === correctBinName);
 
@@ -47,7 +47,7 @@ const CategorySortBoard = ({
             key={turnIndex}
             frame={cardFrame}
             targetFrame={basketFrames[correctIndex]}
-            isEnabled={isAnswering}
+            disabled={isDisabled}
             isSorted={isSorted}
             onDrop={handleDrop}
           >
@@ -66,7 +66,7 @@ const CategorySortBoard = ({
             hasArrived={index === correctIndex && isSorted}
             hasPictures={hasPictures}
             frame={basketFrames[index]}
-            isEnabled={isAnswering}
+            disabled={isDisabled}
             isCorrect={phase === 'feedback' && index === correctIndex}
             onPress={onInput}
           />

@@ -26,7 +26,7 @@ const styles = StyleSheet.create({ card: { position: 'absolute', zIndex: 1 } });
 const DraggableCard = ({
   frame,
   targetFrame,
-  isEnabled,
+  disabled,
   isSorted,
   onDrop,
   children,
@@ -80,7 +80,7 @@ const DraggableCard = ({
   };
 
   const dragGesture = Gesture.Pan()
-    .enabled(isEnabled)
+    .enabled(!disabled)
     .onBegin(event =>
       boardPosition.set({
         x: event.absoluteX - event.x - frame.left,

@@ -11,6 +11,7 @@ const ColorSequenceBoard = ({
   phase,
   stepIndex,
   answer,
+  isDisabled,
   onInput,
 }) => {
   const litName = { showing: items[stepIndex], answering: answer.at(-1) }[
@@ -29,7 +30,7 @@ const ColorSequenceBoard = ({
             width={padWidth}
             height={Math.floor(padHeight)}
             isLit={colorName === litName}
-            disabled={phase !== 'answering'}
+            disabled={isDisabled}
             onPress={onInput}
           />
         ))}

@@ -19,6 +19,7 @@ const PatternBoard = ({
   turn: { roundIndex, gridSize, items },
   phase,
   answer,
+  isDisabled,
   onInput,
 }) => {
   const isPatternVisible = phase === 'showing' || phase === 'feedback';
@@ -44,7 +45,7 @@ const PatternBoard = ({
               patch={PATCHES[roundIndex % PATCHES.length]}
               isFilled={filledIndexes.includes(index)}
               isMarked={phase === 'feedback' && answer.includes(index)}
-              disabled={phase !== 'answering'}
+              disabled={isDisabled}
               onPress={onInput}
             />
           ))}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import BoardArea from '../common/BoardArea';
 import Piece from '../common/Piece';
 import FittedPhoto from './FittedPhoto';
@@ -19,4 +20,4 @@ const PhotoPrint = ({ photo, minHeight }) => (
   </BoardArea>
 );
 
-export default PhotoPrint;
+export default memo(PhotoPrint);

@@ -12,6 +12,7 @@ const RecallBoard = ({
   turnIndex,
   phase,
   answer,
+  isDisabled,
   onInput,
 }) => {
   const { isShortScreen, isStacked } = useAppearance();
@@ -37,7 +38,7 @@ const RecallBoard = ({
           label={joinLabelParts(choice, isMarked && 'Correct answer')}
           tone={isMarked ? 'chosen' : 'plain'}
           isChecked={isMarked}
-          disabled={isRevealed}
+          disabled={isDisabled}
           minHeight={choices.length > 3 ? MIN_TARGET_SIZE : undefined}
           onPress={onInput}
         />

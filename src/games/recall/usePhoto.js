@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { usePhotoAspectRatio } from '../../hooks/usePhotoAspectRatio';
 
 /**
@@ -8,8 +8,10 @@ import { usePhotoAspectRatio } from '../../hooks/usePhotoAspectRatio';
 export const usePhoto = photoUri => {
   const { aspectRatio = 1, hasFailed } = usePhotoAspectRatio(photoUri);
   const [hasDecodeError, setHasDecodeError] = useState(false);
+  const photo = useMemo(
+    () => ({ photoUri, aspectRatio, onError: () => setHasDecodeError(true) }),
+    [photoUri, aspectRatio],
+  );
 
-  return photoUri === null || hasFailed || hasDecodeError
-    ? null
-    : { photoUri, aspectRatio, onError: () => setHasDecodeError(true) };
+  return photoUri === null || hasFailed || hasDecodeError ? null : photo;
 };

@@ -1,4 +1,10 @@
-import { useCallback, useEffect, useEffectEvent, useReducer } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useReducer,
+} from 'react';
 import { useAppStateListener } from '../../hooks/useAppStateListener';
 import { useBackInterceptor } from '../../hooks/useBackInterceptor';
 import { getOutcome } from './getOutcome';
@@ -20,6 +26,8 @@ const GamePlay = ({ game, turns, subtitle, onComplete, onFinish, onStop }) => {
     createPlayState({ rules, turns, timeMs: performance.now() }),
   );
   const isComplete = isGameComplete(state);
+  // The last answer's feedback appears before its save begins.
+  const isSaveDue = useDeferredValue(isComplete) || state.isFinished;
 
   const handleAction = useCallback(
     (type, input) => dispatch({ type, input, timeMs: performance.now() }),
@@ -35,10 +43,10 @@ const GamePlay = ({ game, turns, subtitle, onComplete, onFinish, onStop }) => {
   useAppStateListener('inactive', handlePause);
 
   useEffect(() => {
-    if (isComplete) {
+    if (isSaveDue) {
       handleComplete();
     }
-  }, [isComplete]);
+  }, [isSaveDue]);
 
   useEffect(() => {
     if (state.isFinished) {

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useDeferredValue, useEffect, useRef } from 'react';
 import Screen from '../../components/Screen';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useDisplayTimeout } from '../../hooks/useDisplayTimeout';
@@ -14,6 +14,9 @@ const TurnScreen = ({ game, state, subtitle, onAction, onPause }) => {
   const screenRef = useRef(null);
   const timeoutMs = isScreenReaderEnabled ? null : getTimeoutMs(state);
   const roundCount = getRoundCount(state);
+  const isAnswering = phase === 'answering';
+  // Disabling renders every piece and shows nothing, so it follows the feedback.
+  const wasAnswering = useDeferredValue(isAnswering);
 
   const handleInput = useCallback(
     input => onAction('input', input),
@@ -42,7 +45,7 @@ const TurnScreen = ({ game, state, subtitle, onAction, onPause }) => {
       }
       footer={
         <TurnButton
-          isAnswering={phase === 'answering'}
+          isAnswering={isAnswering}
           isTimed={timeoutMs !== null}
           submitButton={game.submitButton}
           onAction={onAction}
@@ -62,6 +65,7 @@ const TurnScreen = ({ game, state, subtitle, onAction, onPause }) => {
         isBlank={isBlank}
         answer={answer}
         marks={marks}
+        isDisabled={!isAnswering && !wasAnswering}
         onInput={handleInput}
       />
     </Screen>

@@ -22,7 +22,14 @@ const getFeedbackProps = (word, wasShown, isChosen) => {
   return isChosen ? { tone: 'muted', caption: 'Not on it' } : { tone: 'plain' };
 };
 
-const WordRecallBoard = ({ turn, phase, stepIndex, answer, onInput }) => {
+const WordRecallBoard = ({
+  turn,
+  phase,
+  stepIndex,
+  answer,
+  isDisabled,
+  onInput,
+}) => {
   const { isStacked, isNarrowScreen } = useAppearance();
   const { items, choices } = turn;
   const hasChoices = phase === 'answering' || phase === 'feedback';
@@ -54,7 +61,7 @@ const WordRecallBoard = ({ turn, phase, stepIndex, answer, onInput }) => {
             minHeight={Math.min(rowHeight, MAX_CHOICE_HEIGHT)}
             textVariant="title"
             maxScale={choiceWidth / UNSCALED_CHOICE_WIDTH}
-            disabled={phase === 'feedback'}
+            disabled={isDisabled}
             onPress={onInput}
             {...getStateProps(word)}
           />
