@@ -37,10 +37,29 @@ export const formatMedicationTitle = medication =>
 export const getScheduleSavedAt = ({ scheduleSavedAt, updatedAt }) =>
   scheduleSavedAt ?? updatedAt;
 
-export const hasSameSchedule = (first, second) =>
-  SCHEDULE_FIELD_NAMES.every(
-    fieldName => String(first[fieldName]) === String(second[fieldName]),
+/**
+ * Tells whether the edit of `stored` to `edited` leaves the past doses as they
+ * were. Resuming a finished medication does not, since its pause had none.
+ */
+export const hasSamePastDoses = (stored, edited, currentDateTime) => {
+  const isResumed =
+    isFinishedMedication(stored, currentDateTime) &&
+    !isFinishedMedication(edited, currentDateTime);
+  return (
+    !isResumed &&
+    SCHEDULE_FIELD_NAMES.every(
+      fieldName => String(stored[fieldName]) === String(edited[fieldName]),
+    )
   );
+};
+
+/** Tells whether `successor` has the name of `medication` and has started after its end. */
+export const isReplacedBy = (medication, successor, currentDate) =>
+  medication.endDate !== null &&
+  successor.startDate !== null &&
+  medication.endDate < successor.startDate &&
+  successor.startDate <= currentDate &&
+  normalizeName(medication.name) === normalizeName(successor.name);
 
 /** Tells whether two records of one name could both list a dose, on or after `currentDate`. */
 export const areMedicationsOverlapping = (first, second, currentDate) => {

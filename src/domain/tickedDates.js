@@ -1,6 +1,7 @@
-import { addLocalDays, formatLocalDate } from '../utils/dates';
+import { addLocalDays, formatLocalDate, getDatePart } from '../utils/dates';
 import { normalizeName } from '../utils/text';
-import { formatMedicationName } from './medications';
+import { formatMedicationName, isReplacedBy } from './medications';
+import { isFinishedMedication } from './schedule';
 
 // A tick from version 1 has no amount.
 const hasSameNameAndDose = (tick, medication) =>
@@ -11,14 +12,24 @@ const hasSameNameAndDose = (tick, medication) =>
 /**
  * Returns the dates on which `medication` was ticked, as `{ formerName, dates }`
  * groups. `formerName` is the name and amount before an edit, or `null` for the
- * current ones. `ticks` are in date order. Those of a deleted record count if it
- * was added again, which `medications`, all stored records, reveal.
+ * current ones. `ticks` are in date order, and `medications` are all stored
+ * records. The ticks of a finished record count for the one that replaced it,
+ * and those of a deleted record count if it was added again.
  */
-export const groupTickedDates = (medication, { ticks, medications }) => {
+export const groupTickedDates = (
+  medication,
+  { ticks, medications, currentDateTime },
+) => {
+  const isPredecessor = other =>
+    isFinishedMedication(other, currentDateTime) &&
+    isReplacedBy(other, medication, getDatePart(currentDateTime));
   const storedIds = new Set(medications.map(({ id }) => id));
+  const ownIds = [medication, ...medications.filter(isPredecessor)].map(
+    ({ id }) => id,
+  );
   const isOwnTick = tick =>
     storedIds.has(tick.medicationId)
-      ? tick.medicationId === medication.id
+      ? ownIds.includes(tick.medicationId)
       : hasSameNameAndDose(tick, medication);
 
   const datesByFormerName = new Map();

@@ -10,6 +10,7 @@ describe('groupTickedDates', () => {
   });
   const groupTicks = (...tickFields) =>
     groupTickedDates(warfarin, {
+      currentDateTime: '2027-01-08T09:41',
       medications: [warfarin, eveningWarfarin],
       ticks: tickFields.map(fields => buildDoseTick(warfarin, fields)),
     });

@@ -126,6 +126,27 @@ test('omits a finished medication', async () => {
   expect(text).not.toContain('Metformin');
 });
 
+test('lists the days of a replaced amount under its replacement only', async () => {
+  const replaced = buildMedication({ endDate: '2027-01-07' });
+  const medications = [
+    replaced,
+    buildMedication({
+      dose: '850 mg',
+      startDate: '2027-01-08',
+      endDate: '2027-01-14',
+    }),
+    buildMedication({ dose: '1 g', startDate: '2027-01-15' }),
+    buildMedication({ name: 'Aspirin', startDate: '2027-01-08' }),
+  ];
+  const doseTicks = [buildDoseTick(replaced, { date: '2027-01-07' })];
+
+  const text = await exportText({ medications, doseTicks });
+
+  expect(text.match(/Checked off as [^.]*/g)).toEqual([
+    'Checked off as Metformin, 500 mg on 1 day: January 7',
+  ]);
+});
+
 test('lists the checked-off days of the last 30 only', async () => {
   const medication = buildMedication();
   const doseTicks = ['2026-12-09', '2026-12-10', '2027-01-08'].map(date =>

@@ -3,8 +3,13 @@ import { findRecord, saveRecordRow } from '../database/records';
 import { updateRow } from '../database/rows';
 import { LATE_DOSE_DAY_COUNT } from '../domain/doses/history';
 import { moveSlot } from '../domain/doses/slots';
-import { getScheduleSavedAt, hasSameSchedule } from '../domain/medications';
-import { addLocalDays, getLocalDate, getTimestamp } from '../utils/dates';
+import { getScheduleSavedAt, hasSamePastDoses } from '../domain/medications';
+import {
+  addLocalDays,
+  getLocalDate,
+  getLocalDateTime,
+  getTimestamp,
+} from '../utils/dates';
 import { commitWrite } from './commitWrite';
 
 const findMedication = (transaction, id) =>
@@ -14,7 +19,8 @@ const saveMedicationRow = async (transaction, medication) => {
   const storedMedication =
     medication.id && (await findMedication(transaction, medication.id));
   const scheduleSavedAt =
-    storedMedication && hasSameSchedule(storedMedication, medication)
+    storedMedication &&
+    hasSamePastDoses(storedMedication, medication, getLocalDateTime())
       ? getScheduleSavedAt(storedMedication)
       : getTimestamp();
   return saveRecordRow(transaction, 'medications', {
@@ -64,12 +70,12 @@ export const saveMedication = ({
   ...medication
 }) =>
   commitWrite(async transaction => {
-    await moveLatestTicks(transaction, medication.id, timeChanges);
     const medicationId = await saveMedicationRow(transaction, medication);
     if (replacedId) {
       const { startDate } = medication;
       await endMedicationBefore(transaction, replacedId, startDate);
       await reassignTicks(transaction, { replacedId, medicationId, startDate });
     }
+    await moveLatestTicks(transaction, medicationId, timeChanges);
     return medicationId;
   });

@@ -140,3 +140,24 @@ test.each([
     expect((await readTables()).medications[0].scheduleSavedAt).toBe(expected);
   },
 );
+
+test.each([
+  [null, '2027-01-08T14:41:00.000Z'],
+  ['2027-02-01', '2027-01-08T14:41:00.000Z'],
+  ['2027-01-04', '2026-06-01T12:00:00.000Z'],
+])(
+  'a finished medication that gets the end date %s has a schedule from %s',
+  async (endDate, expected) => {
+    const medication = buildMedication({
+      endDate: '2027-01-02',
+      updatedAt: '2026-06-01T12:00:00.000Z',
+    });
+    const { dispatch, readTables } = await createDoseStore({
+      medications: [medication],
+    });
+
+    await dispatch(saveMedication({ ...medication, endDate }));
+
+    expect((await readTables()).medications[0].scheduleSavedAt).toBe(expected);
+  },
+);

@@ -16,7 +16,11 @@ const loadCurrentMedications = async (
     .filter(medication => !isFinishedMedication(medication, currentDateTime))
     .map(medication => ({
       ...medication,
-      tickGroups: groupTickedDates(medication, { ticks, medications }),
+      tickGroups: groupTickedDates(medication, {
+        ticks,
+        medications,
+        currentDateTime,
+      }),
     }));
 };
 

@@ -1,3 +1,4 @@
+import { isReplacedBy } from '../medications';
 import { getListDate, isFinishedMedication } from '../schedule';
 import { createTickRow } from './doseRows';
 import {
@@ -32,8 +33,16 @@ const createAsNeededRow = (medication, ticks, clock) => {
  * that no row counts, because their medication was deleted or changed.
  */
 export const listAsNeededRows = (medications, ticks, clock) => {
-  const rows = medications
-    .filter(medication => isAvailableAsNeeded(medication, clock))
+  const availableMedications = medications.filter(medication =>
+    isAvailableAsNeeded(medication, clock),
+  );
+  // A record finishes at 4 AM, but its replacement starts at midnight.
+  const isReplaced = medication =>
+    availableMedications.some(other =>
+      isReplacedBy(medication, other, clock.date),
+    );
+  const rows = availableMedications
+    .filter(medication => !isReplaced(medication))
     .map(medication => createAsNeededRow(medication, ticks, clock));
   const countedTicks = new Set(rows.flatMap(row => row.recentTicks));
   const tickRows = ticks

@@ -120,3 +120,40 @@ test('"Instead" keeps the days and starts tomorrow, also after a change of frequ
     { weekdays: [1, 5], times: ['08:00'], startDate: '2027-01-09' },
   ]);
 });
+
+test('"As well" drops the first day that "Instead" filled in', async () => {
+  const { readTables } = await openEditor();
+  await pressButton('Add a different dose');
+  await pressControl('radio', /^Instead/);
+
+  await pressControl('radio', /^As well/);
+  await pressButton('Save');
+  await pressButton('Save anyway');
+
+  expect((await readTables()).medications[1].startDate).toBeNull();
+});
+
+test('a tick follows a time that is changed in a replacement from today', async () => {
+  const { readTables } = await openEditor();
+  await pressButton('Add a different dose');
+  await pressControl('radio', /^Instead/);
+  await pressButton(/first day.*January\s9/i);
+  await pressControl('radio', /January\s8/);
+  await pressButton(/^Use /);
+
+  await pressButton('Change 8:00 AM');
+  await pressButton('Hour later');
+  await pressButton('Use this time');
+  await pressButton('Save');
+
+  expect((await readTables()).doseTicks).toMatchObject([{ doseTime: '09:00' }]);
+});
+
+test('clearing the days and times asks first', async () => {
+  await openEditor();
+
+  await pressButton('Clear the days and times');
+  await pressButton('Keep them');
+
+  expect(listControlNames('button', /^Change/)).toHaveLength(2);
+});

@@ -3,7 +3,10 @@ import ChoiceGroup from '../../../components/ChoiceGroup';
 import FieldFrame from '../../../components/form/FieldFrame';
 import { useFormField } from '../../../components/form/useFormField';
 import { useCurrentDate } from '../../../context/ClockContext';
-import { createReplacementSchedule } from '../../../domain/medications';
+import {
+  attachUnits,
+  createReplacementSchedule,
+} from '../../../domain/medications';
 import { changeFormValues } from './changeFormValues';
 import { getScheduleValues } from './medicationForm';
 
@@ -14,23 +17,23 @@ const ReplacementField = ({ otherDose }) => {
   const form = useForm();
   const currentDate = useCurrentDate();
   const { value, setValue, error } = useFormField('replacedId');
-  const otherAmount = otherDose.dose || 'the other dose';
-
-  const fillSchedule = () => {
-    const { frequency, times, startDate } = form.getState().values;
-    const defaults = getScheduleValues(
-      createReplacementSchedule(otherDose, currentDate),
-    );
-    changeFormValues(form, {
-      ...(frequency === null && times.length === 0 ? defaults : {}),
-      startDate: startDate ?? defaults.startDate,
-    });
-  };
+  const otherAmount = attachUnits(otherDose.dose) || 'the other dose';
 
   const handleChange = replacedId => {
+    const { frequency, times, startDate } = form.getState().values;
+    // The id marks each time as stored, so that its tick follows a change.
+    const defaults = getScheduleValues({
+      ...createReplacementSchedule(otherDose, currentDate),
+      id: otherDose.id,
+    });
     setValue(replacedId);
     if (replacedId) {
-      fillSchedule();
+      changeFormValues(form, {
+        ...(frequency === null && times.length === 0 ? defaults : {}),
+        startDate: startDate ?? defaults.startDate,
+      });
+    } else if (value === otherDose.id && startDate === defaults.startDate) {
+      form.change('startDate', null);
     }
   };
 

@@ -1,7 +1,9 @@
+import { faCalendarXmark } from '@fortawesome/free-solid-svg-icons/faCalendarXmark';
 import { useForm } from 'react-final-form';
 import Button from '../../../components/Button';
 import TextField from '../../../components/form/TextField';
 import { useFormField } from '../../../components/form/useFormField';
+import { useConfirmDialog } from '../../../hooks/useConfirmDialog';
 import { changeFormValues } from './changeFormValues';
 import DateField from './DateField';
 import FrequencyField from './FrequencyField';
@@ -17,11 +19,20 @@ import WeekdaysField from './WeekdaysField';
 /** "How often?" and the fields that its answer needs, the required ones first. */
 const ScheduleFields = ({ otherDose }) => {
   const form = useForm();
+  const [dialog, openDialog] = useConfirmDialog();
   const { value: frequency } = useFormField('frequency');
   const { value: replacedId } = useFormField('replacedId');
   const needsStartDate = isStartDateRequired({ frequency, replacedId });
 
-  const handleClear = () => changeFormValues(form, getScheduleValues({}));
+  const handleClear = () =>
+    openDialog({
+      icon: faCalendarXmark,
+      title: 'Clear the days and times?',
+      message: 'Without them, this medication is not listed on Today.',
+      cancelLabel: 'Keep them',
+      confirmLabel: 'Clear',
+      onConfirm: () => changeFormValues(form, getScheduleValues({})),
+    });
 
   const startDateField = (
     <DateField
@@ -60,6 +71,7 @@ const ScheduleFields = ({ otherDose }) => {
           onPress={handleClear}
         />
       )}
+      {dialog}
     </>
   );
 };

@@ -25,7 +25,8 @@ const TimesField = () => {
   const { value: rows, setValue: setRows, error } = useFormField('times');
   // The row that the picker changes, or a new one that it adds.
   const [pickerRow, setPickerRow] = useState(null);
-  const hasUsualTimes = !storedRecord?.times.length;
+  const hasUsualTimes =
+    !storedRecord?.times.length && rows.every(row => row.storedTime === null);
   const times = rows.map(row => row.time);
   const listedRows = rows.filter(
     row => !(hasUsualTimes && USUAL_TIMES.includes(row.time)),
