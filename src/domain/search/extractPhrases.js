@@ -13,6 +13,8 @@ const MONTH_SOURCE = [
 ].join('|');
 
 const PHONE_NUMBER = /\+?\d(?:[\s().-]*\d){6,}/g;
+// As in "1-15-2027", which has enough digits for a phone number.
+const PUNCTUATED_DATE = /\b(0?[1-9]|1[0-2])[-.](\d\d?)[-.](?:19|20)\d\d\b/g;
 const NUMERIC_DATE = /\b(0?[1-9]|1[0-2])\/(\d\d?)\b(?:\/\d+)?/g;
 const CLOCK_TIME =
   /\b(\d\d?)(?=:\d\d| ?[ap]\.?m\b)(?::(\d\d))?(?: ?([ap])\.?m\b)?/gi;
@@ -26,8 +28,8 @@ const DAY_THEN_MONTH = new RegExp(
 );
 const RELATIVE_PERIOD = / ((?:this|next|last) (?:week|month))(?= )/g;
 const ORDINAL_SUFFIX = /(\d)(?:st|nd|rd|th)\b/gi;
-// As in "wi-fi" and "x-ray", whose first part means nothing alone.
-const HYPHEN_AFTER_SHORT_PART = /\b([a-z]{1,2})-(?=[a-z])/gi;
+// As in "wi-fi" and "B-12", whose first part means nothing alone.
+const HYPHEN_AFTER_SHORT_PART = /\b([a-z]{1,2})-(?=[a-z\d])/gi;
 
 const PHRASE_REPLACEMENTS = [
   [/ (?:coming up|upcoming|whats next|what is next)(?= )/, ' appointment'],
@@ -95,6 +97,7 @@ export const extractPhrases = query => {
   };
   const searchText = createSearchText(
     query
+      .replace(PUNCTUATED_DATE, '$1/$2')
       .replace(PHONE_NUMBER, text => addTerm(createPhoneTerm(text)))
       .replace(NUMERIC_DATE, (text, month, day) =>
         addTerm(createDateTerm(text, MONTHS[month - 1], day)),

@@ -62,6 +62,8 @@ test.each([
   ['Jan. 15th', ['Dentist']],
   ['the 15th of January', ['Dentist']],
   ['1/15', ['Dentist']],
+  ['1-15-2027', ['Dentist']],
+  ['01.15.2027', ['Dentist']],
   ['february', ['Eye check']],
   ['appointments this week', ['Physical therapy', 'Salon']],
   ['next week', ['Dr. Patel', 'Dentist']],

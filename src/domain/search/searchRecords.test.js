@@ -21,6 +21,8 @@ test.each([
   ['Sunglasses', 'glasses'],
   ['Wi-Fi password', 'wifi'],
   ['WiFi password', 'wi-fi'],
+  ['Vitamin B12', 'B-12'],
+  ['Vitamin B-12', 'B-12'],
   ['T.V. remote', 'tv'],
   ['TV remote', 't.v.'],
   ['Old check book', 'checkbook'],
