@@ -135,3 +135,16 @@ test('does not replace the records again when it retries the settings', async ()
   expect(screen.getByText('Your backup is restored.')).toBeOnTheScreen();
   expect(callNames).not.toContain('database.write');
 });
+
+test('warns that a backup without photos removes the saved ones', async () => {
+  await renderWithPickedFile(BACKUP_FILE, {
+    records: { people: [buildPerson({ photoUri: 'anna.jpg' })] },
+    photos: { 'anna.jpg': 'AAAA' },
+  });
+
+  expect(
+    screen.getByText(
+      'This backup has no photos. The 1 photo in Memory Porch will be removed.',
+    ),
+  ).toBeOnTheScreen();
+});

@@ -1,4 +1,4 @@
-import { formatMedicationName } from '../../domain/medications';
+import { formatMedicationTitle } from '../../domain/medications';
 import { formatSchedule } from '../../domain/schedule';
 import { formatList } from '../../utils/text';
 
@@ -14,17 +14,24 @@ const describeChange = ({ stored, restored, changedFields }, currentDate) => {
       .filter(Boolean)
       .join('\n'),
   );
+  const isPhotoRemoved =
+    changedFields.includes('photoUri') && restored.photoUri === null;
   const labels = formatList(
-    changedFields.map(name => LABELS_BY_UNLISTED_FIELD[name]).filter(Boolean),
+    changedFields
+      .filter(name => !(name === 'photoUri' && isPhotoRemoved))
+      .map(name => LABELS_BY_UNLISTED_FIELD[name])
+      .filter(Boolean),
   );
-  if (storedText === restoredText) {
-    return [{ text: `Its ${labels || 'details'} will change.` }];
-  }
-  return [
-    { label: 'Now', text: storedText },
-    { label: 'After', text: restoredText },
-    ...(labels ? [{ text: `Its ${labels} will change too.` }] : []),
-  ];
+  const hasListedChange = storedText !== restoredText;
+  const details = [
+    hasListedChange && { label: 'Now', text: storedText },
+    hasListedChange && { label: 'After', text: restoredText },
+    labels && {
+      text: `Its ${labels} will change${hasListedChange ? ' too' : ''}.`,
+    },
+    isPhotoRemoved && { text: 'Its photo will be removed.' },
+  ].filter(Boolean);
+  return details.length > 0 ? details : [{ text: 'Its details will change.' }];
 };
 
 /**
@@ -37,7 +44,7 @@ export const describeMedicationChanges = (
 ) => {
   const describeMedication = medication => ({
     id: medication.id,
-    title: formatMedicationName(medication),
+    title: formatMedicationTitle(medication),
     details: [{ text: formatSchedule(medication, currentDate) }],
   });
   const describePair = pair => ({

@@ -2,7 +2,11 @@ import { buildMedication } from '../../../dev/scenarios/records';
 import { compareMedications } from '../../domain/backup/compareMedications';
 import { describeMedicationChanges } from './describeMedicationChanges';
 
-const STORED = buildMedication({ frequency: 'asNeeded', times: [] });
+const STORED = buildMedication({
+  frequency: 'asNeeded',
+  times: [],
+  photoUri: 3,
+});
 
 test.each([
   [{ dose: '250 mg' }, ['500 mg\nAs needed', '250 mg\nAs needed']],
@@ -15,6 +19,7 @@ test.each([
     { dose: '', notes: 'With food' },
     ['500 mg\nAs needed', 'As needed', 'Its notes will change too.'],
   ],
+  [{ photoUri: null }, ['Its photo will be removed.']],
   [{ startDate: '2026-05-01' }, ['Its details will change.']],
 ])('describes the change %j', (changes, expectedTexts) => {
   const comparison = compareMedications([STORED], [{ ...STORED, ...changes }]);

@@ -15,6 +15,13 @@ import ContentsCard from './ContentsCard';
 import MedicationChangesCard from './MedicationChangesCard';
 import ReplacementCard from './ReplacementCard';
 
+const formatPhotoWarning = counts => {
+  const photos = counts.find(({ part }) => part === 'photos');
+  return photos?.count === 0
+    ? `This backup has no photos. The ${formatCount(photos.replacedCount, 'photo')} in Memory Porch will be removed.`
+    : null;
+};
+
 const createDialogProps = (dateText, changeCount) => ({
   firstStepProps: {
     title: 'Replace your records?',
@@ -69,6 +76,7 @@ const PreviewStep = ({
       <ReplacementCard
         dateText={dateText}
         hasStoredRecords={hasStoredRecords}
+        photoWarning={formatPhotoWarning(counts)}
         isPhoneSaved={isPhoneSaved}
         onSaveFirst={onSaveFirst}
       />

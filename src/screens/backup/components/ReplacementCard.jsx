@@ -12,6 +12,7 @@ import { BACKUP_BAND } from '../noticeBands';
 const ReplacementCard = ({
   dateText,
   hasStoredRecords,
+  photoWarning,
   isPhoneSaved,
   onSaveFirst,
 }) => {
@@ -33,6 +34,11 @@ const ReplacementCard = ({
             The records from that day will replace the ones on this phone. Doses
             you checked off are kept.
           </AppText>
+          {photoWarning && (
+            <AppText weight="bold" color="amber">
+              {photoWarning}
+            </AppText>
+          )}
           {isPhoneSaved ? (
             <AppText weight="bold" color="primary">
               You saved a backup of this phone first.
