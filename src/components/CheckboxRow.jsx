@@ -55,7 +55,7 @@ const CheckboxRow = ({
       className={`px-4 py-3 ${isBoxAbove ? 'gap-2' : 'flex-row items-center gap-3.5'}`}
     >
       <View
-        className={`h-11 w-11 justify-center rounded-[14px] border-[3px] pl-1.5 ${isChecked ? 'border-primary bg-primary' : 'border-outline bg-surface'}`}
+        className={`mt-1 h-11 w-11 justify-center self-start rounded-[14px] border-[3px] pl-1.5 ${isChecked ? 'border-primary bg-primary' : 'border-outline bg-surface'}`}
       >
         <Animated.View style={checkStyle}>
           <View style={{ width: CHECK_SIZE }}>

@@ -2,7 +2,6 @@ import { memo } from 'react';
 import AppText from './AppText';
 import CheckboxRow from './CheckboxRow';
 import DetailText from './DetailText';
-import NotePreview from './NotePreview';
 import Photo from './Photo';
 
 /**
@@ -10,6 +9,7 @@ import Photo from './Photo';
  * and a stable `onPress`, so that a tick renders only the rows that it changes.
  */
 const DoseCheckbox = ({
+  cautionText,
   warningText,
   notes = '',
   tickText,
@@ -22,12 +22,17 @@ const DoseCheckbox = ({
     isChecked={Boolean(tickText)}
     {...rowProps}
   >
+    {cautionText && (
+      <AppText variant="detail" weight="semibold">
+        {cautionText}
+      </AppText>
+    )}
     {warningText && (
       <AppText variant="detail" weight="bold" color="amber">
         {warningText}
       </AppText>
     )}
-    <NotePreview text={notes} />
+    {notes !== '' && <DetailText>{notes}</DetailText>}
     {tickText && <DetailText>{tickText}</DetailText>}
   </CheckboxRow>
 );

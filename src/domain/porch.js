@@ -1,9 +1,10 @@
 import { TEXT_SCALES } from '../constants/settings';
 
 // Estimated heights on Today. `FRAME` is the porch, the session card, the
-// headings above a dose and the tab bar. `e2e/today.spec.js` checks the result.
+// headings above a dose and the tab bar. `e2e/layout/today.spec.js` checks them.
 const FRAME = { fixedHeight: 420, textHeight: 180 };
 const DOSE_ROW = { fixedHeight: 30, textHeight: 50 };
+const PAST_DOSE_TEXT = { fixedHeight: 0, textHeight: 48 };
 
 const estimateHeight = ({ fixedHeight, textHeight }, textScale) =>
   fixedHeight + textHeight * textScale;
@@ -26,9 +27,11 @@ export const hasRoomForScenery = ({
   }
   // Each earlier group is collapsed to one row, and open rows come first.
   const rowCount = groupIndex + 1;
+  const isPast = doseGroups[groupIndex].status === 'past';
   return (
     estimateHeight(FRAME, textScale) +
-      rowCount * estimateHeight(DOSE_ROW, textScale) <=
+      rowCount * estimateHeight(DOSE_ROW, textScale) +
+      (isPast ? estimateHeight(PAST_DOSE_TEXT, textScale) : 0) <=
     safeAreaHeight
   );
 };

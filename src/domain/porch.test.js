@@ -12,7 +12,8 @@ test.each([
 test.each([
   [1, ['finished', 'now', 'upcoming'], true],
   [1, ['finished', 'finished', 'now'], false],
-  [1.3, ['past', 'now'], true],
+  [1.3, ['now', 'upcoming'], true],
+  [1.3, ['past', 'now'], false],
   [1.3, ['finished', 'upcoming'], false],
   [1.3, ['finished', 'finished', 'finished'], true],
 ])(

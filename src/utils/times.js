@@ -26,6 +26,13 @@ export const formatTime = localTime => {
   return `${hour}:${padTwoDigits(minute)}\u00A0${meridiem}`;
 };
 
+export const DAY_PERIOD_PHRASES = {
+  morning: 'in the morning',
+  afternoon: 'in the afternoon',
+  evening: 'in the evening',
+  night: 'at night',
+};
+
 export const getDayPeriod = localTime => {
   const { hour } = splitTime(localTime);
   if (hour < 5 || hour >= 21) {

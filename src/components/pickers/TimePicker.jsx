@@ -9,7 +9,11 @@ import {
   stepMinute,
 } from '../../domain/timeEntry';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { formatTime, getDayPeriod } from '../../utils/times';
+import {
+  DAY_PERIOD_PHRASES,
+  formatTime,
+  getDayPeriod,
+} from '../../utils/times';
 import AppText from '../AppText';
 import ChoiceGroup from '../ChoiceGroup';
 import FieldError from '../form/FieldError';
@@ -21,16 +25,9 @@ const MERIDIEM_OPTIONS = [
   { value: 'PM', label: 'PM' },
 ];
 
-const PERIOD_TEXTS = {
-  morning: 'in the morning',
-  afternoon: 'in the afternoon',
-  evening: 'in the evening',
-  night: 'at night',
-};
-
 const describeTime = time =>
   ({ '00:00': 'midnight', '12:00': 'noon' })[time] ??
-  PERIOD_TEXTS[getDayPeriod(time)];
+  DAY_PERIOD_PHRASES[getDayPeriod(time)];
 
 const TimePicker = ({ initialTime, onConfirm, onCancel }) => {
   const [entry, setEntry] = useState(() => createTimeEntry(initialTime));

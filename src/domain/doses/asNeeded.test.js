@@ -3,7 +3,7 @@ import {
   buildMedication,
   convertToTimestamp,
 } from '../../../dev/scenarios/records';
-import { normalizeSpaces } from '../../../test/doseStore';
+import { normalizeSpaces, setClock } from '../../../test/doseStore';
 import { readClock } from '../../utils/dates';
 import { listAsNeededRows } from './asNeeded';
 import { formatAsNeededSummary } from './tickText';
@@ -31,12 +31,12 @@ test.each([
       ['08', '06:10'],
       ['07', '09:42'],
     ],
-    'Last at 6:10 AM. Twice in 24 hours.',
+    'Last at 6:10 AM. Twice in the last 24 hours.',
   ],
   [
     'an old tick',
     [['03', '21:00']],
-    'Last checked off Sunday, January 3 at 9:00 PM. None in 24 hours.',
+    'Last checked off Sunday, January 3 at 9:00 PM. None in the last 24 hours.',
   ],
   [
     'another record of the name',
@@ -49,12 +49,12 @@ test.each([
         { medicationId: 'other', name: 'IBUPROFEN', dose: '600 mg' },
       ],
     ],
-    'Last checked off today at 8:00 AM, 600 mg. 3 times in 24 hours.',
+    'Last checked off today at 8:00 AM, 600 mg. 3 times in the last 24 hours.',
   ],
   [
     'a former name',
     [['08', '08:00', { name: 'Advil' }]],
-    'Last at 8:00 AM. Once in 24 hours.',
+    'Last at 8:00 AM. Once in the last 24 hours.',
   ],
   [
     'another medication',
@@ -101,4 +101,19 @@ test("today's tick gets its own row only after its medication is deleted", () =>
   expect(listAsNeededRows([], ticks, readClock()).tickRows).toMatchObject([
     { tick: ticks[1] },
   ]);
+});
+
+test('a replaced amount is not offered beside its replacement after midnight', () => {
+  const medications = [
+    { ...IBUPROFEN, endDate: '2027-01-08' },
+    { ...IBUPROFEN, id: 'other', dose: '400 mg', startDate: '2027-01-09' },
+  ];
+
+  const { rows } = listAsNeededRows(
+    medications,
+    [],
+    setClock('2027-01-09T01:00'),
+  );
+
+  expect(rows.map(row => row.dose)).toEqual(['400 mg']);
 });

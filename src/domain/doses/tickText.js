@@ -54,7 +54,7 @@ const formatClockChange = (tick, clock) => {
   return `${elapsedText} ago, before the clock changed`;
 };
 
-/** Returns "for January 7" if the tick was made on a later list than its dose's, or ''. */
+/** Returns "for January 7" if the tick was made on a list after its dose's date, or ''. */
 const formatLateDoseDate = (tick, clock) =>
   !isAsNeededTick(tick) && tick.date < getTickListDate(tick)
     ? `for ${formatMonthDay(tick.date, clock.date)}`
@@ -85,7 +85,7 @@ export const formatRowTick = (tick, clock) => {
   );
 };
 
-/** Returns "Last at 1:10 PM. Twice in 24 hours." for an as-needed row. */
+/** Returns "Last at 1:10 PM. Twice in the last 24 hours." for an as-needed row. */
 export const formatAsNeededSummary = (
   { dose, latestTick, recentTicks },
   clock,
@@ -105,7 +105,7 @@ export const formatAsNeededSummary = (
     : formatLatestTick({ ...latestTick, dose: otherDose }, clock);
   const countText =
     COUNT_WORDS[recentTicks.length] ?? `${recentTicks.length} times`;
-  return `${latestText}. ${countText} in 24\u00A0hours.`;
+  return `${latestText}. ${countText} in the last 24\u00A0hours.`;
 };
 
 /** Returns "500 mg, due 9:00 AM" for History, with the due date if the tick is from another. */

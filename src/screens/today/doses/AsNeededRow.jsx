@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 import Button from '../../../components/Button';
+import DetailText from '../../../components/DetailText';
 import FittedTitle from '../../../components/FittedTitle';
-import NotePreview from '../../../components/NotePreview';
 import Photo from '../../../components/Photo';
 import RowText from '../../../components/RowText';
 import { formatAsNeededSummary } from '../../../domain/doses/tickText';
 import { formatMedicationTitle } from '../../../domain/medications';
 import { useSpareWidth } from '../../../hooks/useSpareWidth';
-import { createPreview } from '../../../utils/text';
+import { formatDoseNotes } from './labels';
 
 // The row's padding and border, the photo and the gap before it.
 const NON_TEXT_WIDTH = 110;
@@ -25,7 +25,7 @@ const AsNeededRow = ({ row, clock, onPress }) => {
           detail={formatAsNeededSummary(row, clock)}
           className={isPhotoBelow ? '' : 'flex-1'}
         >
-          <NotePreview text={createPreview(notes)} />
+          {notes !== '' && <DetailText>{formatDoseNotes(notes)}</DetailText>}
         </RowText>
         {photoUri && <Photo photoUri={photoUri} size={64} />}
       </View>

@@ -1,7 +1,6 @@
 import { faCloudSun } from '@fortawesome/free-solid-svg-icons/faCloudSun';
 import { faMoon } from '@fortawesome/free-solid-svg-icons/faMoon';
 import { faSun } from '@fortawesome/free-solid-svg-icons/faSun';
-import DetailText from '../../../components/DetailText';
 import RowGroup from '../../../components/RowGroup';
 import { useVisitState } from '../../../hooks/useVisitState';
 import { getTimePart } from '../../../utils/dates';
@@ -9,7 +8,7 @@ import { getDayPeriod } from '../../../utils/times';
 import DoseRow from './DoseRow';
 import FinishedGroupHeader from './FinishedGroupHeader';
 import GroupHeader from './GroupHeader';
-import { formatGroupTitle, formatOpenNote } from './labels';
+import { formatGroupTitle } from './labels';
 
 const PERIOD_ICONS = {
   morning: faCloudSun,
@@ -68,14 +67,10 @@ const DoseGroup = ({
             key={row.key}
             row={row}
             clock={clock}
+            isPast={status === 'past'}
             onPress={handlePressRow}
           />
         ))}
-      {status === 'past' && (
-        <DetailText weight="semibold" className="px-4 py-3">
-          {formatOpenNote(rows)}
-        </DetailText>
-      )}
     </RowGroup>
   );
 };

@@ -192,12 +192,12 @@ test('"I took this now" states the last time and the count before it ticks', asy
 
   await pressButton('I took this now: Aspirin');
   expect(
-    screen.getByText('Aspirin Last at 8:05 AM. Once in 24 hours.'),
+    screen.getByText('Aspirin Last at 8:05 AM. Once in the last 24 hours.'),
   ).toBeOnTheScreen();
 
   await pressButton('Yes, I took it');
   expect(
-    screen.getByText('Last at 9:41 AM. Twice in 24 hours.'),
+    screen.getByText('Last at 9:41 AM. Twice in the last 24 hours.'),
   ).toBeOnTheScreen();
 });
 
@@ -220,4 +220,16 @@ test('the note about a restore lasts 24 hours', async () => {
   await advanceTime(60_000);
 
   expect(screen.queryByText(note)).not.toBeOnTheScreen();
+});
+
+test('each open row of an earlier time says that it may have been taken', async () => {
+  jest.setSystemTime(new Date('2027-01-08T18:41'));
+
+  await renderDoses([ASPIRIN, METFORMIN], [buildDoseTick(ASPIRIN)]);
+
+  expect(listControlNames('checkbox')).toEqual([
+    '8:00 AM, Metformin, Not checked off. It may still have been taken.',
+    '8:00 AM, Aspirin, Checked off at 8:00 AM',
+    '6:00 PM, Metformin',
+  ]);
 });

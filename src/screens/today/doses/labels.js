@@ -1,9 +1,12 @@
 import { formatDayAndTime } from '../../../domain/doses/tickText';
-import { formatMedicationTitle } from '../../../domain/medications';
 import { getListDate } from '../../../domain/schedule';
 import { formatWeekday, getDatePart, getTimePart } from '../../../utils/dates';
-import { formatList } from '../../../utils/text';
-import { formatTime, getDayPeriod } from '../../../utils/times';
+import { createPreview } from '../../../utils/text';
+import {
+  DAY_PERIOD_PHRASES,
+  formatTime,
+  getDayPeriod,
+} from '../../../utils/times';
 
 /** Tells whether `dateTime` is on the list of the date before its own. */
 export const isAfterMidnight = dateTime =>
@@ -19,7 +22,7 @@ export const formatGroupTitle = (dateTime, clock) => {
   const date = getDatePart(dateTime);
   const time = getTimePart(dateTime);
   if (date < clock.date) {
-    return `${formatTime(time)}, ${time >= '18:00' ? 'last night' : 'yesterday'}`;
+    return `${formatTime(time)}, ${time >= '18:00' ? 'last\u00A0night' : 'yesterday'}`;
   }
   return isAfterMidnight(dateTime) || isAfterMidnight(clock.dateTime)
     ? `${formatTime(time)}, ${formatWeekday(date)}`
@@ -33,15 +36,13 @@ export const formatNextDose = (dateTime, clock) => {
   }
   const time = getTimePart(dateTime);
   const period = time < '12:00' ? 'morning' : getDayPeriod(time);
-  const periodText = period === 'night' ? 'at night' : `in the ${period}`;
-  return `Next: ${formatTime(time)}, ${periodText}`;
+  return `Next: ${formatTime(time)}, ${DAY_PERIOD_PHRASES[period]}`;
 };
 
-/** Names the open rows if the note could be read as about a ticked one. */
-export const formatOpenNote = rows => {
-  const openRows = rows.filter(row => !row.tick);
-  const note = 'Not checked off.\nIt may still have been taken.';
-  return openRows.length === rows.length
-    ? note
-    : `${formatList(openRows.map(formatMedicationTitle))}: ${note}`;
+/** Returns the whole `notes`, since a tap on a dose cannot open them, or the start of very long ones. */
+export const formatDoseNotes = notes => {
+  const preview = createPreview(notes);
+  return preview === notes
+    ? notes
+    : `${preview.replace(/\s\S*$/, '')}…\nThe rest is under Health.`;
 };
