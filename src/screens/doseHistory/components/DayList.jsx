@@ -47,7 +47,7 @@ const DayList = ({
         <>
           {sectionChoice}
           {query.error && <QueryError onRetry={query.retry} />}
-          {days.length > 0 && <DetailText>{hint}</DetailText>}
+          {days.length > 0 && <DetailText variant="caption">{hint}</DetailText>}
           {query.data && days.length === 0 && <NoticeCard {...emptyNotice} />}
         </>
       }

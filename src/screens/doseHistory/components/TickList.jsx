@@ -1,5 +1,4 @@
 import { faClockRotateLeft } from '@fortawesome/free-solid-svg-icons/faClockRotateLeft';
-import DetailText from '../../../components/DetailText';
 import { useClock } from '../../../context/ClockContext';
 import { listNewestTicks } from '../../../database/doseTicks';
 import { groupTicksByDate } from '../../../domain/doses/history';
@@ -12,13 +11,6 @@ const EMPTY_NOTICE = {
   icon: faClockRotateLeft,
   message: 'Doses that you check off on Today will be listed here.',
 };
-
-const FOOTER = (
-  <DetailText>
-    This lists what was checked off. A dose that is not here may still have been
-    taken.
-  </DetailText>
-);
 
 /** Every tick, under the date on which it was made. */
 const TickList = ({ sectionChoice }) => {
@@ -45,10 +37,9 @@ const TickList = ({ sectionChoice }) => {
         sectionChoice={sectionChoice}
         query={query}
         days={days}
-        hint="Tap a line to remove its check mark."
+        hint="A dose that is not here may still have been taken. Tap a line to remove it."
         emptyNotice={EMPTY_NOTICE}
         renderRow={renderRow}
-        listFooter={ticks.length > 0 && FOOTER}
         onEndReached={() => query.loadMore(ticks.length)}
       />
       {dialog}
