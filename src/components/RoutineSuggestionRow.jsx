@@ -16,16 +16,21 @@ const MIN_TEXT_WIDTH = 104;
 
 /**
  * One tap adds `suggestion` to the routine and calls `onAdded(itemId)`. The row
- * has the dimensions of the `CheckboxRow` that replaces it on Today.
+ * has the dimensions of the `CheckboxRow` that replaces it on Today. In an
+ * editor, `runTask` is its `runBusyTask`.
  */
-const RoutineSuggestionRow = ({ suggestion, onAdded }) => {
+const RoutineSuggestionRow = ({
+  suggestion,
+  runTask = task => task(),
+  onAdded,
+}) => {
   const { isStacked, textScale } = useAppearance();
   const { accessibility } = useServices();
   const [runAdd] = useOperation(addRoutineSuggestion);
   const { picture, accent } = CATEGORIES[suggestion.category];
 
   const handlePress = async () => {
-    const { status, value: itemId } = await runAdd(suggestion);
+    const { status, value: itemId } = await runTask(() => runAdd(suggestion));
     if (status === 'succeeded') {
       accessibility.announce(`Added ${suggestion.label}`);
       onAdded(itemId);

@@ -1,4 +1,5 @@
 import { formatTimestampTime } from '../utils/dates';
+import { normalizeName } from '../utils/text';
 import { LIST_START_TIME } from './schedule';
 
 const SUGGESTIONS = [
@@ -9,12 +10,20 @@ const SUGGESTIONS = [
   { label: 'Rest for a while', category: 'rest' },
 ];
 
-/** Returns the suggestions whose category has no item. Doses cover 'medication'. */
+/** Returns the item with the category or the name of `suggestion`, if any. */
+export const findMatchingItem = (items, { category, label }) =>
+  items.find(
+    item =>
+      item.category === category ||
+      normalizeName(item.label) === normalizeName(label),
+  );
+
+/** Returns the suggestions that match no item. Scheduled doses cover 'medication'. */
 export const listUnusedSuggestions = (items, hasDoses) =>
   SUGGESTIONS.filter(
-    ({ category }) =>
-      !items.some(item => item.category === category) &&
-      !(hasDoses && category === 'medication'),
+    suggestion =>
+      !findMatchingItem(items, suggestion) &&
+      !(hasDoses && suggestion.category === 'medication'),
   );
 
 /**

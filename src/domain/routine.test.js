@@ -38,8 +38,8 @@ describe('formatRoutineTicks', () => {
 
 describe('arrangeRoutine', () => {
   const items = [
-    { id: 'walk', category: 'movement' },
-    { id: 'water', category: 'hydration' },
+    { id: 'walk', label: 'Walk', category: 'movement' },
+    { id: 'water', label: 'Water', category: 'hydration' },
   ];
   const routine = {
     items,
@@ -62,4 +62,12 @@ describe('arrangeRoutine', () => {
       suggestionRows: [],
     });
   });
+});
+
+test('a suggestion is not offered if an item of another category has its name', () => {
+  const items = [{ label: 'take my  medication', category: 'other' }];
+
+  expect(
+    listUnusedSuggestions(items, false).map(({ category }) => category),
+  ).toEqual(['movement', 'meals', 'hydration', 'rest']);
 });

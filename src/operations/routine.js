@@ -1,6 +1,7 @@
 import { listRecords, saveRecordRow } from '../database/records';
 import { deleteRoutineTick } from '../database/routineTicks';
 import { insertRow } from '../database/rows';
+import { findMatchingItem } from '../domain/routine';
 import { getTimestamp } from '../utils/dates';
 import { commitWrite } from './commitWrite';
 
@@ -9,7 +10,7 @@ export const addRoutineSuggestion = suggestion =>
   commitWrite(async transaction => {
     const items = await listRecords(transaction, { table: 'routineItems' });
     return (
-      items.find(item => item.category === suggestion.category)?.id ??
+      findMatchingItem(items, suggestion)?.id ??
       saveRecordRow(transaction, 'routineItems', suggestion)
     );
   });

@@ -8,7 +8,7 @@ import { loadRoutine } from '../../../queries/routine';
 
 /** Adding a suggestion closes the editor, so only an untouched new form offers any. */
 const SuggestionSection = () => {
-  const { storedRecord, hasChanges, closeEditor } = useEditor();
+  const { storedRecord, hasChanges, runBusyTask, closeEditor } = useEditor();
   const currentDate = useCurrentDate();
   const { data: routine } = useQuery(loadRoutine, { currentDate });
 
@@ -23,6 +23,7 @@ const SuggestionSection = () => {
           <RoutineSuggestionRow
             key={suggestion.category}
             suggestion={suggestion}
+            runTask={runBusyTask}
             onAdded={closeEditor}
           />
         ))}

@@ -122,3 +122,28 @@ test('"Move up" on two rows of a slow phone moves both', async () => {
 
   expect(listControlNames('checkbox')).toEqual(['Stretch', 'Nap', 'Walk']);
 });
+
+test('an untick that was asked for during a slow tick applies once confirmed', async () => {
+  const { device, readTables } = await renderRoutine({
+    routineItems: [buildRoutineItem({ category: 'medication' })],
+  });
+  device.callDelayMs = 300;
+  await pressElement(getCheckbox());
+  await pressElement(getCheckbox());
+  device.callDelayMs = 0;
+  await advanceTime(300);
+
+  await pressButton('Remove');
+
+  expect((await readTables()).routineTicks).toEqual([]);
+});
+
+test('the editor takes no other change while it adds a suggestion', async () => {
+  const { device } = await renderRoutine();
+  await pressButton('Add item');
+  device.pendingCalls = ['database.write'];
+
+  await pressButton('Add Eat a good meal');
+
+  expect(screen.getByRole('button', { name: 'Back' })).toBeDisabled();
+});
