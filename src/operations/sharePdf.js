@@ -4,6 +4,9 @@ import { runExclusively } from './commitWrite';
 /** Exceeds Android's own 30-second timeout, so that a retry finds it idle. */
 export const PDF_TIMEOUT_MS = 35_000;
 
+// A failure to open the share sheet arrives well within this time.
+const SHARE_TIMEOUT_MS = 5000;
+
 const writePdf =
   (targetPath, createHtml) =>
   async (dispatch, getState, { database, fileSystem, pdfGenerator }) => {
@@ -22,13 +25,16 @@ const writePdf =
 
 /**
  * Writes the HTML that `createHtml(transaction)` resolves as the PDF `fileName`
- * and opens the share sheet. Only the writing is exclusive, because the share
- * sheet may never settle.
+ * and opens the share sheet. That may never settle, so only the writing is
+ * exclusive and the wait for it has a timeout.
  */
 export const sharePdf =
   ({ fileName, createHtml }) =>
   async (dispatch, getState, { fileSystem, shareSheet }) => {
     const path = fileSystem.getTemporaryPath(fileName);
     await dispatch(runExclusively('sharePdf', writePdf(path, createHtml)));
-    await shareSheet.sharePdf(path);
+    await Promise.race([
+      shareSheet.sharePdf(path),
+      new Promise(resolve => setTimeout(resolve, SHARE_TIMEOUT_MS)),
+    ]);
   };

@@ -53,6 +53,18 @@ test('allows writes while the share sheet has not settled', async () => {
   await expect(runWrite()).resolves.toBe(1);
 });
 
+test('resolves although the share sheet never settles', async () => {
+  const { shareHtml } = await createPdfStore({
+    pendingCalls: ['shareSheet.sharePdf'],
+  });
+  const handleResult = jest.fn();
+
+  shareHtml().then(handleResult);
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(handleResult).toHaveBeenCalled();
+});
+
 test('rejects an empty file', async () => {
   const { device, shareHtml } = await createPdfStore();
 
