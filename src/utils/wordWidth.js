@@ -4,7 +4,7 @@ const LETTER_WIDTH_RATIO = 0.55;
 const MIN_WORD_LENGTH = 9;
 
 export const getLongestWordLength = text =>
-  Math.max(...text.split(' ').map(word => word.length));
+  Math.max(...text.split(/[ \n]/).map(word => word.length));
 
 /** Returns the width that a row's text needs so that no word of `title` breaks. */
 export const estimateWordWidth = (title, fontSize) =>
