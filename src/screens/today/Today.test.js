@@ -7,6 +7,7 @@ import {
   buildSession,
 } from '../../../dev/scenarios/records';
 import {
+  enterText,
   listControlNames,
   openTab,
   pressButton,
@@ -108,4 +109,16 @@ test('the next launch has the length that was chosen on the welcome card', async
   await relaunchApp();
 
   expect(screen.getByText('5-minute session')).toBeOnTheScreen();
+});
+
+test('"Saved" is gone on the next day', async () => {
+  await renderApp();
+  await pressButton('Add item');
+  enterText('What to do each day', 'Feed the cat');
+  await pressButton('Save');
+  expect(screen.getByText('Saved')).toBeOnTheScreen();
+
+  await resumeAppAt('2027-01-09T09:00');
+
+  expect(screen.queryByText('Saved')).not.toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { useNavigation } from '@react-navigation/native';
+import { useDispatch } from 'react-redux';
 import Button from '../../../components/Button';
 import DetailText from '../../../components/DetailText';
 import EmptyState from '../../../components/EmptyState';
@@ -8,6 +9,7 @@ import QueryError from '../../../components/QueryError';
 import ScreenHeader from '../../../components/ScreenHeader';
 import TwoColumnChoice from '../../../components/TwoColumnChoice';
 import { TOOLS } from '../../../constants/tools';
+import { clearSavedRecord } from '../../../store/editorSlice';
 
 const SECTION_OPTIONS = [
   { value: 'medications', label: 'Medications' },
@@ -29,6 +31,13 @@ const HealthList = ({
   ...listProps
 }) => {
   const navigation = useNavigation();
+  const dispatch = useDispatch();
+
+  // The other list would load all its pages in search of the saved record.
+  const handleSectionChange = nextSection => {
+    dispatch(clearSavedRecord());
+    navigation.setParams({ section: nextSection });
+  };
 
   return (
     <ListScreen
@@ -39,9 +48,9 @@ const HealthList = ({
             label="Section"
             options={SECTION_OPTIONS}
             value={section}
-            onChange={value => navigation.setParams({ section: value })}
+            onChange={handleSectionChange}
           />
-          {hint && <DetailText>{hint}</DetailText>}
+          {hint && <DetailText variant="caption">{hint}</DetailText>}
           {query.error && <QueryError onRetry={query.retry} />}
           {query.data && items.length === 0 && (
             <EmptyState accent={TOOLS.health.accent} {...emptyState} />

@@ -1,5 +1,5 @@
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import BackButton from '../../../components/BackButton';
@@ -20,7 +20,8 @@ const RecordView = ({ navigation, route }) => {
   const { table, id } = route.params;
   const { isCompact } = useAppearance();
   const { data: record, error, retry } = useQuery(findRecord, { table, id });
-  const isSaved = useSelector(selectSavedRecordId) === id;
+  const savedRecordId = useSelector(selectSavedRecordId);
+  const hasOpenedEditorRef = useRef(false);
   const isDeleted = record === null || record?.active === false;
   const hasRecord = record !== undefined && !isDeleted;
   const hasCallButton = hasRecord && table === 'emergencyContacts';
@@ -31,6 +32,18 @@ const RecordView = ({ navigation, route }) => {
     }
   }, [isDeleted, navigation]);
 
+  // "Add a different dose" saves another record than the one that was opened.
+  useEffect(() => {
+    if (hasOpenedEditorRef.current && savedRecordId) {
+      navigation.setParams({ id: savedRecordId });
+    }
+  }, [savedRecordId, navigation]);
+
+  const handleEdit = () => {
+    hasOpenedEditorRef.current = true;
+    navigation.navigate(EDITOR_ROUTES_BY_TABLE[table], { id });
+  };
+
   const header = (
     <View className="flex-row justify-between gap-2">
       <BackButton onPress={navigation.goBack} />
@@ -40,9 +53,7 @@ const RecordView = ({ navigation, route }) => {
           icon={isCompact ? undefined : faPen}
           variant="tinted"
           isSmall
-          onPress={() =>
-            navigation.navigate(EDITOR_ROUTES_BY_TABLE[table], { id })
-          }
+          onPress={handleEdit}
         />
       )}
     </View>
@@ -58,7 +69,7 @@ const RecordView = ({ navigation, route }) => {
   return (
     <Screen header={header} footer={footer}>
       {error && <QueryError onRetry={retry} />}
-      {isSaved && <SavedMarker id={id} />}
+      {savedRecordId === id && <SavedMarker id={id} />}
       {hasRecord && (
         <RecordDetails
           table={table}

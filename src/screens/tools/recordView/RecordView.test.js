@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { buildNote, buildRoutineItem } from '../../../../dev/scenarios/records';
-import { enterText, pressButton } from '../../../../test/actions';
+import {
+  buildMedication,
+  buildNote,
+  buildRoutineItem,
+} from '../../../../dev/scenarios/records';
+import { enterText, pressButton, pressControl } from '../../../../test/actions';
 import { renderRoute } from '../../../../test/renderScreen';
 import { ROUTES } from '../../../constants/routes';
 
@@ -42,4 +46,18 @@ test.each([
   await pressButton('Delete');
 
   expect(screen.queryByText('Back')).not.toBeOnTheScreen();
+});
+
+test('shows the different dose that its editor added', async () => {
+  await openRecord('medications', buildMedication());
+  await pressButton('Edit');
+  await pressButton('Add a different dose');
+  enterText(/^Dose/, '850 mg');
+  await pressControl('radio', /^Instead/);
+
+  await pressButton('Save');
+
+  expect(
+    screen.getByRole('heading', { name: 'Metformin, 850 mg' }),
+  ).toBeOnTheScreen();
 });
