@@ -1,6 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useEffect } from 'react';
 import { Keyboard, Modal, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import ThemeRoot from './ThemeRoot';
 
 // iOS limits a modal to portrait by default, and tablets rotate.
@@ -29,7 +30,8 @@ const AppModal = ({ label, className, onClose, children }) => {
             className="flex-1"
             onAccessibilityEscape={onClose}
           >
-            {children}
+            {/* Under a message, the screen's provider has no bottom inset. */}
+            <SafeAreaProvider>{children}</SafeAreaProvider>
           </View>
         </ThemeRoot>
       </BottomTabBarHeightContext>

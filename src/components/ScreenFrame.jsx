@@ -24,7 +24,12 @@ const ScreenFrame = ({
 
   return (
     // Edge-to-edge Android does not resize the window, so it needs padding too.
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset.
+      keyboardVerticalOffset={-paddingBottom}
+      style={styles.fill}
+    >
       <View
         className={`flex-1 ${isOpaque ? 'bg-page' : 'bg-transparent'}`}
         style={{ paddingTop, paddingBottom }}

@@ -41,6 +41,8 @@ const StepperField = ({ label, text, onChangeText, onStep }) => {
           label={label}
           variant="heading"
           inputMode="numeric"
+          // iOS gives the number pad a Done key only with this.
+          enterKeyHint="done"
           value={text}
           selection={isSelected ? { start: 0, end: text.length } : undefined}
           onFocus={() => setIsSelected(true)}
