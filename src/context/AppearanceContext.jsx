@@ -26,6 +26,7 @@ const calculateLayout = (width, height, textScale) => {
     contentWidth,
     isNarrowScreen,
     isShortScreen: height < 700,
+    isLargeScreen: contentWidth === MAX_CONTENT_WIDTH && height >= 1000,
     // Side-by-side controls stack and decorative tiles are hidden.
     isStacked: unscaledLineWidth < 250,
     // One long word fills a line, so icons beside text are hidden too.
@@ -58,14 +59,13 @@ export const AppearanceProvider = ({ children }) => {
 
   const appearance = useMemo(() => {
     // A system scale below 1 would take text under its minimum size.
-    const textScale = Math.min(
-      appTextScale * Math.max(system.fontScale, 1),
-      MAX_TEXT_SCALE,
-    );
+    const systemTextScale = Math.max(system.fontScale, 1);
+    const textScale = Math.min(appTextScale * systemTextScale, MAX_TEXT_SCALE);
     const colors = getPalette(isDarkMode ? 'dark' : 'light', highContrast);
     return {
       ...calculateLayout(width, height, textScale),
       textScale,
+      systemTextScale,
       // `ThemeRoot` can override `colors` for a subtree, and never `appColors`.
       colors,
       appColors: colors,

@@ -22,7 +22,7 @@ export default {
       announcement: turn.item,
     }),
     feedback: ({ turn, marks: [isCorrect] }) => {
-      const detail = `It goes in “${turn.correctBinName}”.`;
+      const detail = `It goes in “${turn.correctBinName}.”`;
       return {
         title: isCorrect ? "That's right" : 'Good try',
         detail,

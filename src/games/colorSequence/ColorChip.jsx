@@ -18,7 +18,7 @@ const ColorChip = ({ colorName, size, isCorrect }) => {
       <Icon icon={icon} color={textColor} size={size / 2} />
       {isCorrect && (
         <CheckMark
-          size={20}
+          size={Math.round(size / 2)}
           color="foreground"
           markColor="page"
           className="absolute -right-2 -top-2"

@@ -13,7 +13,7 @@ const ColorPad = ({ width, height, isLit, ...buttonProps }) => {
   const ringStyle = {
     borderRadius: 44,
     backgroundColor: colors.foreground,
-    boxShadow: isHighContrast ? undefined : `0 0 10px 3px ${colors.primary}`,
+    boxShadow: isHighContrast ? undefined : `0 0 10px 3px ${colors.foreground}`,
   };
 
   return (

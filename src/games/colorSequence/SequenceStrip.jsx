@@ -7,7 +7,7 @@ import ColorSlot from './ColorSlot';
 
 const GAP = 8;
 const MAX_CHIP_SIZE = 56;
-const MAX_COLUMN_COUNT = 7;
+const MIN_COLUMN_WIDTH = 44;
 
 /**
  * A slot for each color of `sequence`, which replaces them once `isRevealed`.
@@ -16,7 +16,9 @@ const MAX_COLUMN_COUNT = 7;
 const SequenceStrip = ({ sequence, answer, filledCount, isRevealed }) => {
   const { contentWidth, isShortScreen } = useAppearance();
   const height = isShortScreen ? 72 : 92;
-  const rowCount = Math.ceil(sequence.length / MAX_COLUMN_COUNT);
+  const rowCount = Math.ceil(
+    (sequence.length * MIN_COLUMN_WIDTH) / contentWidth,
+  );
   const columnCount = Math.ceil(sequence.length / rowCount);
   const cellSize = Math.min(
     MAX_CHIP_SIZE,

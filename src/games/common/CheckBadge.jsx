@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import CheckMark from './CheckMark';
 
-/** Marks the top right corner of its parent. `isOnEdge` keeps it clear of text. */
-const CheckBadge = ({ isOnEdge = false }) => (
+/** Marks the top right corner of its parent, on the edge and so clear of text. */
+const CheckBadge = ({ size = 28 }) => (
   <CheckMark
-    size={28}
-    className={`absolute border-2 border-piece ${isOnEdge ? '-right-1 -top-2' : 'right-1 top-1'}`}
+    size={size}
+    className="absolute -right-1 -top-2 border-2 border-piece"
   />
 );
 

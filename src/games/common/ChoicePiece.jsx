@@ -5,6 +5,9 @@ import { joinLabelParts } from '../../utils/text';
 import CheckBadge from './CheckBadge';
 import { usePieceStyle } from './usePieceStyle';
 
+// From this height on, a caption has room to grow with the text size.
+const TALL_HEIGHT = 100;
+
 /**
  * A text answer that calls `onPress(value)`. Neither `isChecked` nor `caption`
  * changes its size, so feedback moves nothing.
@@ -33,7 +36,7 @@ const ChoicePiece = ({
       aria-checked={role === 'checkbox' ? isChecked : undefined}
       disabled={disabled}
       minHeight={minHeight}
-      className={`items-center justify-center px-1 ${caption ? '' : 'py-[9px]'}`}
+      className={`items-center justify-center ${width ? 'px-1' : 'px-3'} ${caption ? '' : 'py-[9px]'}`}
       style={{ ...pieceStyle, width }}
       onPress={() => onPress(value)}
     >
@@ -41,7 +44,7 @@ const ChoicePiece = ({
         <AppText
           variant="detail"
           color="on-piece-muted"
-          maxScale={1}
+          maxScale={minHeight >= TALL_HEIGHT ? 1.4 : 1}
           className="-mb-[5px]"
         >
           {caption}
@@ -55,7 +58,7 @@ const ChoicePiece = ({
       >
         {text}
       </AppText>
-      {isChecked && <CheckBadge isOnEdge />}
+      {isChecked && <CheckBadge />}
     </AppPressable>
   );
 };

@@ -27,7 +27,7 @@ export default {
   instructions: [
     'Meet a few of your people.',
     'Then tap the name of each.',
-    'Not sure? Tap Show me.',
+    'Not sure? Tap “Show me.”',
   ],
   prompts: {
     study: ({ turn: { record } }) => ({
@@ -41,7 +41,10 @@ export default {
       announcement: describeCue(turn),
     }),
     feedback: state =>
-      createFeedbackPrompt(state, introducePerson(state.turn.record)),
+      createFeedbackPrompt(state, {
+        missTitle: 'Here is the answer',
+        detail: introducePerson(state.turn.record),
+      }),
   },
   resultUnit: 'names',
   unplayableNotice: {

@@ -32,7 +32,7 @@ const DigitSlot = ({ digit, tone, width, isActive, isDense }) => {
       >
         {digit}
       </AppText>
-      {tone === 'correct' && <CheckBadge isOnEdge />}
+      {tone === 'correct' && <CheckBadge size={isDense ? 20 : undefined} />}
     </View>
   );
 };

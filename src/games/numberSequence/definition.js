@@ -32,7 +32,7 @@ export default {
     feedback: ({ turn, answer }) =>
       createFeedbackPrompt(turn, {
         correctCount: countInPosition(turn.items, answer),
-        missDetail: 'Here is the order.',
+        missDetail: 'You entered:',
         solution: `The numbers were ${turn.items.join(', ')}.`,
       }),
   },

@@ -9,7 +9,7 @@ export default {
   instructions: [
     'See where you keep your things.',
     'Then tap the place for each.',
-    'Not sure? Tap Show me.',
+    'Not sure? Tap “Show me.”',
   ],
   prompts: {
     study: ({ turn: { record } }) => ({
@@ -22,7 +22,11 @@ export default {
       detail: 'Tap its usual place.',
       announcement: turn.record.item,
     }),
-    feedback: state => createFeedbackPrompt(state, state.turn.record.item),
+    feedback: state =>
+      createFeedbackPrompt(state, {
+        missTitle: 'Here is where it is kept',
+        detail: state.turn.record.item,
+      }),
   },
   resultUnit: 'places',
 };

@@ -40,7 +40,7 @@ const PatternCell = ({
     >
       <Picture source={patch} size={size} />
     </View>
-    {isMarked && isFilled && <CheckBadge isOnEdge />}
+    {isMarked && isFilled && <CheckBadge size={Math.round(size / 2)} />}
   </AppPressable>
 );
 

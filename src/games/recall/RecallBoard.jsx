@@ -5,6 +5,8 @@ import { useAppearance } from '../../context/AppearanceContext';
 import { joinLabelParts } from '../../utils/text';
 import ChoicePiece from '../common/ChoicePiece';
 
+const LARGE_CHOICE_HEIGHT = 88;
+
 /** `Cue` shows the record: as a study card, or above the choices. */
 const RecallBoard = ({
   Cue,
@@ -15,8 +17,9 @@ const RecallBoard = ({
   isDisabled,
   onInput,
 }) => {
-  const { isShortScreen, isStacked } = useAppearance();
+  const { isLargeScreen, isShortScreen, isStacked } = useAppearance();
   const isRevealed = phase === 'feedback';
+  const phoneChoiceHeight = choices.length > 3 ? MIN_TARGET_SIZE : undefined;
 
   const renderChoice = (choice, index) => {
     const isMarked = isRevealed && choice === correctChoice;
@@ -39,7 +42,9 @@ const RecallBoard = ({
           tone={isMarked ? 'chosen' : 'plain'}
           isChecked={isMarked}
           disabled={isDisabled}
-          minHeight={choices.length > 3 ? MIN_TARGET_SIZE : undefined}
+          minHeight={isLargeScreen ? LARGE_CHOICE_HEIGHT : phoneChoiceHeight}
+          textVariant={isLargeScreen ? 'title' : 'button'}
+          maxScale={isShortScreen ? 1.3 : undefined}
           onPress={onInput}
         />
       </View>
@@ -47,7 +52,7 @@ const RecallBoard = ({
   };
 
   return (
-    <View className="grow gap-2">
+    <View className={`grow ${isLargeScreen ? 'gap-4' : 'gap-2'}`}>
       <FadeIn key={turnIndex} fillsHeight>
         <Cue record={record} isRepeat={isRepeat} phase={phase} />
       </FadeIn>

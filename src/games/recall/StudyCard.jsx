@@ -1,5 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { useState } from 'react';
+import { View } from 'react-native';
 import AppText from '../../components/AppText';
+import { useAppearance } from '../../context/AppearanceContext';
 import BoardArea from '../common/BoardArea';
 import Piece from '../common/Piece';
 import FittedPhoto from './FittedPhoto';
@@ -8,39 +10,53 @@ const PADDING = 14;
 const MIN_PHOTO_HEIGHT = 140;
 const MAX_PLACEHOLDER_HEIGHT = 230;
 
-const styles = StyleSheet.create({
-  card: { padding: PADDING, transform: [{ rotate: '-1deg' }] },
-});
-
 /** Teaches a record. Without a `photo` it shows `renderPlaceholder(height)`. */
-const StudyCard = ({ photo, renderPlaceholder, title, children }) => (
-  <Piece className="my-1 grow justify-center" style={styles.card}>
-    <BoardArea
-      minHeight={photo ? MIN_PHOTO_HEIGHT : 0}
-      maxHeight={photo ? undefined : MAX_PLACEHOLDER_HEIGHT}
-    >
-      {({ width, height }) =>
-        photo ? (
-          <FittedPhoto
-            {...photo}
-            maxWidth={width - 2 * PADDING}
-            maxHeight={height}
-          />
-        ) : (
-          renderPlaceholder(height)
-        )
-      }
-    </BoardArea>
-    <AppText
-      variant="title"
-      color="on-piece"
-      maxScale={1.15}
-      className="mt-2 text-center"
-    >
-      {title}
-    </AppText>
-    {children}
-  </Piece>
-);
+const StudyCard = ({ photo, renderPlaceholder, title, children }) => {
+  const { contentWidth } = useAppearance();
+  const [captionHeight, setCaptionHeight] = useState(0);
+  const maxPhotoWidth = contentWidth - 2 * PADDING;
+  const maxPictureHeight = photo
+    ? Math.max(maxPhotoWidth / photo.aspectRatio, MIN_PHOTO_HEIGHT)
+    : MAX_PLACEHOLDER_HEIGHT;
+  const cardStyle = {
+    padding: PADDING,
+    maxHeight: maxPictureHeight + captionHeight + 2 * PADDING,
+    transform: [{ rotate: '-1deg' }],
+  };
+
+  return (
+    <View className="grow justify-center py-1">
+      <Piece className="grow" style={cardStyle}>
+        <BoardArea minHeight={photo ? MIN_PHOTO_HEIGHT : 0}>
+          {({ height }) =>
+            photo ? (
+              <FittedPhoto
+                {...photo}
+                maxWidth={maxPhotoWidth}
+                maxHeight={height}
+              />
+            ) : (
+              renderPlaceholder(height)
+            )
+          }
+        </BoardArea>
+        <View
+          className="pt-2"
+          onLayout={event => setCaptionHeight(event.nativeEvent.layout.height)}
+        >
+          <AppText
+            variant="title"
+            color="on-piece"
+            maxScale={1.15}
+            className="text-center"
+          >
+            {title}
+          </AppText>
+          {children}
+        </View>
+      </Piece>
+    </View>
+  );
+};
 
 export default StudyCard;

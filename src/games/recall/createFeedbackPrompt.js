@@ -1,6 +1,9 @@
 /** Returns the feedback prompt of a question. `detail` names the record. */
-export const createFeedbackPrompt = ({ turn, marks: [isCorrect] }, detail) => ({
-  title: isCorrect ? "That's right" : 'Here is the answer',
+export const createFeedbackPrompt = (
+  { turn, marks: [isCorrect] },
+  { missTitle, detail },
+) => ({
+  title: isCorrect ? "That's right" : missTitle,
   detail,
   announcement: turn.correctChoice,
 });

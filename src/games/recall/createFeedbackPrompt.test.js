@@ -1,13 +1,15 @@
 import { createFeedbackPrompt } from './createFeedbackPrompt';
 
 const createTitle = isCorrect =>
-  createFeedbackPrompt({ turn: { correctChoice: 'Rosa' }, marks: [isCorrect] })
-    .title;
+  createFeedbackPrompt(
+    { turn: { correctChoice: 'Rosa' }, marks: [isCorrect] },
+    { missTitle: 'Here is the name' },
+  ).title;
 
 test('confirms a correct answer', () => {
   expect(createTitle(true)).toBe("That's right");
 });
 
-test('neither confirms a miss nor calls it wrong', () => {
-  expect(createTitle(false)).not.toMatch(/right|wrong/i);
+test('does not confirm a miss', () => {
+  expect(createTitle(false)).toBe('Here is the name');
 });

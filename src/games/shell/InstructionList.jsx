@@ -4,7 +4,7 @@ import { useAppearance } from '../../context/AppearanceContext';
 import { useVoiceGuidance } from '../../hooks/useVoiceGuidance';
 
 const InstructionList = ({ game }) => {
-  const { isStacked } = useAppearance();
+  const { isLargeScreen, isStacked } = useAppearance();
 
   useVoiceGuidance(`${game.name}. ${game.instructions.join(' ')}`);
 
@@ -22,7 +22,13 @@ const InstructionList = ({ game }) => {
               </AppText>
             </View>
           )}
-          <AppText className="flex-1">{instruction}</AppText>
+          <AppText
+            variant={isLargeScreen ? 'heading' : 'body'}
+            weight="regular"
+            className="flex-1"
+          >
+            {instruction}
+          </AppText>
         </View>
       ))}
     </View>

@@ -52,7 +52,7 @@ const ResultScreen = ({
       header={<GameHeader {...headerProps} onAction={handleStop} />}
       footer={
         <Button
-          label={hasFailed ? 'Try again' : 'Next'}
+          label={hasFailed ? 'Try saving again' : 'Next'}
           isBusy={status === 'saving'}
           onPress={hasFailed ? onRetry : onNext}
         />

@@ -17,9 +17,11 @@ const getFeedbackProps = (word, wasShown, isChosen) => {
   if (wasShown) {
     return isChosen
       ? { tone: 'correct', isChecked: true, label: `${word}, You found it` }
-      : { tone: 'chosen', caption: 'On the list' };
+      : { tone: 'correct', caption: 'On the list' };
   }
-  return isChosen ? { tone: 'muted', caption: 'Not on it' } : { tone: 'plain' };
+  return isChosen
+    ? { tone: 'muted', caption: 'Not listed' }
+    : { tone: 'plain' };
 };
 
 const WordRecallBoard = ({

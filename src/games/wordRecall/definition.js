@@ -34,7 +34,7 @@ export default {
     feedback: ({ turn, answer }) =>
       createFeedbackPrompt(turn, {
         correctCount: countSelected(turn.items, answer),
-        missDetail: 'Here is the whole list.',
+        missDetail: 'The list is marked in green.',
         solution: `The words were ${turn.items.join(', ')}.`,
       }),
   },

@@ -13,7 +13,6 @@ import { ROUTES } from '../../constants/routes';
 import { TEXT_SCALES } from '../../constants/settings';
 import { MEDICAL_STATEMENT } from '../../constants/text';
 import { useAppearance } from '../../context/AppearanceContext';
-import { useServices } from '../../context/ServicesContext';
 import { isPorchVisible } from '../../domain/porch';
 import { useOperation } from '../../hooks/useOperation';
 import { updateSettings } from '../../operations/settings';
@@ -26,12 +25,14 @@ const BLOOMS = ['rose', 'daisy', 'hydrangea', 'daffodil'].map(kind => ({
 
 const Welcome = ({ navigation }) => {
   const appearance = useAppearance();
-  const { accessibility } = useServices();
   const { defaultLengthMin, textScale } = useSelector(selectSettings);
   const [saveSettings] = useOperation(updateSettings);
   // What is above "Larger text" ignores that setting, so the switch never moves.
-  const systemScale = Math.max(accessibility.getFontScale(), 1);
-  const hasPorch = isPorchVisible({ ...appearance, textScale: systemScale });
+  const { systemTextScale, isLargeScreen } = appearance;
+  const hasPorch = isPorchVisible({
+    ...appearance,
+    textScale: systemTextScale,
+  });
 
   const handleTextSizeChange = isLarge =>
     saveSettings({
@@ -39,11 +40,11 @@ const Welcome = ({ navigation }) => {
     });
 
   const title = (
-    <WelcomeTitle maxScale={Math.min(systemScale, TEXT_SCALES.large)} />
+    <WelcomeTitle maxScale={Math.min(systemTextScale, TEXT_SCALES.large)} />
   );
   const porch = hasPorch && (
     <Porch plants={<PorchPlants plants={BLOOMS} />} isTextWide>
-      <View className="pb-3">{title}</View>
+      <View className={isLargeScreen ? 'pb-28 pt-20' : 'pb-3'}>{title}</View>
     </Porch>
   );
 
