@@ -99,7 +99,7 @@ test('the hour "22" with one digit deleted is 2 AM', async () => {
 
   enterText('Hour', '22');
   enterText('Hour', '2');
-  await pressButton('Use this time');
+  await pressButton(/^Use /);
 
   expect(handleConfirm).toHaveBeenCalledWith('02:00');
 });

@@ -1,4 +1,5 @@
 export const createFakeAccessibility = device => ({
+  screenReaderName: 'VoiceOver',
   getFontScale: () => device.fontScale,
   subscribe: listener => {
     const { isScreenReaderEnabled, isReduceMotionEnabled } = device;

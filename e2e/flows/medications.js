@@ -70,6 +70,8 @@ module.exports = [
       }
       await app.checkState('weekly', 'Next: today, then Monday');
       await app.pressButton('Clear the days and times');
+      await app.checkState('clear', 'Clear the days and times?');
+      await app.pressButton('Clear');
       await app.pressButton('Save');
       await app.checkState('no days', 'Days not entered');
       await app.openTab('Today');
@@ -96,7 +98,7 @@ module.exports = [
       await app.pressButton(/^Metformin/);
       await app.pressButton(/^Change 8:00/);
       await app.pressButton('Hour later');
-      await app.pressButton('Use this time');
+      await app.pressButton(/^Use /);
       await app.checkState('editor', 'Add a different dose');
       await app.pressButton('Add a different dose');
       await app.pressButton('Leave');

@@ -101,10 +101,10 @@ module.exports = [
       await app.pressControl('radio', /^Thursday, January\s7/);
       await app.pressButton(/^Use /);
       await app.pressButton('Choose a time');
-      await app.pressButton('Use this time');
+      await app.pressButton(/^Use /);
       await app.pressControl('radio', 'Every week');
       await app.pressControl('radio', '12 visits');
-      await app.checkState('series', 'Last visit');
+      await app.checkState('series', 'Final visit');
       await app.pressButton('Save');
       await app.checkState('past time', 'This time has already passed');
       await app.pressButton('Save anyway');

@@ -46,11 +46,13 @@ const Button = ({
   className = '',
   onPress,
 }) => {
-  const { colors, isHighContrast, textScale } = useAppearance();
+  const { colors, isDarkMode, isHighContrast, textScale } = useAppearance();
   const edgeStyle = useCardEdgeStyle();
   const { className: variantClassName, color } = VARIANTS[variant];
   const hasEdge =
-    variant === 'raised' || (variant === 'tinted' && isHighContrast);
+    variant === 'raised' ||
+    (variant === 'tinted' && isDarkMode) ||
+    (['tinted', 'link'].includes(variant) && isHighContrast);
   // With larger text, a long label needs the icon's space.
   const hasIcon = icon && !isBusy && (isSmall || textScale < TEXT_SCALES.large);
 

@@ -6,7 +6,7 @@ const Card = ({ isMuted = false, className = '', ...viewProps }) => {
 
   return (
     <View
-      className={`rounded-3xl ${isMuted ? 'bg-inset' : 'bg-surface'} ${className}`}
+      className={`rounded-3xl ${isMuted ? 'bg-surface-muted' : 'bg-surface'} ${className}`}
       style={edgeStyle}
       {...viewProps}
     />

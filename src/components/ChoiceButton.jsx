@@ -9,7 +9,7 @@ const ChoiceButton = ({
   accessibilityLabel = label,
   value,
   role,
-  textVariant = 'button',
+  textVariant,
   isSelected,
   onPress,
 }) => (

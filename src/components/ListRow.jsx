@@ -1,14 +1,9 @@
-import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import { View } from 'react-native';
 import { useAppearance } from '../context/AppearanceContext';
 import { joinLabelParts } from '../utils/text';
 import AppPressable from './AppPressable';
-import Icon from './Icon';
+import RowChevron from './RowChevron';
 import RowText from './RowText';
-
-const CHEVRON = (
-  <Icon icon={faChevronRight} color="foreground-muted" size={22} />
-);
 
 /**
  * A pressable row for a `Card` or `RowGroup`. As text grows, `leading` is
@@ -20,7 +15,7 @@ const ListRow = ({
   detail,
   label = joinLabelParts(title, detail),
   leading,
-  trailing = CHEVRON,
+  trailing = <RowChevron />,
   isLarge = false,
   isLeadingEssential = false,
   onPress,

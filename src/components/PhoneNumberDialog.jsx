@@ -12,7 +12,11 @@ const PhoneNumberDialog = ({ isUnavailable, contactName, phoneNumber }) => (
     title={
       isUnavailable ? "Calling isn't available on this device" : contactName
     }
-    message={isUnavailable ? contactName : 'You can also dial this number.'}
+    message={
+      isUnavailable
+        ? contactName
+        : "If the call didn't start, you can dial this number."
+    }
     icon={isUnavailable ? faPhoneSlash : faPhone}
     accent={isUnavailable ? 'amber' : 'primary'}
     onClose={hideMessage}

@@ -4,12 +4,11 @@ import Picture from './Picture';
 
 /** The top of a `Card`: a decorative `picture` on the tint of `accent`. */
 const PictureBand = ({ picture, accent, height }) => {
-  const { colors, isHighContrast } = useAppearance();
+  const { colors } = useAppearance();
 
   return (
     <View
-      // In high contrast the band lies inside the card's border.
-      className={`items-center justify-center ${isHighContrast ? 'rounded-t-[22px]' : 'rounded-t-3xl'}`}
+      className="items-center justify-center rounded-t-[22px]"
       style={{ height, backgroundColor: colors[`${accent}-tint`] }}
     >
       <Picture source={picture} size={height * 0.9} />

@@ -15,13 +15,14 @@ const styles = StyleSheet.create({ content: { flexGrow: 1 } });
  * - `header` is pinned until text grows large, then scrolls with the content.
  * - `banner` replaces it with a full-width element that scrolls. It extends under
  *   the status bar, so it must add the top inset to its own padding.
- * - `footer` is pinned.
+ * - `footer` is pinned. `hasFooterDivider` sets it apart from a form's buttons.
  * - `hasMoreButton` is for a page that can look complete when it is not.
  */
 const Screen = ({
   header,
   banner,
   footer,
+  hasFooterDivider,
   hasMoreButton = false,
   className = '',
   children,
@@ -48,6 +49,7 @@ const Screen = ({
     <ScreenFrame
       header={hasPinnedHeader && header}
       footer={footer}
+      hasFooterDivider={hasFooterDivider}
       hasTopInset={!banner}
       // In a dialog, the screen below would show through the row of "More".
       isOpaque={isOverflowing}

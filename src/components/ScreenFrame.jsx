@@ -14,6 +14,7 @@ const ScreenFrame = ({
   header,
   footer,
   hasTopInset = true,
+  hasFooterDivider = false,
   isOpaque = false,
   children,
 }) => {
@@ -38,6 +39,7 @@ const ScreenFrame = ({
           <ContentColumn className="pb-1.5 pt-3">{header}</ContentColumn>
         )}
         {children}
+        {hasFooterDivider && <View className="mb-1 h-px bg-outline" />}
         {footer && (
           <ContentColumn
             className={`gap-3 pt-2 ${hasTabBar ? 'pb-1' : 'pb-3'}`}

@@ -1,13 +1,12 @@
 import { capitalizeText } from '../utils/capitalizeText';
 import {
-  addLocalDays,
   countDaysBetween,
   findUpcomingDayName,
   formatFullDate,
   formatMonthDay,
   getDatePart,
   getTimePart,
-  getWeekday,
+  getWeekStart,
 } from '../utils/dates';
 import { groupBySortedKey } from '../utils/groups';
 import { formatTime } from '../utils/times';
@@ -18,11 +17,9 @@ const WEEK_TITLES = ['This week', 'Next week'];
 export const isPastAppointment = (appointment, currentDateTime) =>
   appointment.startsAt < currentDateTime;
 
-const getSunday = date => addLocalDays(date, -getWeekday(date));
-
 const formatWeekTitle = (sunday, currentDate) =>
   WEEK_TITLES[
-    countDaysBetween(getSunday(currentDate), sunday) / DAYS_PER_WEEK
+    countDaysBetween(getWeekStart(currentDate), sunday) / DAYS_PER_WEEK
   ] ?? `Week of ${formatMonthDay(sunday, currentDate)}`;
 
 /**
@@ -31,7 +28,7 @@ const formatWeekTitle = (sunday, currentDate) =>
  */
 export const groupAppointmentsByWeek = (appointments, currentDate) =>
   groupBySortedKey(appointments, ({ startsAt }) =>
-    getSunday(getDatePart(startsAt)),
+    getWeekStart(getDatePart(startsAt)),
   ).map(([sunday, weekAppointments]) => ({
     title: formatWeekTitle(sunday, currentDate),
     appointments: weekAppointments,

@@ -1,4 +1,8 @@
-import { formatLocalDate, isLocalDate } from '../utils/dates';
+import {
+  formatDateWithYear,
+  formatLocalDate,
+  isLocalDate,
+} from '../utils/dates';
 import { MONTH_NAMES } from '../utils/monthDays';
 import { padTwoDigits } from '../utils/times';
 
@@ -10,9 +14,6 @@ const MONTH_FIRST_REGION_CODE = 'US';
 const IGNORED_WORDS = ['st', 'nd', 'rd', 'th', 'of', 'the'];
 
 const FORMAT_ERROR = 'Please enter the month, day and year, like May 2, 1944.';
-
-export const formatBirthDate = birthDate =>
-  formatLocalDate(birthDate, 'MMMM d, yyyy');
 
 /** In other years, someone born on February 29 ages on the 28th. */
 export const calculateAge = (birthDate, currentDate) => {
@@ -42,7 +43,7 @@ const parseMonthName = token =>
   ) + 1;
 
 /** Returns each `[year, month, day]` that the tokens can mean, month first. */
-const listReadings = ([first, second, third]) =>
+const listDateCandidates = ([first, second, third]) =>
   /^\d{4}$/.test(first)
     ? [[first, second, third]]
     : [
@@ -82,13 +83,13 @@ export const parseBirthDate = (input, { currentDate, regionCode }) => {
   if (tokens.length !== 3 || hasUnknownWord) {
     return { error: FORMAT_ERROR };
   }
-  const readings = listReadings(tokens);
-  const year = expandYear(readings[0][0], currentDate);
+  const candidates = listDateCandidates(tokens);
+  const year = expandYear(candidates[0][0], currentDate);
   if (!/^\d{4}$/.test(year)) {
     return { error: 'Please enter all four digits of the year.' };
   }
 
-  const validDates = readings
+  const validDates = candidates
     .map(
       ([, month, day]) =>
         `${year}-${padTwoDigits(parseMonthName(month) || month)}-${padTwoDigits(day)}`,
@@ -104,4 +105,4 @@ export const parseBirthDate = (input, { currentDate, regionCode }) => {
 
 /** Returns "May 2, 1944 (age 82)". */
 export const formatBirthDateWithAge = (birthDate, currentDate) =>
-  `${formatBirthDate(birthDate)} (age\u00A0${calculateAge(birthDate, currentDate)})`;
+  `${formatDateWithYear(birthDate)} (age\u00A0${calculateAge(birthDate, currentDate)})`;

@@ -1,11 +1,11 @@
+import { NOT_ENTERED_LABEL } from '../constants/text';
 import { joinLabelParts } from '../utils/text';
 import { formatBirthDateWithAge } from './birthDate';
 import { formatMedicationTitle } from './medications';
 import { formatPhoneNumber } from './phoneNumber';
 import { formatSchedule } from './schedule';
 
-// A paramedic would read "None", or a missing section, as a medical fact.
-const MISSING_ENTRIES = [{ text: 'Not entered' }];
+const MISSING_ENTRIES = [{ text: NOT_ENTERED_LABEL }];
 
 const createTextEntries = text => (text ? [{ text }] : []);
 

@@ -1,4 +1,5 @@
 import { AsYouType, parseDigits } from 'libphonenumber-js/min';
+import { removeSpaces } from '../utils/text';
 
 // The limits of E.164 and of the phone column.
 const MIN_DIGIT_COUNT = 3;
@@ -32,8 +33,6 @@ const normalizeInput = input =>
 
 const replaceSeparators = text =>
   text.replace(SEPARATORS, ' ').trim().replace(/^\+ /, '+');
-
-const removeSpaces = text => text.replaceAll(' ', '');
 
 // No message asks to remove a character, which would join or drop digits.
 const findInputError = (text, spacedText) => {

@@ -3,9 +3,8 @@ import {
   getLocalDate,
   getLocalDateTime,
   getLocalTime,
+  parseAsUtc,
 } from '../utils/dates';
-
-const parseAsUtc = localDateTime => Date.parse(`${localDateTime}:00Z`);
 
 /** Returns the device zone's offset from UTC at noon UTC on `date`. */
 const getZoneOffsetMs = date => {

@@ -1,8 +1,10 @@
+import { MIN_RECORD_COUNT } from '../constants/games';
+
 const REQUIRED_COUNTS = {
   emergencyContacts: 1,
   emergencyCards: 1,
-  people: 3,
-  objectPlaces: 3,
+  people: MIN_RECORD_COUNT,
+  objectPlaces: MIN_RECORD_COUNT,
   backups: 1,
 };
 

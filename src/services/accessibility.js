@@ -1,8 +1,10 @@
-import { AccessibilityInfo, Dimensions } from 'react-native';
+import { AccessibilityInfo, Dimensions, Platform } from 'react-native';
 
 const getFontScale = () => Dimensions.get('window').fontScale;
 
 export const accessibility = {
+  screenReaderName: Platform.OS === 'ios' ? 'VoiceOver' : 'TalkBack',
+
   getFontScale,
 
   /**

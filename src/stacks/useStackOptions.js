@@ -13,7 +13,7 @@ export const useStackOptions = () => {
     gestureEnabled: !isLocked,
     // On iOS 26 an unsteady touch anywhere on the screen would go back.
     fullScreenGestureEnabled: false,
-    // iOS applies `animationDuration` to these two animations only.
+    // iOS ignores `animationDuration` for its default animation.
     animation: isReduceMotionEnabled ? 'fade' : 'simple_push',
     animationDuration: ANIMATION_DURATIONS_MS.flip * animationScale,
   };

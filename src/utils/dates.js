@@ -69,13 +69,18 @@ export const addLocalDays = (localDate, dayCount) =>
     new Date(Date.parse(localDate) + dayCount * MS_PER_DAY).toISOString(),
   );
 
+/** Returns the Sunday on or before `localDate`. */
+export const getWeekStart = localDate =>
+  addLocalDays(localDate, -getWeekday(localDate));
+
 export const countDaysBetween = (startDate, endDate) =>
   (Date.parse(endDate) - Date.parse(startDate)) / MS_PER_DAY;
 
+export const parseAsUtc = localDateTime => Date.parse(`${localDateTime}:00Z`);
+
 /** Counts wall-clock minutes, so a daylight saving change has no effect. */
 export const countMinutesBetween = (startDateTime, endDateTime) =>
-  (Date.parse(`${endDateTime}:00Z`) - Date.parse(`${startDateTime}:00Z`)) /
-  MS_PER_MINUTE;
+  (parseAsUtc(endDateTime) - parseAsUtc(startDateTime)) / MS_PER_MINUTE;
 
 /** Returns the local date-time of `timestamp` at `utcOffsetMin`, without `Intl`. */
 export const convertToLocalDateTime = (timestamp, utcOffsetMin) =>
@@ -112,6 +117,9 @@ export const formatLocalDate = (localDate, pattern) =>
   format(parseISO(localDate), pattern);
 
 export const formatWeekday = localDate => formatLocalDate(localDate, 'EEEE');
+
+export const formatDateWithYear = localDate =>
+  formatLocalDate(localDate, 'MMMM d, yyyy');
 
 /** Returns "January 4", with the year if it differs from `currentDate`'s. */
 export const formatMonthDay = (localDate, currentDate) => {

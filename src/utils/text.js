@@ -11,7 +11,7 @@ export const formatCount = (count, singular, plural = `${singular}s`) =>
 /** Counts code points, as SQLite's `length()` does. */
 export const countCharacters = text => Array.from(text).length;
 
-/** Joins the non-empty parts of a screen-reader label. */
+/** Joins the non-empty `parts` with commas. */
 export const joinLabelParts = (...parts) => parts.filter(Boolean).join(', ');
 
 // Letters that have no decomposed form.
@@ -48,6 +48,8 @@ export const foldText = text =>
     .replace(/[\n!-/:-@[-_{-~]/g, ' ')
     .replace(/ {2,}/g, ' ')
     .trim();
+
+export const removeSpaces = text => text.replaceAll(' ', '');
 
 /** Returns the folded words of `text`. */
 export const splitIntoWords = text => foldText(text).split(' ').filter(Boolean);

@@ -1,9 +1,10 @@
+import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import { useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { findRecord } from '../../database/records';
 import { RECORD_TYPES } from '../../domain/records';
 import { useQuery } from '../../hooks/useQuery';
-import InlineNotice from '../InlineNotice';
+import NoticeCard from '../NoticeCard';
 import QueryError from '../QueryError';
 import Screen from '../Screen';
 import ScreenHeader from '../ScreenHeader';
@@ -53,7 +54,11 @@ const RecordEditor = ({ table, title, ...formProps }) => {
     <Screen header={header}>
       {error && <QueryError onRetry={retry} />}
       {data === null && (
-        <InlineNotice message={`This ${singular} has been deleted.`} />
+        <NoticeCard
+          icon={faTrashCan}
+          accent="neutral"
+          message={`This ${singular} has been deleted.`}
+        />
       )}
     </Screen>
   );

@@ -63,7 +63,12 @@ const RecordFormScreen = ({
 
   return (
     <InputLockContext value={editor.isBusy || isClosed}>
-      <Screen ref={screenRef} header={header} footer={saveButton}>
+      <Screen
+        ref={screenRef}
+        header={header}
+        footer={saveButton}
+        hasFooterDivider
+      >
         <EditorContext value={editor}>
           <FieldElementsContext value={fieldElements}>
             {children}

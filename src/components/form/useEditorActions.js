@@ -10,8 +10,8 @@ import { useSaveConfirmation } from './useSaveConfirmation';
 const DELETE_ERROR_MESSAGE = "Couldn't delete that. Please try again.";
 
 /**
- * Saves, deletes and closes for `RecordForm`. `validateForm()` returns the record
- * to save, or `null`. `editor` is the value of `useEditor`.
+ * Saves, deletes and closes for `RecordFormScreen`. `validateForm()` returns the
+ * record to save, or `null`. `editor` is the value of `useEditor`.
  */
 export const useEditorActions = ({
   table,

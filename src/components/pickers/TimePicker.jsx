@@ -44,7 +44,8 @@ const TimePicker = ({ initialTime, onConfirm, onCancel }) => {
   return (
     <PickerModal
       title="Choose a time"
-      confirmLabel="Use this time"
+      // With large text, AM or PM can be out of view.
+      confirmLabel={`Use ${time ? formatTime(time) : 'this time'}`}
       onConfirm={handleConfirm}
       onCancel={onCancel}
     >

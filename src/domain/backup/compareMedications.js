@@ -1,9 +1,9 @@
 import { normalizeName } from '../../utils/text';
 import { RECORD_TYPES } from '../records';
+import { listEditableFields } from '../records/formValues';
 
 const listChangedFields = (stored, restored) =>
-  Object.entries(RECORD_TYPES.medications.fields)
-    .filter(([, field]) => field.parseInput)
+  listEditableFields(RECORD_TYPES.medications.fields)
     .map(([name]) => name)
     .filter(
       name => JSON.stringify(stored[name]) !== JSON.stringify(restored[name]),

@@ -1,6 +1,7 @@
 import { displayName } from '../../../app.json';
+import { formatDateWithYear } from '../../utils/dates';
 import { EMERGENCY_CARD_STYLES } from './emergencyCardStyles';
-import { formatPrintedDate, renderDocument, renderUserText } from './markup';
+import { renderDocument, renderUserText } from './markup';
 
 const TITLE = 'Emergency medical information';
 
@@ -31,7 +32,7 @@ const renderCard = ({ name, birthText, sections }, currentDate) => `
       <p class="title">${TITLE}</p>
       <h1>${renderUserText(name)}</h1>
       ${birthText ? `<p>${birthText}</p>` : ''}
-      <p class="date">Printed from ${displayName} on ${formatPrintedDate(currentDate)}</p>
+      <p class="date">Printed from ${displayName} on ${formatDateWithYear(currentDate)}</p>
     </header>
     ${sections
       .filter(({ key }) => key !== 'medications')

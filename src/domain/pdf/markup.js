@@ -1,4 +1,3 @@
-import { formatLocalDate } from '../../utils/dates';
 import { escapeHtml } from '../../utils/html';
 
 /** Escapes `text`. A line can break after the slash in a combined drug's name, but not within "5 mg". */
@@ -9,9 +8,6 @@ export const renderUserText = text =>
       /\d[\d.,]{0,8} \p{L}{1,6}(?!\p{L})/gu,
       '<span class="amount">$&</span>',
     );
-
-export const formatPrintedDate = localDate =>
-  formatLocalDate(localDate, 'MMMM d, yyyy');
 
 /** Android applies the `@page` margin, and iOS the equal padding of `pdfGenerator`. */
 export const renderDocument = ({ title, styles, body }) => `<!DOCTYPE html>

@@ -4,14 +4,19 @@ import {
   MAX_DOMAIN_SCORE,
   WINDOW_DAY_COUNT,
 } from '../../constants/progress';
-import { MEDICAL_STATEMENT, SCORE_NOTE } from '../../constants/text';
+import {
+  MEDICAL_STATEMENT,
+  NOT_ENTERED_LABEL,
+  SCORE_NOTE,
+} from '../../constants/text';
 import { LIGHT_COLORS } from '../../constants/theme';
+import { formatDateWithYear } from '../../utils/dates';
 import { escapeHtml } from '../../utils/html';
 import { formatCount } from '../../utils/text';
 import { formatDomainScore, formatLongestSpan } from '../progressTexts';
 import { formatStreak } from '../streak';
 import { LOGO_MARKUP } from './logoMarkup';
-import { formatPrintedDate, renderDocument, renderUserText } from './markup';
+import { renderDocument, renderUserText } from './markup';
 import { renderMedications } from './summaryMedications';
 import { SUMMARY_STYLES } from './summaryStyles';
 
@@ -22,13 +27,12 @@ const renderHeader = ({ startDate, endDate }) => `
     ${LOGO_MARKUP}
     <div>
       <h1>${TITLE}</h1>
-      <p>${formatPrintedDate(startDate)} to ${formatPrintedDate(endDate)}</p>
+      <p>${formatDateWithYear(startDate)} to ${formatDateWithYear(endDate)}</p>
     </div>
   </header>`;
 
-// A doctor would read "None", or a missing line, as a medical fact.
 const renderIdentityLine = (label, text) =>
-  `${label}: <b>${renderUserText(text || 'Not entered')}</b>`;
+  `${label}: <b>${renderUserText(text || NOT_ENTERED_LABEL)}</b>`;
 
 const renderIdentity = ({ name, allergies }) =>
   `<p class="identity">${renderIdentityLine('Name', name)}\n${renderIdentityLine('Allergies', allergies)}</p>`;

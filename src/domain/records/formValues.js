@@ -1,4 +1,4 @@
-const listEditableFields = fields =>
+export const listEditableFields = fields =>
   Object.entries(fields).filter(([, field]) => field.parseInput);
 
 /** Returns the editable values of `record`. A missing one takes its default. */

@@ -6,6 +6,7 @@ import {
   getDatePart,
   getTimePart,
   getWeekday,
+  getWeekStart,
   listDatesOfMonth,
 } from '../../utils/dates';
 import { formatAnnualDate, getMonthDay } from '../../utils/monthDays';
@@ -24,7 +25,7 @@ const listWeekendDates = currentDate => {
 
 /** Returns `{ name, dates, birthdays }` for "today", "next week" and the like. */
 const listPeriods = currentDate => {
-  const sunday = addLocalDays(currentDate, -getWeekday(currentDate));
+  const sunday = getWeekStart(currentDate);
   const monthDates = listDatesOfMonth(currentDate);
   return Object.entries({
     yesterday: [addLocalDays(currentDate, -1)],

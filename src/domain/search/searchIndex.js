@@ -1,3 +1,4 @@
+import { NOT_ENTERED_LABEL } from '../../constants/text';
 import { memoize } from '../../utils/memoize';
 import { getMonthDay } from '../../utils/monthDays';
 import { compareText } from '../../utils/text';
@@ -21,7 +22,7 @@ export const SEARCH_TABLES = [
 /** Returns the labeled fields of the emergency card, allergies first. */
 export const listEmergencyCardLines = (card, currentDate) =>
   Object.entries({
-    Allergies: card.allergies || 'Not entered',
+    Allergies: card.allergies || NOT_ENTERED_LABEL,
     Conditions: card.conditions,
     Doctor: card.doctor,
     'Home address': card.address,

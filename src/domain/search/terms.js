@@ -1,14 +1,13 @@
 // A term is one part of a query that a record must match. Its `text` also
 // matches part of a word, and its `variants` match only whole words.
 import { stemmer } from 'stemmer';
+import { removeSpaces } from '../../utils/text';
 import { RELATED_WORDS } from './queryWords';
 
 const RELATED_STEMS = RELATED_WORDS.map(([queryWords, recordWords]) => ({
   stems: queryWords.map(stemmer),
   recordWords,
 }));
-
-const removeSpaces = text => text.replaceAll(' ', '');
 
 /** Returns a pattern by which "wifi" also matches "wi fi". Folded text has no metacharacter. */
 const createJoinedPattern = text => [...removeSpaces(text)].join(' ?');

@@ -12,13 +12,13 @@ const RESTORED_NOTICE = {
 export const RESTORE_NOTICES = {
   savedFirst: {
     band: SUCCESS_BAND,
-    headline: 'What is on this phone is saved.',
+    headline: 'Your new backup is saved.',
     paragraphs: ['Nothing has been restored yet.'],
     buttonLabel: 'Continue',
   },
   savedFirstWithoutPhotos: {
     band: PROBLEM_BAND,
-    headline: 'What is on this phone is saved, without photos.',
+    headline: 'Your new backup is saved, without photos.',
     paragraphs: [
       'Restoring will remove the photos that are here now.',
       'Nothing has been restored yet.',

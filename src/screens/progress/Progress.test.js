@@ -99,7 +99,7 @@ describe("a domain's screen", () => {
     await renderDomain('memory');
 
     expect(screen.queryByRole('img')).toBeNull();
-    expect(screen.getByText(/Play a game below/)).toBeOnTheScreen();
+    expect(screen.getByText(/Choose a game below/)).toBeOnTheScreen();
   });
 
   test('shows the longest span of a game', async () => {

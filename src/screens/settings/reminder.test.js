@@ -68,7 +68,7 @@ test('changing 09:00 to 11:15 moves the trigger', async () => {
   await pressButton('Reminder time, 9:00 AM');
   enterText('Hour', '11');
   enterText('Minute', '15');
-  await pressButton('Use this time');
+  await pressButton(/^Use /);
 
   expect(device.reminder.date).toEqual(new Date('2027-01-08T11:15'));
 });

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import ListRow from '../../components/ListRow';
 import Picture from '../../components/Picture';
 import Tile from '../../components/Tile';
+import { useAppearance } from '../../context/AppearanceContext';
 import { SETUP_STEPS } from './setupSteps';
 
 const PICTURE_SIZE = 52;
@@ -18,7 +19,9 @@ const formatStatus = ({ id, count, requiredCount, isDone }) => {
 
 const SetupStepRow = ({ step }) => {
   const navigation = useNavigation();
+  const { isStacked } = useAppearance();
   const { title, picture, route } = SETUP_STEPS[step.id];
+  const checkTile = <Tile icon={faCheck} size={PICTURE_SIZE} isRound />;
 
   return (
     <ListRow
@@ -26,11 +29,12 @@ const SetupStepRow = ({ step }) => {
       detail={formatStatus(step)}
       leading={
         step.isDone ? (
-          <Tile icon={faCheck} size={PICTURE_SIZE} isRound />
+          checkTile
         ) : (
           <Picture source={picture} size={PICTURE_SIZE} />
         )
       }
+      trailing={step.isDone && isStacked ? checkTile : undefined}
       onPress={() => navigation.navigate(route)}
     />
   );

@@ -7,7 +7,7 @@ import {
   formatAppointmentTime,
   isPastAppointment,
 } from '../../domain/appointments';
-import { formatMedicationName } from '../../domain/medications';
+import { formatMedicationTitle } from '../../domain/medications';
 import { formatPhoneNumber } from '../../domain/phoneNumber';
 import { RECORD_TYPES } from '../../domain/records';
 import { formatSchedule, isFinishedMedication } from '../../domain/schedule';
@@ -55,7 +55,7 @@ const DESCRIBERS = {
   }),
   objectPlaces: objectPlace => ({ summary: objectPlace.location }),
   medications: (medication, currentDateTime) => ({
-    title: formatMedicationName(medication),
+    title: formatMedicationTitle(medication),
     status: isFinishedMedication(medication, currentDateTime) ? 'Finished' : '',
     summary: formatSchedule(medication, getDatePart(currentDateTime)),
     body: medication.notes,

@@ -1,11 +1,10 @@
-import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import AppPressable from '../../../components/AppPressable';
 import AppText from '../../../components/AppText';
 import DetailText from '../../../components/DetailText';
-import Icon from '../../../components/Icon';
 import ProgressBar from '../../../components/ProgressBar';
+import RowChevron from '../../../components/RowChevron';
 import { DOMAINS, MAX_DOMAIN_SCORE } from '../../../constants/progress';
 import { ROUTES } from '../../../constants/routes';
 import { useAppearance } from '../../../context/AppearanceContext';
@@ -42,9 +41,7 @@ const DomainRow = ({ domain }) => {
           </View>
         )}
       </View>
-      {!isCompact && (
-        <Icon icon={faChevronRight} color="foreground-muted" size={22} />
-      )}
+      <RowChevron />
     </AppPressable>
   );
 };

@@ -8,21 +8,20 @@ import CheckboxRow from '../../../components/CheckboxRow';
 import Decoration from '../../../components/Decoration';
 import RowText from '../../../components/RowText';
 import Tile from '../../../components/Tile';
-import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { PDF_ERROR_MESSAGE } from '../../../constants/text';
 import { useBlurListener } from '../../../hooks/useBlurListener';
 import { useOperation } from '../../../hooks/useOperation';
 import { exportSummary } from '../../../operations/exportSummary';
-
-const BUSY_LABEL = 'Making your PDF';
-const ERROR_MESSAGE = "Couldn't create the file. Please try again.";
 
 const DEFAULT_OPTIONS = { includesMedications: false, includesIdentity: false };
 
 const ExportCard = ({ emergencyCard }) => {
   const [options, setOptions] = useState(DEFAULT_OPTIONS);
-  const [runExport, isExporting] = useOperation(exportSummary, ERROR_MESSAGE);
+  const [runExport, isExporting] = useOperation(
+    exportSummary,
+    PDF_ERROR_MESSAGE,
+  );
   const hasIdentity = Boolean(emergencyCard?.name || emergencyCard?.allergies);
-  useAnnouncement(isExporting ? BUSY_LABEL : null);
 
   // The tab stays mounted, and a later export may be for another reader.
   useBlurListener(() => setOptions(DEFAULT_OPTIONS));
@@ -52,7 +51,7 @@ const ExportCard = ({ emergencyCard }) => {
       {hasIdentity &&
         renderOption('includesIdentity', 'Include my name and allergies')}
       <Button
-        label={isExporting ? BUSY_LABEL : 'Export summary'}
+        label={isExporting ? 'Making your PDF' : 'Export summary'}
         icon={faArrowUpFromBracket}
         isBusy={isExporting}
         className="mx-4"

@@ -1,13 +1,11 @@
-import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import AppPressable from '../../../components/AppPressable';
 import Card from '../../../components/Card';
-import Icon from '../../../components/Icon';
 import PlantShelf from '../../../components/PlantShelf';
+import RowChevron from '../../../components/RowChevron';
 import RowText from '../../../components/RowText';
 import { ROUTES } from '../../../constants/routes';
-import { useAppearance } from '../../../context/AppearanceContext';
 import { formatGarden, listRecentPlants } from '../../../domain/garden';
 import { joinLabelParts } from '../../../utils/text';
 
@@ -16,7 +14,6 @@ const TITLE = 'Your garden';
 /** The latest plants on a shelf. The whole card opens the garden. */
 const GardenCard = ({ playedDayCount }) => {
   const navigation = useNavigation();
-  const { isCompact } = useAppearance();
   const detail = formatGarden(playedDayCount);
 
   return (
@@ -33,9 +30,7 @@ const GardenCard = ({ playedDayCount }) => {
         </View>
         <View className="flex-row items-center gap-3.5 px-4 py-3">
           <RowText title={TITLE} detail={detail} />
-          {!isCompact && (
-            <Icon icon={faChevronRight} color="foreground-muted" size={22} />
-          )}
+          <RowChevron />
         </View>
       </AppPressable>
     </Card>

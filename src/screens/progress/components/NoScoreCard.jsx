@@ -6,7 +6,7 @@ const NoScoreCard = ({ domain, accent }) => (
   <NoticeCard
     icon={faChartLine}
     accent={accent}
-    message={`${formatDomainScore(domain)}. Play a game below to start your chart.`}
+    message={`${formatDomainScore(domain)}. Choose a game below to start your chart.`}
   />
 );
 

@@ -4,10 +4,12 @@ import RowGroup from '../../../components/RowGroup';
 import SectionHeader from '../../../components/SectionHeader';
 import SwitchRow from '../../../components/SwitchRow';
 import { useAppearance } from '../../../context/AppearanceContext';
+import { useServices } from '../../../context/ServicesContext';
 import { useRevealOnAppear } from '../../../hooks/useRevealOnAppear';
 
 const ComfortSection = ({ settings, onChange }) => {
   const { isScreenReaderEnabled } = useAppearance();
+  const { accessibility } = useServices();
   const isGuidanceSilent = settings.voiceGuidance && !isScreenReaderEnabled;
   const hintRef = useRevealOnAppear(isGuidanceSilent);
 
@@ -46,7 +48,7 @@ const ComfortSection = ({ settings, onChange }) => {
       {isGuidanceSilent && (
         <InlineNotice
           ref={hintRef}
-          message="Voice guidance is silent until you turn on VoiceOver or TalkBack in your phone's settings."
+          message={`Voice guidance is silent until you turn on ${accessibility.screenReaderName} in your phone's settings.`}
         >
           <AppText>
             A screen reader changes how you tap your whole phone: one tap reads

@@ -44,7 +44,7 @@ const RoutineRow = ({ item, date, openDialog }) => {
       openDialog({
         icon: faPills,
         title: 'Remove the check mark?',
-        message: `You checked off "${item.label}" at ${formatTimestampTime(tickedAt)}. If you took it, keep the mark.`,
+        message: `You checked off “${item.label}” at ${formatTimestampTime(tickedAt)}. If you took it, keep the mark.`,
         cancelLabel: 'Keep it',
         confirmLabel: 'Remove',
         isDestructive: false,

@@ -5,7 +5,8 @@ import { useSpareWidth } from '../../../hooks/useSpareWidth';
 import { joinLabelParts } from '../../../utils/text';
 import RecordThumbnail from './RecordThumbnail';
 
-const ILLUSTRATION_SIZE = 60;
+const THUMBNAIL_SIZE = 80;
+const MIN_TRAILING_PHOTO_SIZE = 64;
 const STACKED_PHOTO_SIZE = 152;
 // Below this content width at text scale 1, a long name needs the chevron's space.
 const MIN_CHEVRON_WIDTH = 330;
@@ -19,7 +20,6 @@ const ROW_SPACING = 50;
 const RecordRow = ({
   table,
   record,
-  photoSize = 96,
   title,
   detail,
   label = joinLabelParts(title, detail),
@@ -27,8 +27,12 @@ const RecordRow = ({
   children,
 }) => {
   const { contentWidth, textScale, isStacked, isCompact } = useAppearance();
+  const trailingPhotoSize = Math.min(
+    THUMBNAIL_SIZE,
+    useSpareWidth(label) - ROW_SPACING,
+  );
   const isPhotoFitting =
-    useSpareWidth(label) >= photoSize + ROW_SPACING && !isCompact;
+    trailingPhotoSize >= MIN_TRAILING_PHOTO_SIZE && !isCompact;
   const hasMovedPhoto = isStacked && Boolean(record.photoUri);
   const hasChevron = isStacked
     ? !hasMovedPhoto
@@ -38,14 +42,14 @@ const RecordRow = ({
     <RecordThumbnail table={table} record={record} width={width} />
   );
   const trailingPhoto =
-    hasMovedPhoto && isPhotoFitting && renderThumbnail(photoSize);
+    hasMovedPhoto && isPhotoFitting && renderThumbnail(trailingPhotoSize);
 
   return (
     <ListRow
       title={title}
       detail={detail}
       label={label}
-      leading={renderThumbnail(record.photoUri ? photoSize : ILLUSTRATION_SIZE)}
+      leading={renderThumbnail(THUMBNAIL_SIZE)}
       trailing={hasChevron ? undefined : trailingPhoto}
       onPress={onPress}
     >

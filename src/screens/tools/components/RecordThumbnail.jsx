@@ -1,7 +1,7 @@
 import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
 import { faStarOfLife } from '@fortawesome/free-solid-svg-icons/faStarOfLife';
-import Calendar from 'fluentui-emoji/icons/flat/spiral-calendar.svg';
 import { View } from 'react-native';
+import Calendar from '../../../../assets/images/tools/appointments.svg';
 import Icon from '../../../components/Icon';
 import Initials from '../../../components/Initials';
 import Photo from '../../../components/Photo';
@@ -12,7 +12,7 @@ import { useAppearance } from '../../../context/AppearanceContext';
 import { RECORD_TYPES } from '../../../domain/records';
 
 const ILLUSTRATIONS = {
-  // The hub's keys would read as a picture of the object.
+  // The tool's `picture`, a pair of keys, would read as the object itself.
   objectPlaces: { icon: faLocationDot, accent: 'teal' },
   medications: TOOLS.health,
   appointments: { picture: Calendar, accent: 'blue' },

@@ -22,7 +22,7 @@ const AppointmentEditor = ({ route }) => {
   });
   const laterVisitsText = formatCount(laterVisitCount, 'later visit');
   const seriesProps = laterVisitCount > 0 && {
-    deleteMessage: `"Delete" removes only this visit and keeps the ${laterVisitsText}.`,
+    deleteMessage: `“Delete” removes only this visit and keeps the ${laterVisitsText}.`,
     extraDeleteChoice: {
       label: `Delete this and ${laterVisitsText}`,
       operation: deleteRemainingVisits,

@@ -14,6 +14,8 @@ const EMPTY_STATE = {
   message: 'No appointments yet.\nAdd your next visit.',
 };
 
+const NO_UPCOMING_NOTE = { type: 'note', id: 'note' };
+
 const createGroupItems = ({ title, appointments }) =>
   appointments.length > 0
     ? [
@@ -23,15 +25,7 @@ const createGroupItems = ({ title, appointments }) =>
     : [];
 
 const createItems = (weeks, pastAppointments) => [
-  ...weeks.flatMap(createGroupItems),
-  {
-    type: 'note',
-    id: 'note',
-    text:
-      weeks.length > 0
-        ? 'This app does not ring for appointments.'
-        : 'No appointments are coming up.',
-  },
+  ...(weeks.length > 0 ? weeks.flatMap(createGroupItems) : [NO_UPCOMING_NOTE]),
   ...createGroupItems({
     title: 'Past appointments',
     appointments: pastAppointments,
@@ -54,7 +48,7 @@ const AppointmentList = () => {
       case 'heading':
         return <SectionHeader title={item.title} />;
       case 'note':
-        return <DetailText>{item.text}</DetailText>;
+        return <DetailText>No appointments are coming up.</DetailText>;
       default:
         return (
           <AppointmentCard
@@ -70,6 +64,7 @@ const AppointmentList = () => {
       section="appointments"
       query={query}
       items={isEmpty ? [] : createItems(weeks, pastAppointments)}
+      hint="This app does not ring for appointments."
       emptyState={EMPTY_STATE}
       addLabel="Add an appointment"
       renderItem={renderItem}

@@ -21,7 +21,7 @@ test('two more taps turn an appointment into twelve weekly visits', async () => 
   await pressButton('Choose a day');
   await pressButton('Use Friday, January 8');
   await pressButton('Choose a time');
-  await pressButton('Use this time');
+  await pressButton(/^Use /);
 
   await pressControl('radio', 'Every week');
   await pressControl('radio', '12 visits');

@@ -51,7 +51,7 @@ const VisitCountField = ({ recurrence }) => {
       />
       {lastStartsAt && (
         <DatePreview
-          text={`Last visit: ${formatFullDate(getDatePart(lastStartsAt), currentDate)}`}
+          text={`Final visit: ${formatFullDate(getDatePart(lastStartsAt), currentDate)}`}
         />
       )}
     </View>

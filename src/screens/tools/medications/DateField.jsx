@@ -4,13 +4,13 @@ import { useForm } from 'react-final-form';
 import FieldFrame from '../../../components/form/FieldFrame';
 import { useFormField } from '../../../components/form/useFormField';
 import DatePicker from '../../../components/pickers/DatePicker';
+import RemovableValue from '../../../components/pickers/RemovableValue';
 import { useCurrentDate } from '../../../context/ClockContext';
 import {
   formatFullDate,
   formatMonthDay,
   getLatestDate,
 } from '../../../utils/dates';
-import RemovableValue from './RemovableValue';
 
 /** While it has no date, its picker opens on today or on a later first day. */
 const DateField = ({ name, label, hint, isOptional }) => {

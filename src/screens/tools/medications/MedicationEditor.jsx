@@ -28,7 +28,7 @@ const MedicationEditor = ({ route }) => {
       <TextField
         name="dose"
         label="Dose"
-        hint="Such as 500 mg or 2 tablets"
+        hint={'Such as 500\u00A0mg or 2\u00A0tablets'}
         isOptional
         autoCapitalize="none"
         autoCorrect={false}

@@ -36,7 +36,7 @@ test('a tick follows the time that the user changed', async () => {
 
   await pressButton('Change 8:00 AM');
   await pressButton('Hour later');
-  await pressButton('Use this time');
+  await pressButton(/^Use /);
   await pressButton('Save');
 
   expect((await readTables()).doseTicks).toMatchObject([{ doseTime: '09:00' }]);
@@ -55,7 +55,7 @@ test('"Remove" pressed twice, 500 ms apart, removes one time', async () => {
 test('Back asks nothing after an unchanged time is confirmed', async () => {
   await openEditor();
   await pressButton('Change 8:00 AM');
-  await pressButton('Use this time');
+  await pressButton(/^Use /);
 
   await pressButton('Back');
 
@@ -143,7 +143,7 @@ test('a tick follows a time that is changed in a replacement from today', async 
 
   await pressButton('Change 8:00 AM');
   await pressButton('Hour later');
-  await pressButton('Use this time');
+  await pressButton(/^Use /);
   await pressButton('Save');
 
   expect((await readTables()).doseTicks).toMatchObject([{ doseTime: '09:00' }]);

@@ -1,7 +1,6 @@
 import { faClockRotateLeft } from '@fortawesome/free-solid-svg-icons/faClockRotateLeft';
 import { useNavigation } from '@react-navigation/native';
-import Card from '../../../components/Card';
-import LinkRow from '../../../components/LinkRow';
+import Button from '../../../components/Button';
 import SectionHeader from '../../../components/SectionHeader';
 import { ROUTES } from '../../../constants/routes';
 import { TOOLS } from '../../../constants/tools';
@@ -18,17 +17,6 @@ const EMPTY_STATE = {
 };
 
 const FINISHED_HEADING = { type: 'heading', id: 'finished' };
-
-const HISTORY_LINK = (
-  <Card>
-    <LinkRow
-      title="History"
-      detail="What was checked off"
-      icon={faClockRotateLeft}
-      route={ROUTES.DOSE_HISTORY}
-    />
-  </Card>
-);
 
 const createItems = (medications, currentDateTime) => {
   const items = medications.map(medication => ({
@@ -56,6 +44,14 @@ const MedicationList = () => {
   const currentDateTime = useCurrentDateTime();
   const query = useQuery(loadMedicationList);
   const { medications = [], hasTicks = false } = query.data ?? {};
+  const historyButton = (
+    <Button
+      label="History"
+      icon={faClockRotateLeft}
+      variant="tinted"
+      onPress={() => navigation.navigate(ROUTES.DOSE_HISTORY)}
+    />
+  );
 
   return (
     <HealthList
@@ -64,7 +60,7 @@ const MedicationList = () => {
       items={createItems(medications, currentDateTime)}
       hint="This app does not ring for medications."
       emptyState={EMPTY_STATE}
-      listFooter={(medications.length > 0 || hasTicks) && HISTORY_LINK}
+      listFooter={(medications.length > 0 || hasTicks) && historyButton}
       addLabel="Add a medication"
       renderItem={renderItem}
       onAdd={() => navigation.navigate(ROUTES.MEDICATION_EDITOR)}

@@ -5,10 +5,10 @@ import Button from '../../../components/Button';
 import FieldFrame from '../../../components/form/FieldFrame';
 import { useEditor } from '../../../components/form/useEditor';
 import { useFormField } from '../../../components/form/useFormField';
+import RemovableValue from '../../../components/pickers/RemovableValue';
 import TimePicker from '../../../components/pickers/TimePicker';
 import { formatTime } from '../../../utils/times';
 import { setRowTime } from './medicationForm';
-import RemovableValue from './RemovableValue';
 import UsualTimes, { USUAL_TIMES } from './UsualTimes';
 
 const formatRow = ({ time, storedTime }) =>

@@ -25,7 +25,7 @@ export const findOverlapWarnings = async (
         ),
     )
     .map(other => ({
-      title: 'You already have this one',
+      title: 'You already have this medication',
       message: `${formatMedicationTitle(other)}\n${formatSchedule(other, currentDate)}\n\nIf you save, both will be listed.`,
       confirmLabel: 'Save anyway',
     }));

@@ -33,7 +33,7 @@ const ObjectEditor = () => {
       <TextField
         name="location"
         label="Usual location"
-        hint="For example, bedside table"
+        hint="Such as the bedside table"
       />
       <PhotoField hint="Show it in its usual place." />
     </RecordEditor>

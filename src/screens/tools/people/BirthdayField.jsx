@@ -1,10 +1,8 @@
 import { faCakeCandles } from '@fortawesome/free-solid-svg-icons/faCakeCandles';
 import { useState } from 'react';
-import { View } from 'react-native';
-import Button from '../../../components/Button';
 import FieldFrame from '../../../components/form/FieldFrame';
 import { useFormField } from '../../../components/form/useFormField';
-import PickerButton from '../../../components/pickers/PickerButton';
+import RemovableValue from '../../../components/pickers/RemovableValue';
 import { useServices } from '../../../context/ServicesContext';
 import { formatAnnualDate } from '../../../utils/monthDays';
 import BirthdayPicker from './BirthdayPicker';
@@ -23,24 +21,14 @@ const BirthdayField = () => {
 
   return (
     <FieldFrame name="birthday" label="Birthday" isOptional error={error}>
-      <View className="flex-row flex-wrap gap-2">
-        <PickerButton
-          label={birthday ? `Change birthday, ${text}` : text}
-          text={text}
-          icon={faCakeCandles}
-          className="max-w-full grow"
-          onPress={() => setIsPicking(true)}
-        />
-        {birthday && (
-          <Button
-            label="Remove"
-            accessibilityLabel="Remove birthday"
-            variant="link"
-            isSmall
-            onPress={() => setValue(null)}
-          />
-        )}
-      </View>
+      <RemovableValue
+        label={birthday ? `Change birthday, ${text}` : text}
+        text={text}
+        icon={faCakeCandles}
+        removeLabel={birthday && 'Remove birthday'}
+        onPress={() => setIsPicking(true)}
+        onRemove={() => setValue(null)}
+      />
       {isPicking && (
         <BirthdayPicker
           birthday={birthday}

@@ -23,6 +23,7 @@ const RecordDetails = ({ table, record, hasFooter }) => {
     record,
     currentDateTime,
   );
+  const hasDetails = facts.length > 0 || body !== '';
   const reservedHeight =
     BARS_HEIGHT + TITLE_HEIGHT * textScale + (hasFooter ? FOOTER_HEIGHT : 0);
 
@@ -58,8 +59,11 @@ const RecordDetails = ({ table, record, hasFooter }) => {
             {summary}
           </AppText>
         )}
+        {summary === '' && !hasDetails && (
+          <AppText color="foreground-muted">Tap Edit to add more.</AppText>
+        )}
       </View>
-      {(facts.length > 0 || body !== '') && (
+      {hasDetails && (
         <RowGroup>
           {facts.map(fact => (
             <FactRow key={fact.label} fact={fact} />

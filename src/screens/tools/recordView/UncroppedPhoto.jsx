@@ -22,7 +22,7 @@ const UncroppedPhoto = ({ photoUri, alt, reservedHeight }) => {
   const height = Math.min(contentWidth / (aspectRatio ?? 1), maxHeight);
 
   return (
-    <View className="items-center" style={{ height }}>
+    <View className="items-center rounded-3xl bg-inset" style={{ height }}>
       {aspectRatio !== undefined && (
         <Photo
           photoUri={photoUri}

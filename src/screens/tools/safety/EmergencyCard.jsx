@@ -9,6 +9,7 @@ import SavedMarker from '../../../components/SavedMarker';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
 import { ROUTES } from '../../../constants/routes';
+import { PDF_ERROR_MESSAGE } from '../../../constants/text';
 import { useCurrentDateTime } from '../../../context/ClockContext';
 import { useColumnCount } from '../../../hooks/useColumnCount';
 import { useOperation } from '../../../hooks/useOperation';
@@ -29,7 +30,7 @@ const EmergencyCard = ({ navigation }) => {
   } = useQuery(loadEmergencyCard, { currentDateTime });
   const [runShare, isSharing] = useOperation(
     shareEmergencyCard,
-    "Couldn't create the file. Please try again.",
+    PDF_ERROR_MESSAGE,
   );
 
   const handleEdit = () =>
@@ -72,8 +73,8 @@ const EmergencyCard = ({ navigation }) => {
       </Grid>
       <DetailText>
         A locked phone hides this card. Print it for your wallet and your
-        refrigerator, and fill in your phone's own emergency screen too: Medical
-        ID on an iPhone, or Emergency information on Android.
+        refrigerator, and fill in your phone's own emergency screen too. To find
+        it, search the phone's settings for “medical.”
       </DetailText>
     </Screen>
   );

@@ -2,13 +2,14 @@ import DetailText from '../../../components/DetailText';
 import RecordEditor from '../../../components/form/RecordEditor';
 import TextField from '../../../components/form/TextField';
 import { useCurrentDate } from '../../../context/ClockContext';
-import { formatBirthDate, parseBirthDate } from '../../../domain/birthDate';
+import { parseBirthDate } from '../../../domain/birthDate';
 import { saveEmergencyCard } from '../../../operations/emergencyCard';
+import { formatDateWithYear } from '../../../utils/dates';
 import BirthDateField from './BirthDateField';
 
 // The form holds the birth date as typed text.
 const getFormValues = ({ birthDate }) => ({
-  birthDate: birthDate ? formatBirthDate(birthDate) : '',
+  birthDate: birthDate ? formatDateWithYear(birthDate) : '',
 });
 
 const createFormFields = currentDate => ({

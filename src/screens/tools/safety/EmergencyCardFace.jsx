@@ -8,18 +8,24 @@ import Heading from '../../../components/Heading';
 /** `content` comes from `createCardContent`. */
 const EmergencyCardFace = ({ content: { name, birthText, sections } }) => (
   <Card>
-    <View className="rounded-t-[22px] bg-danger px-4 py-3.5">
-      <Heading variant="title" color="on-primary">
+    <View className="rounded-t-[22px] bg-emergency px-4 py-3.5">
+      <Heading variant="title" color="on-emergency">
         {name}
       </Heading>
-      {birthText && <AppText color="on-primary">{birthText}</AppText>}
+      {birthText && (
+        <AppText variant="banner" color="on-emergency">
+          {birthText}
+        </AppText>
+      )}
     </View>
     {sections.map(({ key, title, entries }, sectionIndex) => (
       <View
         key={key}
         className={`mx-4 py-3 ${sectionIndex > 0 ? 'border-t border-divider' : ''}`}
       >
-        <DetailText role="heading">{title}</DetailText>
+        <DetailText variant="caption" role="heading">
+          {title}
+        </DetailText>
         <View className="gap-2">
           {entries.map(({ text, detail }, entryIndex) => (
             <View key={entryIndex} className="gap-0.5">

@@ -13,7 +13,7 @@ import SearchResultCard from './SearchResultCard';
 const PAGE_SIZE = 8;
 
 const STATUS_MESSAGES = {
-  partial: 'No exact match. These have some of your words:',
+  partial: 'No exact match. Closest to your words:',
   similar: 'No exact match.\nDid you mean:',
   incomplete: "Keep typing the name of what you're looking for.",
   none: 'Nothing matches that.\nTry another word.',

@@ -42,7 +42,6 @@ const SearchResultCard = ({ table, record, terms }) => {
       <RecordRow
         table={table}
         record={record}
-        photoSize={80}
         title={title}
         label={joinLabelParts(title, status, answer, ...details)}
         onPress={handlePress}

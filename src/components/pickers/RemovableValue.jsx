@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import Button from '../../../components/Button';
-import PickerButton from '../../../components/pickers/PickerButton';
+import Button from '../Button';
+import PickerButton from './PickerButton';
 
 /** A `PickerButton`, followed by "Remove" if there is a `removeLabel` for the screen reader. */
 const RemovableValue = ({ removeLabel, onRemove, ...pickerProps }) => (
