@@ -16,7 +16,7 @@ module.exports = [
       await app.checkState('unsaved result', 'Leave without saving?');
       await app.pressButton('Stay');
       await app.updateDevice({ failingCalls: [] });
-      await app.pressButton('Try again');
+      await app.pressButton('Try saving again');
       await app.checkState('result', /^Next$/);
       await app.pressButton('Next');
       await app.pressButton('Skip this game');

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useAppearance } from '../context/AppearanceContext';
 import { useAnimatedNumber } from '../hooks/useAnimatedNumber';
-import { useSpareWidth } from '../hooks/useSpareWidth';
+import { useRemainingWidth } from '../hooks/useRemainingWidth';
 import { joinLabelParts } from '../utils/text';
 import AppPressable from './AppPressable';
 import FittedTitle from './FittedTitle';
@@ -34,9 +34,9 @@ const CheckboxRow = ({
   children,
 }) => {
   const { isStacked, isReduceMotionEnabled } = useAppearance();
-  const spareWidth = useSpareWidth(title) - NON_TEXT_WIDTH;
-  const isBoxAbove = spareWidth < 0;
-  const isTrailingBeside = !isStacked && spareWidth >= TRAILING_WIDTH;
+  const remainingWidth = useRemainingWidth(title) - NON_TEXT_WIDTH;
+  const isBoxAbove = remainingWidth < 0;
+  const isTrailingBeside = !isStacked && remainingWidth >= TRAILING_WIDTH;
   const progress = useAnimatedNumber(isChecked ? 1 : 0, 'tick');
   const checkStyle = useAnimatedStyle(() => ({
     overflow: 'hidden',

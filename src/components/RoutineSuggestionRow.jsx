@@ -1,7 +1,7 @@
 import { faCirclePlus } from '@fortawesome/free-solid-svg-icons/faCirclePlus';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { View } from 'react-native';
-import { CATEGORIES } from '../constants/routineCategories';
+import { ROUTINE_CATEGORY_STYLES } from '../constants/routineCategories';
 import { useAppearance } from '../context/AppearanceContext';
 import { useServices } from '../context/ServicesContext';
 import { useOperation } from '../hooks/useOperation';
@@ -27,7 +27,7 @@ const RoutineSuggestionRow = ({
   const { isStacked, textScale } = useAppearance();
   const { accessibility } = useServices();
   const [runAdd] = useOperation(addRoutineSuggestion);
-  const { picture, accent } = CATEGORIES[suggestion.category];
+  const { picture, accent } = ROUTINE_CATEGORY_STYLES[suggestion.category];
 
   const handlePress = async () => {
     const { status, value: itemId } = await runTask(() => runAdd(suggestion));

@@ -5,7 +5,7 @@ import PotOfFood from 'fluentui-emoji/icons/flat/pot-of-food.svg';
 import RunningShoe from 'fluentui-emoji/icons/flat/running-shoe.svg';
 import Star from 'fluentui-emoji/icons/flat/star.svg';
 
-export const CATEGORIES = {
+export const ROUTINE_CATEGORY_STYLES = {
   movement: { label: 'Movement', picture: RunningShoe, accent: 'primary' },
   medication: { label: 'Medication', picture: Pill, accent: 'rose' },
   meals: { label: 'Meals', picture: PotOfFood, accent: 'amber' },

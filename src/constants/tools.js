@@ -13,7 +13,7 @@ export const TOOLS = {
     accent: 'violet',
     route: ROUTES.PEOPLE,
   },
-  objects: {
+  objectPlaces: {
     title: 'Objects',
     detail: 'Where things are kept',
     picture: ObjectsPicture,

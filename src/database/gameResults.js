@@ -1,8 +1,5 @@
 import { GAME_IDS } from '../constants/games';
-import { insertRow, selectRow, selectRows } from './rows';
-
-export const insertGameResult = (transaction, result) =>
-  insertRow(transaction, 'gameResults', result);
+import { selectRow, selectRows } from './rows';
 
 export const isPlayedDate = async (transaction, date) =>
   (await selectRow(

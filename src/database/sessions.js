@@ -1,7 +1,4 @@
-import { insertRow, selectRow, updateRow } from './rows';
-
-export const insertSession = (transaction, session) =>
-  insertRow(transaction, 'sessions', session);
+import { selectRow, updateRow } from './rows';
 
 export const incrementGamesCompleted = (transaction, id) =>
   transaction.execute(

@@ -26,12 +26,12 @@ export const formatMedicationName = ({ name, dose }) =>
   joinLabelParts(name, dose);
 
 /** Keeps a number and a short unit, as in "500 mg", on one line. */
-export const attachUnits = text =>
+export const insertNoBreakSpaces = text =>
   text.replace(/(\d) (?=[a-z]{1,3}\b)/gi, '$1\u00A0');
 
 /** Like `formatMedicationName`, for text that wraps in a narrow column. */
 export const formatMedicationTitle = medication =>
-  attachUnits(formatMedicationName(medication));
+  insertNoBreakSpaces(formatMedicationName(medication));
 
 /** Returns an instant since which the amount and the schedule are unchanged. */
 export const getScheduleSavedAt = ({ scheduleSavedAt, updatedAt }) =>

@@ -14,11 +14,7 @@ export const isPorchVisible = ({ isHighContrast, isShortScreen, textScale }) =>
   !isHighContrast && !isShortScreen && textScale <= TEXT_SCALES.large;
 
 /** Tells whether the first open dose is on the first screen below the whole porch. */
-export const hasRoomForScenery = ({
-  doseGroups,
-  safeAreaHeight,
-  textScale,
-}) => {
+export const canFitScenery = ({ doseGroups, safeAreaHeight, textScale }) => {
   const groupIndex = doseGroups.findIndex(
     ({ status }) => status !== 'finished',
   );

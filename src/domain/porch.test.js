@@ -1,4 +1,4 @@
-import { hasRoomForScenery, isPorchVisible } from './porch';
+import { canFitScenery, isPorchVisible } from './porch';
 
 test.each([
   [{ textScale: 1.3 }, true],
@@ -22,7 +22,7 @@ test.each([
     const doseGroups = statuses.map(status => ({ status }));
 
     expect(
-      hasRoomForScenery({
+      canFitScenery({
         doseGroups,
         safeAreaHeight: 844 - 47 - 34,
         textScale,

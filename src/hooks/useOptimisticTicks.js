@@ -5,7 +5,7 @@ import { getDoseKey } from '../domain/doses/ticks';
 import { formatMedicationTitle } from '../domain/medications';
 import { addDoseTick, removeDoseTick } from '../operations/doseTicks';
 import { hideMessage, showErrorMessage } from '../utils/messages';
-import { useVisitState } from './useVisitState';
+import { useFocusScopedState } from './useFocusScopedState';
 
 const NO_TICKS = [];
 
@@ -23,7 +23,7 @@ export const useOptimisticTicks = storedTicks => {
   const dispatch = useDispatch();
   const { logger } = useServices();
   // After this visit, another screen can remove a tick.
-  const [addedTicks, setAddedTicks] = useVisitState(NO_TICKS);
+  const [addedTicks, setAddedTicks] = useFocusScopedState(NO_TICKS);
   const failedMedicationIdRef = useRef(null);
 
   /** Resolves whether `thunk` succeeded. Only a retry for the same medication hides an error. */

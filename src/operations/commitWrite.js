@@ -22,7 +22,8 @@ export const commitExclusiveWrite =
 
 /**
  * Runs `write(transaction)` in one transaction, reloads the visible queries and
- * resolves the value of `write`. Every write after startup goes through here.
+ * resolves the value of `write`. Every write after startup goes through here,
+ * except those of an exclusive operation.
  */
 export const commitWrite = write => async (dispatch, getState) => {
   assertNoExclusiveOperation(getState());

@@ -21,7 +21,7 @@ const findDuplicate = (transaction, { table, record, storedRecord }) => {
  * Resolves what to ask before saving `record`: `duplicate`, another record with
  * its new name or `null`, and the `warnings` of the optional `findSaveWarnings`.
  */
-export const checkRecord =
+export const findSaveConflicts =
   ({ table, record, storedRecord, findSaveWarnings }) =>
   (dispatch, getState, { database, locale }) =>
     database.transaction(async transaction => ({

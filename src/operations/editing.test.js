@@ -8,15 +8,15 @@ import {
 } from '../../dev/scenarios/records';
 import { createTestStore } from '../../test/createTestServices';
 import { storeDraft } from './drafts';
-import { checkRecord, endEditing } from './editing';
+import { findSaveConflicts, endEditing } from './editing';
 import { importPhoto } from './importPhoto';
 import { deleteRecord, saveRecord } from './records';
 
-describe('checkRecord', () => {
+describe('findSaveConflicts', () => {
   const findDuplicate = async (table, records, record, storedRecord = null) => {
     const { store } = await createTestStore({ records: { [table]: records } });
     const result = await store.dispatch(
-      checkRecord({ table, record, storedRecord }),
+      findSaveConflicts({ table, record, storedRecord }),
     );
     return result.duplicate;
   };

@@ -1,6 +1,7 @@
 import { findGameLevel, saveGameLevel } from '../database/gameLevels';
-import { insertGameResult, isPlayedDate } from '../database/gameResults';
+import { isPlayedDate } from '../database/gameResults';
 import { saveRecallOutcomes } from '../database/recallRecords';
+import { insertRow } from '../database/rows';
 import { completeSession, incrementGamesCompleted } from '../database/sessions';
 import { applyAccuracy, applyLevelOffer } from '../domain/difficulty';
 import { calculateAccuracy, countMarks } from '../domain/scoring';
@@ -29,7 +30,7 @@ export const recordGameResult =
 
     const writeResult = async transaction => {
       const wasDatePlayed = await isPlayedDate(transaction, playedDate);
-      await insertGameResult(transaction, {
+      await insertRow(transaction, 'gameResults', {
         ...result,
         accuracy,
         playedDate,

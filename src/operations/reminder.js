@@ -1,3 +1,4 @@
+import { displayName } from '../../app.json';
 import { getNextReminderDate } from '../domain/reminder';
 import { selectExclusiveOperation } from '../store/exclusiveOperationSlice';
 import { selectSettings } from '../store/settingsSlice';
@@ -5,7 +6,7 @@ import { readSettings, updateSettings } from './settings';
 
 // A lock screen shows this text, so it holds no personal data.
 const REMINDER_TEXT = {
-  title: 'Memory Porch',
+  title: displayName,
   body: 'Take a look at your day.',
 };
 

@@ -1,10 +1,6 @@
 import { findGameLevel } from '../database/gameLevels';
-import { insertGameResult } from '../database/gameResults';
-import {
-  closeSession,
-  completeSession,
-  insertSession,
-} from '../database/sessions';
+import { insertRow } from '../database/rows';
+import { closeSession, completeSession } from '../database/sessions';
 import { selectSessionGames } from '../domain/sessionSelection';
 import { loadGameStatuses } from '../queries/games';
 import {
@@ -26,7 +22,7 @@ export const startSession =
           await loadGameStatuses(transaction),
           lengthMin,
         );
-        const id = await insertSession(transaction, {
+        const id = await insertRow(transaction, 'sessions', {
           lengthMin,
           startedAt: getTimestamp(),
         });
@@ -48,7 +44,7 @@ export const skipGame = () => async (dispatch, getState) => {
   await dispatch(
     commitWrite(async transaction => {
       const { level } = await findGameLevel(transaction, gameId);
-      await insertGameResult(transaction, {
+      await insertRow(transaction, 'gameResults', {
         gameId,
         sessionId,
         level,

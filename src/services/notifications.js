@@ -48,7 +48,7 @@ export const notifications = {
         type: TriggerType.TIMESTAMP,
         timestamp: date.getTime(),
         repeatFrequency: RepeatFrequency.DAILY,
-        // An inexact alarm needs no permission and does not drift.
+        // An inexact alarm needs no permission.
         alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
       },
     );

@@ -1,7 +1,7 @@
 import { faCircleQuestion } from '@fortawesome/free-solid-svg-icons/faCircleQuestion';
 import { RECORD_TYPES } from '../../domain/records';
 import { useOperation } from '../../hooks/useOperation';
-import { checkRecord } from '../../operations/editing';
+import { findSaveConflicts } from '../../operations/editing';
 import ExistingRecordCard from './ExistingRecordCard';
 
 const createDuplicateWarning = (table, duplicate) => {
@@ -23,7 +23,7 @@ export const useSaveConfirmation = ({
   findSaveWarnings,
   openDialog,
 }) => {
-  const [runCheck, isChecking] = useOperation(checkRecord);
+  const [runCheck, isChecking] = useOperation(findSaveConflicts);
 
   const confirmWarnings = ([warning, ...laterWarnings], onConfirm) => {
     if (!warning) {

@@ -7,7 +7,7 @@ import {
 } from '../../utils/dates';
 import { formatCount, joinLabelParts } from '../../utils/text';
 import { formatTime } from '../../utils/times';
-import { attachUnits } from '../medications';
+import { insertNoBreakSpaces } from '../medications';
 import { getSlotListDate } from './slots';
 import {
   countElapsedMinutes,
@@ -64,7 +64,7 @@ const formatLateDoseDate = (tick, clock) =>
 export const formatTick = (tick, clock) =>
   joinLabelParts(
     formatDayAndTime(getTickDateTime(tick), clock.date),
-    attachUnits(tick.dose),
+    insertNoBreakSpaces(tick.dose),
     formatLateDoseDate(tick, clock),
     formatClockChange(tick, clock),
   );
@@ -115,7 +115,7 @@ export const formatHistoryDetail = (tick, clock) => {
       ? ''
       : `${formatMonthDay(tick.date, clock.date)} at `;
   return joinLabelParts(
-    attachUnits(tick.dose),
+    insertNoBreakSpaces(tick.dose),
     !isAsNeededTick(tick) && `due ${dueDateText}${formatTime(tick.doseTime)}`,
     formatClockChange(tick, clock),
   );

@@ -1,5 +1,5 @@
 import { distance } from 'fastest-levenshtein';
-import { FILLER_WORDS, RELATED_WORDS } from './queryWords';
+import { STOP_WORDS, RELATED_WORDS } from './queryWords';
 import { createTerm, isShortText, listVariants } from './terms';
 
 const SYNONYMS = RELATED_WORDS.flatMap(([queryWords]) => queryWords);
@@ -29,7 +29,7 @@ const listClosestWords = (typedWord, knownWords) => {
     .filter(
       ({ word, editCount }) =>
         editCount <= maxEditCount &&
-        !FILLER_WORDS.includes(word) &&
+        !STOP_WORDS.includes(word) &&
         !isShortText(word),
     );
   const minEditCount = Math.min(

@@ -1,6 +1,6 @@
 import { splitIntoWords } from '../../utils/text';
 import { extractPhrases } from './extractPhrases';
-import { FILLER_WORDS, TABLES_BY_QUESTION_WORD } from './queryWords';
+import { STOP_WORDS, TABLES_BY_QUESTION_WORD } from './queryWords';
 import { createWordTerm } from './terms';
 
 // Bounds the work for pasted text.
@@ -10,8 +10,8 @@ const SPACE_BETWEEN_LETTERS = /\b([a-z]) (?=[a-z]\b)/g;
 
 /**
  * Returns the `terms` of `query`, and the `preferredTables` that its question
- * words ask for. If it has only filler words, the last one is the term, because
- * "Will" is also a name and "the" starts "Theresa". `isFillerOnly` is then true,
+ * words ask for. If it has only stop words, the last one is the term, because
+ * "Will" is also a name and "the" starts "Theresa". `hasOnlyStopWords` is then true,
  * unless that word is a noun, as in "my will".
  */
 export const parseQuery = (query, listWords) => {
@@ -20,7 +20,7 @@ export const parseQuery = (query, listWords) => {
   );
   const contentWords = splitIntoWords(
     words
-      .filter(word => !FILLER_WORDS.includes(word))
+      .filter(word => !STOP_WORDS.includes(word))
       .join(' ')
       .replace(SPACE_BETWEEN_LETTERS, '$1'),
   );
@@ -35,6 +35,6 @@ export const parseQuery = (query, listWords) => {
     preferredTables: words.flatMap(
       word => TABLES_BY_QUESTION_WORD.get(word) ?? [],
     ),
-    isFillerOnly: !hasContent && !['my', 'the'].includes(words.at(-2)),
+    hasOnlyStopWords: !hasContent && !['my', 'the'].includes(words.at(-2)),
   };
 };

@@ -2,7 +2,7 @@
 import { splitIntoWords } from '../../utils/text';
 
 /** The words of a question that say nothing about the record. */
-export const FILLER_WORDS = splitIntoWords(`
+export const STOP_WORDS = splitIntoWords(`
   who whos whose whom what whats where wheres when whens which why how hows
   i im ive me my mine we our you your he hes him his she shes her it its they
   their them this that thats these those there here a an the some any all

@@ -1,7 +1,7 @@
 import { sumBy } from '../../utils/arrays';
 import { correctSpelling } from './correctSpelling';
 import { parseQuery } from './parseQuery';
-import { FILLER_WORDS } from './queryWords';
+import { STOP_WORDS } from './queryWords';
 import { rankMatches } from './rankMatches';
 import { findMatchType, isShortText } from './terms';
 
@@ -63,7 +63,10 @@ const findMatches = (entries, terms, scoreEntry) =>
     .filter(({ score }) => score > 0);
 
 /** Returns the first of the attempts, from strict to lenient, that has a match. */
-const findBestAttempt = ({ entries, listWords }, { terms, isFillerOnly }) => {
+const findBestAttempt = (
+  { entries, listWords },
+  { terms, hasOnlyStopWords },
+) => {
   const runAttempt = (status, attemptTerms, scoreEntry) => {
     const matches = findMatches(entries, attemptTerms, scoreEntry);
     return matches.length > 0 ? { status, terms: attemptTerms, matches } : null;
@@ -73,7 +76,7 @@ const findBestAttempt = ({ entries, listWords }, { terms, isFillerOnly }) => {
   if (terms.length === 0) {
     return incompleteAttempt;
   }
-  if (isFillerOnly) {
+  if (hasOnlyStopWords) {
     return runAttempt('exact', terms, scoreNameStart) ?? incompleteAttempt;
   }
   const exactAttempt = runAttempt('exact', terms, scoreEveryTerm);
@@ -82,7 +85,7 @@ const findBestAttempt = ({ entries, listWords }, { terms, isFillerOnly }) => {
   }
   // A half-typed "where" is neither a misspelling nor a failed search.
   if (
-    terms.every(term => FILLER_WORDS.some(word => word.startsWith(term.text)))
+    terms.every(term => STOP_WORDS.some(word => word.startsWith(term.text)))
   ) {
     return incompleteAttempt;
   }

@@ -114,10 +114,10 @@ describe('after a failed save', () => {
     expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
   });
 
-  test('"Try again" stores one result', async () => {
+  test('"Try saving again" stores one result', async () => {
     const { readTables } = await renderFailedSave();
 
-    await pressButton('Try again');
+    await pressButton('Try saving again');
 
     expect((await readTables()).gameResults).toMatchObject([
       { gameId: GAME_ID, level: 1, accuracy: 1, longestSpan: 3 },

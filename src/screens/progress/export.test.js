@@ -96,7 +96,9 @@ describe('during an export', () => {
     });
 
     expect(screen.getByRole('button', { name: 'Making your PDF' })).toBeBusy();
-    expect(device.announcements).toContain('Making your PDF');
+    expect(device.announcements).toContain(
+      'Please wait while your PDF is made.',
+    );
   });
 
   test('ignores a second press', async () => {

@@ -9,7 +9,7 @@ import ReorderCard from '../../components/ReorderCard';
 import ScreenHeader from '../../components/ScreenHeader';
 import Tile from '../../components/Tile';
 import { ROUTES } from '../../constants/routes';
-import { CATEGORIES } from '../../constants/routineCategories';
+import { ROUTINE_CATEGORY_STYLES } from '../../constants/routineCategories';
 import { listRecords } from '../../database/records';
 import { useQuery } from '../../hooks/useQuery';
 
@@ -24,7 +24,7 @@ const Routine = ({ navigation }) => {
     navigation.navigate(ROUTES.ROUTINE_ITEM_EDITOR, { id });
 
   const renderItem = (item, index) => {
-    const { label, picture, accent } = CATEGORIES[item.category];
+    const { label, picture, accent } = ROUTINE_CATEGORY_STYLES[item.category];
     return (
       <ReorderCard
         name={item.label}

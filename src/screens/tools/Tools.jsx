@@ -9,7 +9,12 @@ import ToolCard from './components/ToolCard';
 import SearchField from './search/SearchField';
 import SearchResults from './search/SearchResults';
 
-const GRID_TOOLS = [TOOLS.people, TOOLS.objects, TOOLS.health, TOOLS.notes];
+const GRID_TOOLS = [
+  TOOLS.people,
+  TOOLS.objectPlaces,
+  TOOLS.health,
+  TOOLS.notes,
+];
 
 const Tools = ({ navigation }) => {
   const [query, setQuery] = useState('');

@@ -2,7 +2,7 @@ import Cake from 'fluentui-emoji/icons/flat/birthday-cake.svg';
 import Pushpin from 'fluentui-emoji/icons/flat/round-pushpin.svg';
 import Calendar from 'fluentui-emoji/icons/flat/spiral-calendar.svg';
 import Telephone from 'fluentui-emoji/icons/flat/telephone.svg';
-import { CATEGORIES } from '../../constants/routineCategories';
+import { ROUTINE_CATEGORY_STYLES } from '../../constants/routineCategories';
 import {
   formatAppointmentTime,
   isPastAppointment,
@@ -79,8 +79,8 @@ const DESCRIBERS = {
     facts: [
       {
         label: 'Category',
-        value: CATEGORIES[category].label,
-        picture: CATEGORIES[category].picture,
+        value: ROUTINE_CATEGORY_STYLES[category].label,
+        picture: ROUTINE_CATEGORY_STYLES[category].picture,
       },
     ],
   }),

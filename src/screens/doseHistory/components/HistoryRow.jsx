@@ -11,7 +11,7 @@ import {
   formatTickTime,
 } from '../../../domain/doses/tickText';
 import { useColumnCount } from '../../../hooks/useColumnCount';
-import { useSpareWidth } from '../../../hooks/useSpareWidth';
+import { useRemainingWidth } from '../../../hooks/useRemainingWidth';
 import { capitalizeText } from '../../../utils/capitalizeText';
 import {
   findRelativeDayName,
@@ -35,9 +35,9 @@ const formatTickDay = (tick, currentDate) => {
 
 const HistoryRow = ({ tick, clock, onPress }) => {
   const { textScale } = useAppearance();
-  const spareWidth = useSpareWidth(tick.name) - NON_TEXT_WIDTH;
+  const remainingWidth = useRemainingWidth(tick.name) - NON_TEXT_WIDTH;
   const isSideBySide =
-    useColumnCount(170, 2) === 2 && spareWidth >= TIME_WIDTH * textScale;
+    useColumnCount(170, 2) === 2 && remainingWidth >= TIME_WIDTH * textScale;
   const timeText = formatTickTime(tick);
   const detail = formatHistoryDetail(tick, clock);
 

@@ -2,11 +2,11 @@ import ChoiceGroup from '../../../components/ChoiceGroup';
 import FieldFrame from '../../../components/form/FieldFrame';
 import { useFormField } from '../../../components/form/useFormField';
 import { ROUTINE_CATEGORIES } from '../../../constants/routine';
-import { CATEGORIES } from '../../../constants/routineCategories';
+import { ROUTINE_CATEGORY_STYLES } from '../../../constants/routineCategories';
 
 const OPTIONS = ROUTINE_CATEGORIES.map(value => ({
   value,
-  label: CATEGORIES[value].label,
+  label: ROUTINE_CATEGORY_STYLES[value].label,
 }));
 
 const CategoryField = () => {

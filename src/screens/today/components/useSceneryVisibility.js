@@ -3,8 +3,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppearance } from '../../../context/AppearanceContext';
 import { useClock } from '../../../context/ClockContext';
 import { listDoseGroups } from '../../../domain/doses/doseGroups';
-import { hasRoomForScenery } from '../../../domain/porch';
-import { useVisitState } from '../../../hooks/useVisitState';
+import { canFitScenery } from '../../../domain/porch';
+import { useFocusScopedState } from '../../../hooks/useFocusScopedState';
 
 const NO_RECORDS = { medications: [], ticks: [] };
 
@@ -14,9 +14,9 @@ export const useSceneryVisibility = ({ medications, ticks } = NO_RECORDS) => {
   const { textScale } = useAppearance();
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const [initialTicks] = useVisitState(ticks);
+  const [initialTicks] = useFocusScopedState(ticks);
 
-  return hasRoomForScenery({
+  return canFitScenery({
     doseGroups: listDoseGroups(medications, initialTicks, clock),
     safeAreaHeight: height - insets.top - insets.bottom,
     textScale,

@@ -6,7 +6,7 @@ import Photo from '../../../components/Photo';
 import RowText from '../../../components/RowText';
 import { formatAsNeededSummary } from '../../../domain/doses/tickText';
 import { formatMedicationTitle } from '../../../domain/medications';
-import { useSpareWidth } from '../../../hooks/useSpareWidth';
+import { useRemainingWidth } from '../../../hooks/useRemainingWidth';
 import { formatDoseNotes } from './labels';
 
 // The row's padding and border, the photo and the gap before it.
@@ -15,7 +15,7 @@ const NON_TEXT_WIDTH = 110;
 const AsNeededRow = ({ row, clock, onPress }) => {
   const { notes, photoUri } = row.medication;
   const title = formatMedicationTitle(row);
-  const isPhotoBelow = useSpareWidth(title) < NON_TEXT_WIDTH;
+  const isPhotoBelow = useRemainingWidth(title) < NON_TEXT_WIDTH;
 
   return (
     <View className="gap-2.5 px-4 pb-4 pt-3">

@@ -2,7 +2,7 @@ import { faCloudSun } from '@fortawesome/free-solid-svg-icons/faCloudSun';
 import { faMoon } from '@fortawesome/free-solid-svg-icons/faMoon';
 import { faSun } from '@fortawesome/free-solid-svg-icons/faSun';
 import RowGroup from '../../../components/RowGroup';
-import { useVisitState } from '../../../hooks/useVisitState';
+import { useFocusScopedState } from '../../../hooks/useFocusScopedState';
 import { getTimePart } from '../../../utils/dates';
 import { getDayPeriod } from '../../../utils/times';
 import DoseRow from './DoseRow';
@@ -30,8 +30,9 @@ const DoseGroup = ({
   onPressRow,
 }) => {
   // Whether each row that was pressed in this visit was ticked before it, by key.
-  const [initialStates, setInitialStates] = useVisitState(NO_PRESSED_ROWS);
-  const [isExpanded, setIsExpanded] = useVisitState(false);
+  const [initialStates, setInitialStates] =
+    useFocusScopedState(NO_PRESSED_ROWS);
+  const [isExpanded, setIsExpanded] = useFocusScopedState(false);
   const wasTicked = row => initialStates[row.key] ?? row.tick !== null;
   const isCollapsible =
     status === 'finished' && !isLast && rows.every(wasTicked);

@@ -6,7 +6,7 @@ import RoutineSuggestionRow from '../../../components/RoutineSuggestionRow';
 import RowGroup from '../../../components/RowGroup';
 import { ROUTES } from '../../../constants/routes';
 import { arrangeRoutine } from '../../../domain/routine';
-import { useVisitState } from '../../../hooks/useVisitState';
+import { useFocusScopedState } from '../../../hooks/useFocusScopedState';
 import RoutineRow from './RoutineRow';
 
 const NO_IDS = [];
@@ -14,7 +14,7 @@ const NO_IDS = [];
 /** One date's items and suggestions. */
 const RoutineList = ({ routine, openDialog }) => {
   const navigation = useNavigation();
-  const [addedItemIds, setAddedItemIds] = useVisitState(NO_IDS);
+  const [addedItemIds, setAddedItemIds] = useFocusScopedState(NO_IDS);
   const { listedItems, suggestionRows } = arrangeRoutine(routine, addedItemIds);
 
   const handleAdded = itemId => setAddedItemIds(ids => [...ids, itemId]);

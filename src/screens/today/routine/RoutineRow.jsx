@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import CheckboxRow from '../../../components/CheckboxRow';
 import Picture from '../../../components/Picture';
 import SavedMarker from '../../../components/SavedMarker';
-import { CATEGORIES } from '../../../constants/routineCategories';
+import { ROUTINE_CATEGORY_STYLES } from '../../../constants/routineCategories';
 import { useCurrentDateTime } from '../../../context/ClockContext';
 import { formatRoutineTicks } from '../../../domain/routine';
 import { useOptimisticValue } from '../../../hooks/useOptimisticValue';
@@ -60,7 +60,12 @@ const RoutineRow = ({ item, date, openDialog }) => {
       <CheckboxRow
         title={item.label}
         detail={detail}
-        trailing={<Picture source={CATEGORIES[category].picture} size={32} />}
+        trailing={
+          <Picture
+            source={ROUTINE_CATEGORY_STYLES[category].picture}
+            size={32}
+          />
+        }
         isChecked={tickedAt !== null}
         onPress={handlePress}
       />

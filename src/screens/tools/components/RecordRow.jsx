@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import ListRow from '../../../components/ListRow';
 import { useAppearance } from '../../../context/AppearanceContext';
-import { useSpareWidth } from '../../../hooks/useSpareWidth';
+import { useRemainingWidth } from '../../../hooks/useRemainingWidth';
 import { joinLabelParts } from '../../../utils/text';
 import RecordThumbnail from './RecordThumbnail';
 
@@ -29,7 +29,7 @@ const RecordRow = ({
   const { contentWidth, textScale, isStacked, isCompact } = useAppearance();
   const trailingPhotoSize = Math.min(
     THUMBNAIL_SIZE,
-    useSpareWidth(label) - ROW_SPACING,
+    useRemainingWidth(label) - ROW_SPACING,
   );
   const isPhotoFitting =
     trailingPhotoSize >= MIN_TRAILING_PHOTO_SIZE && !isCompact;

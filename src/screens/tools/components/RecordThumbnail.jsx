@@ -6,7 +6,7 @@ import Icon from '../../../components/Icon';
 import Initials from '../../../components/Initials';
 import Photo from '../../../components/Photo';
 import Picture from '../../../components/Picture';
-import { CATEGORIES } from '../../../constants/routineCategories';
+import { ROUTINE_CATEGORY_STYLES } from '../../../constants/routineCategories';
 import { TOOLS } from '../../../constants/tools';
 import { useAppearance } from '../../../context/AppearanceContext';
 import { RECORD_TYPES } from '../../../domain/records';
@@ -26,7 +26,7 @@ const RecordThumbnail = ({ table, record, width, height = width }) => {
   const name = record[RECORD_TYPES[table].nameField];
   const illustration =
     table === 'routineItems'
-      ? CATEGORIES[record.category]
+      ? ROUTINE_CATEGORY_STYLES[record.category]
       : ILLUSTRATIONS[table];
 
   const renderIllustration = ({ picture, icon, accent }) => (

@@ -16,12 +16,12 @@ const INITIAL_TIME = '10:00';
 const StartsAtField = () => {
   const currentDate = useCurrentDate();
   const { value, setValue, error } = useFormField('startsAt');
-  const [openPicker, setOpenPicker] = useState(null);
+  const [activePickerType, setActivePickerType] = useState(null);
   const [date, time = ''] = value.split('T');
   const dateText = date ? formatFullDate(date, currentDate) : 'Choose a day';
   const timeText = time ? formatTime(time) : 'Choose a time';
 
-  const closePicker = () => setOpenPicker(null);
+  const closePicker = () => setActivePickerType(null);
 
   const applyParts = (nextDate, nextTime) => {
     setValue(`${nextDate}T${nextTime}`);
@@ -34,22 +34,22 @@ const StartsAtField = () => {
         label={date ? `Change ${dateText}` : dateText}
         text={dateText}
         icon={faCalendarDays}
-        onPress={() => setOpenPicker('date')}
+        onPress={() => setActivePickerType('date')}
       />
       <PickerButton
         label={time ? `Change ${timeText}` : timeText}
         text={timeText}
         icon={faClock}
-        onPress={() => setOpenPicker('time')}
+        onPress={() => setActivePickerType('time')}
       />
-      {openPicker === 'date' && (
+      {activePickerType === 'date' && (
         <DatePicker
           initialDate={date || currentDate}
           onConfirm={nextDate => applyParts(nextDate, time)}
           onCancel={closePicker}
         />
       )}
-      {openPicker === 'time' && (
+      {activePickerType === 'time' && (
         <TimePicker
           initialTime={time || INITIAL_TIME}
           onConfirm={nextTime => applyParts(date, nextTime)}

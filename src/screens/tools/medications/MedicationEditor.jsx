@@ -1,13 +1,13 @@
 import PhotoField from '../../../components/form/PhotoField';
 import RecordEditor from '../../../components/form/RecordEditor';
 import TextField from '../../../components/form/TextField';
-import { saveMedication } from '../../../operations/medications';
-import DifferentDoseButton from './DifferentDoseButton';
-import { findOverlapWarnings } from './findOverlapWarnings';
 import {
   getMedicationFormValues,
   MEDICATION_FORM_FIELDS,
-} from './medicationForm';
+} from '../../../domain/medicationForm';
+import { saveMedication } from '../../../operations/medications';
+import { findOverlapWarnings } from '../../../queries/overlapWarnings';
+import DifferentDoseButton from './DifferentDoseButton';
 import ReplacementField from './ReplacementField';
 import ScheduleFields from './ScheduleFields';
 

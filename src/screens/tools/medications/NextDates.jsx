@@ -1,10 +1,10 @@
 import { useFormState } from 'react-final-form';
 import { useCurrentDate } from '../../../context/ClockContext';
+import { formatNextDates } from '../../../domain/formatNextDates';
+import { MEDICATION_FORM_FIELDS } from '../../../domain/medicationForm';
 import { parseFormValues } from '../../../domain/records/formValues';
 import { hasScheduledDates } from '../../../domain/schedule';
 import DatePreview from '../health/DatePreview';
-import { formatNextDates } from './formatNextDates';
-import { MEDICATION_FORM_FIELDS } from './medicationForm';
 
 /** Shows the next dates once the form holds a complete schedule. */
 const NextDates = () => {

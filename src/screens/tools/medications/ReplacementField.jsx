@@ -3,12 +3,12 @@ import ChoiceGroup from '../../../components/ChoiceGroup';
 import FieldFrame from '../../../components/form/FieldFrame';
 import { useFormField } from '../../../components/form/useFormField';
 import { useCurrentDate } from '../../../context/ClockContext';
+import { getScheduleValues } from '../../../domain/medicationForm';
 import {
-  attachUnits,
+  insertNoBreakSpaces,
   createReplacementSchedule,
 } from '../../../domain/medications';
 import { changeFormValues } from './changeFormValues';
-import { getScheduleValues } from './medicationForm';
 
 const LABEL = 'This dose is';
 
@@ -17,7 +17,7 @@ const ReplacementField = ({ otherDose }) => {
   const form = useForm();
   const currentDate = useCurrentDate();
   const { value, setValue, error } = useFormField('replacedId');
-  const otherAmount = attachUnits(otherDose.dose) || 'the other dose';
+  const otherAmount = insertNoBreakSpaces(otherDose.dose) || 'the other dose';
 
   const handleChange = replacedId => {
     const { frequency, times, startDate } = form.getState().values;

@@ -3,15 +3,15 @@ import { useForm } from 'react-final-form';
 import Button from '../../../components/Button';
 import TextField from '../../../components/form/TextField';
 import { useFormField } from '../../../components/form/useFormField';
-import { useConfirmDialog } from '../../../hooks/useConfirmDialog';
-import { changeFormValues } from './changeFormValues';
-import DateField from './DateField';
-import FrequencyField from './FrequencyField';
 import {
   getScheduleValues,
   isReplacement,
   isStartDateRequired,
-} from './medicationForm';
+} from '../../../domain/medicationForm';
+import { useConfirmDialog } from '../../../hooks/useConfirmDialog';
+import { changeFormValues } from './changeFormValues';
+import DateField from './DateField';
+import FrequencyField from './FrequencyField';
 import NextDates from './NextDates';
 import TimesField from './TimesField';
 import WeekdaysField from './WeekdaysField';

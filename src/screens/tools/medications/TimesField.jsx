@@ -7,8 +7,8 @@ import { useEditor } from '../../../components/form/useEditor';
 import { useFormField } from '../../../components/form/useFormField';
 import RemovableValue from '../../../components/pickers/RemovableValue';
 import TimePicker from '../../../components/pickers/TimePicker';
+import { setRowTime } from '../../../domain/medicationForm';
 import { formatTime } from '../../../utils/times';
-import { setRowTime } from './medicationForm';
 import UsualTimes, { USUAL_TIMES } from './UsualTimes';
 
 const formatRow = ({ time, storedTime }) =>

@@ -16,7 +16,7 @@ const renderObjectPlace = (objectPlace, openEditor) => (
 
 const Objects = () => (
   <RecordList
-    tool={TOOLS.objects}
+    tool={TOOLS.objectPlaces}
     query={listObjectPlaces}
     editorRoute={ROUTES.OBJECT_EDITOR}
     emptyMessage="No objects yet. Add something you often look for."

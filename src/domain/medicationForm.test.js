@@ -1,13 +1,13 @@
-import { buildMedication } from '../../../../dev/scenarios/records';
-import { createDoseStore, normalizeSpaces } from '../../../../test/doseStore';
-import { parseFormValues } from '../../../domain/records/formValues';
-import { findOverlapWarnings } from './findOverlapWarnings';
+import { buildMedication } from '../../dev/scenarios/records';
+import { createDoseStore, normalizeSpaces } from '../../test/doseStore';
+import { findOverlapWarnings } from '../queries/overlapWarnings';
 import { formatNextDates } from './formatNextDates';
 import {
   getMedicationFormValues,
   MEDICATION_FORM_FIELDS,
   setRowTime,
 } from './medicationForm';
+import { parseFormValues } from './records/formValues';
 
 const FRIDAY = '2027-01-08';
 const MEDICATION = buildMedication({ times: ['08:00', '18:00'] });

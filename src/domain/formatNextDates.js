@@ -1,5 +1,5 @@
-import { listNextDates } from '../../../domain/schedule';
-import { findUpcomingDayName, formatMonthDay } from '../../../utils/dates';
+import { findUpcomingDayName, formatMonthDay } from '../utils/dates';
+import { listNextDates } from './schedule';
 
 /** Returns "Next: today, then Monday". */
 export const formatNextDates = (schedule, currentDate) => {

@@ -3,7 +3,7 @@ import { useAppearance } from '../context/AppearanceContext';
 import { estimateWordWidth } from '../utils/wordWidth';
 
 /** Returns the content width that remains beside the longest word of a row's `title`. */
-export const useSpareWidth = title => {
+export const useRemainingWidth = title => {
   const { contentWidth, textScale } = useAppearance();
 
   return (

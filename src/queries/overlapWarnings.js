@@ -1,10 +1,10 @@
-import { listMedications } from '../../../database/medications';
+import { listMedications } from '../database/medications';
 import {
   areMedicationsOverlapping,
   formatMedicationTitle,
-} from '../../../domain/medications';
-import { formatSchedule } from '../../../domain/schedule';
-import { getLocalDate } from '../../../utils/dates';
+} from '../domain/medications';
+import { formatSchedule } from '../domain/schedule';
+import { getLocalDate } from '../utils/dates';
 
 /** Resolves a warning for each medication that `record` overlaps and `storedRecord` did not. */
 export const findOverlapWarnings = async (

@@ -5,14 +5,14 @@
 // - `otherDose` is the record from which "Add a different dose" started.
 // - `replacedId` is that record's id for "Instead" and `null` for "As well".
 //   It is `NO_ANSWER` until the user chooses.
-import { parseIntegerInput } from '../../../domain/parseIntegerInput';
+import { formatLocalDate } from '../utils/dates';
+import { formatTime } from '../utils/times';
+import { parseIntegerInput } from './parseIntegerInput';
 import {
   isFieldRequired,
   MAX_INTERVAL_DAYS,
   MIN_INTERVAL_DAYS,
-} from '../../../domain/schedule';
-import { formatLocalDate } from '../../../utils/dates';
-import { formatTime } from '../../../utils/times';
+} from './schedule';
 
 const NO_ANSWER = '';
 
