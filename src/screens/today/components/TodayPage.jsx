@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useDeferredValue, useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { useSelector } from 'react-redux';
 import Button from '../../../components/Button';
 import QueryError from '../../../components/QueryError';
@@ -8,6 +8,7 @@ import { ROUTES } from '../../../constants/routes';
 import { useAppearance } from '../../../context/AppearanceContext';
 import { useCurrentDate } from '../../../context/ClockContext';
 import { isPorchVisible } from '../../../domain/porch';
+import { useHasPainted } from '../../../hooks/useHasPainted';
 import { selectSettings } from '../../../store/settingsSlice';
 import DoseSection from '../doses/DoseSection';
 import RoutineSection from '../routine/RoutineSection';
@@ -25,8 +26,7 @@ const TodayPage = ({ data, onRetry }) => {
   const hasPorch = isPorchVisible(useAppearance());
   const currentDate = useCurrentDate();
   const screenRef = useRef(null);
-  // The launch does not wait for the sections below the medications.
-  const hasPainted = useDeferredValue(true, false);
+  const hasPainted = useHasPainted();
 
   // A hidden view cannot scroll, and `data` changes only while Today is visible.
   useEffect(() => screenRef.current.scrollToTop(), [data?.date]);

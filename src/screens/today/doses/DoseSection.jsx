@@ -11,6 +11,7 @@ import { listDoseGroups } from '../../../domain/doses/doseGroups';
 import { findNextDoseDateTime } from '../../../domain/doses/nextDose';
 import { countUnscheduledMedications } from '../../../domain/medications';
 import { useDoseTicks } from '../../../hooks/useDoseTicks';
+import { useHasPainted } from '../../../hooks/useHasPainted';
 import AsNeededRow from './AsNeededRow';
 import DoseGroup from './DoseGroup';
 import DoseRow from './DoseRow';
@@ -19,8 +20,15 @@ import GroupHeader from './GroupHeader';
 import { formatNextDose, isAfterMidnight } from './labels';
 import UnscheduledNotice from './UnscheduledNotice';
 
+/** Returns the groups up to the first open one, which ends the first screen. */
+const listLeadingGroups = groups => {
+  const openIndex = groups.findIndex(({ status }) => status !== 'finished');
+  return openIndex === -1 ? groups : groups.slice(0, openIndex + 1);
+};
+
 const DoseSection = ({ doseRecords: { medications, ticks: storedTicks } }) => {
   const clock = useClock();
+  const hasPainted = useHasPainted();
   const { ticks, dialog, toggleRow } = useDoseTicks(storedTicks);
   const groups = listDoseGroups(medications, ticks, clock);
   const asNeeded = listAsNeededRows(medications, ticks, clock);
@@ -41,7 +49,7 @@ const DoseSection = ({ doseRecords: { medications, ticks: storedTicks } }) => {
     <>
       {(groups.length > 0 || hasAsNeeded || unscheduledCount > 0) && (
         <DoseSectionFrame clock={clock}>
-          {groups.map(group => (
+          {(hasPainted ? groups : listLeadingGroups(groups)).map(group => (
             <DoseGroup
               key={group.dateTime}
               group={group}
@@ -55,7 +63,7 @@ const DoseSection = ({ doseRecords: { medications, ticks: storedTicks } }) => {
               {formatNextDose(nextDoseDateTime, clock)}
             </AppText>
           )}
-          {hasAsNeeded && (
+          {hasPainted && hasAsNeeded && (
             <RowGroup>
               <GroupHeader icon={faPills} title="As needed" />
               {asNeeded.rows.map(row => (
