@@ -5,7 +5,7 @@ import AppModal from './AppModal';
 import AppText from './AppText';
 import Card from './Card';
 import Decoration from './Decoration';
-import FadeIn from './FadeIn';
+import { FadeIn } from './FadeIn';
 import Heading from './Heading';
 import Screen from './Screen';
 import Tile from './Tile';

@@ -2,8 +2,11 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useAnimatedNumber } from '../hooks/useAnimatedNumber';
 
-/** Fades its children in on mount. With `fillsHeight` it fills the free height. */
-const FadeIn = ({ fillsHeight = false, className = '', children }) => {
+/**
+ * Fades its children in on mount. With `fillsHeight` it fills the free height.
+ * A named export loads on first use, which keeps Reanimated out of the launch.
+ */
+export const FadeIn = ({ fillsHeight = false, className = '', children }) => {
   const opacity = useAnimatedNumber(1, 'fade', 0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   const layoutStyle = { flexGrow: fillsHeight ? 1 : 0 };
@@ -16,5 +19,3 @@ const FadeIn = ({ fillsHeight = false, className = '', children }) => {
     </Animated.View>
   );
 };
-
-export default FadeIn;

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import AppText from '../../components/AppText';
-import FadeIn from '../../components/FadeIn';
+import { FadeIn } from '../../components/FadeIn';
 import Piece from '../common/Piece';
 
 /** Covers its parent with `digit`, or with an empty card for `null`. */

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import FadeIn from '../../components/FadeIn';
+import { FadeIn } from '../../components/FadeIn';
 import { MIN_TARGET_SIZE } from '../../constants/theme';
 import { useAppearance } from '../../context/AppearanceContext';
 import { joinLabelParts } from '../../utils/text';

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import FadeIn from '../../components/FadeIn';
+import { FadeIn } from '../../components/FadeIn';
 import { MIN_LEVEL } from '../../constants/games';
 import { useServices } from '../../context/ServicesContext';
 import { getTimestamp } from '../../utils/dates';

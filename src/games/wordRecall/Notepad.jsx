@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import AppText from '../../components/AppText';
-import FadeIn from '../../components/FadeIn';
+import { FadeIn } from '../../components/FadeIn';
 import { createRange } from '../../utils/arrays';
 import Piece from '../common/Piece';
 import { useGameTextScale } from '../common/useGameTextScale';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
-import FadeIn from '../../../components/FadeIn';
+import { FadeIn } from '../../../components/FadeIn';
 import Heading from '../../../components/Heading';
 import RowGroup from '../../../components/RowGroup';
 import Screen from '../../../components/Screen';
