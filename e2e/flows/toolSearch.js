@@ -18,7 +18,7 @@ module.exports = [
         ['matches', 'd', /\d+ matches/],
         ['past appointment', 'dentist', 'Past'],
         ['near spelling', 'glases', 'Did you mean'],
-        ['partial match', 'bad allergies', 'some of your words'],
+        ['partial match', 'bad allergies', 'Closest to your words'],
         ['incomplete', 'where did I put', 'Keep typing'],
         ['no match', 'zebra', 'Nothing matches that'],
       ]) {
