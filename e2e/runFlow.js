@@ -2,7 +2,8 @@ const { expect } = require('@playwright/test');
 const { openApp } = require('./openApp');
 const { applyProfile } = require('./profiles');
 
-// Together these cover measuring, which takes a timer, and the longest animation.
+// Together these cover measuring, which takes a timer, and every animation
+// except a result's entrance.
 const SETTLE_STEPS_MS = [10, 10, 620];
 
 const waitForPaint = page =>

@@ -41,7 +41,7 @@ const BasketFace = ({
         style={LABEL_SHAPE}
       >
         <AppText
-          variant="button"
+          variant={width >= 2 * MAX_LABEL_WIDTH ? 'title' : 'button'}
           color="on-piece"
           maxScale={width / MAX_LABEL_WIDTH}
         >

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import Button from '../../../components/Button';
 import InlineNotice from '../../../components/InlineNotice';
 import { ROUTES } from '../../../constants/routes';
 import { isUnderHoursOld } from '../../../domain/doses/ticks';
@@ -12,20 +11,15 @@ import { formatSectionTitle, isAfterMidnight } from './labels';
 const DoseSectionFrame = ({ clock, children }) => {
   const navigation = useNavigation();
   const { restoredAt } = useSelector(selectSettings);
-  const historyButton = (
-    <Button
-      label="History"
-      variant="tinted"
-      isSmall
-      onPress={() => navigation.navigate(ROUTES.DOSE_HISTORY)}
-    />
-  );
 
   return (
     <ActionSection
       title={formatSectionTitle(clock)}
       isTitleLong={isAfterMidnight(clock.dateTime)}
-      action={historyButton}
+      buttonProps={{
+        label: 'History',
+        onPress: () => navigation.navigate(ROUTES.DOSE_HISTORY),
+      }}
     >
       {restoredAt && isUnderHoursOld(restoredAt, 24, clock) && (
         <InlineNotice message="Check marks made after the backup may be missing." />

@@ -1,6 +1,5 @@
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { useNavigation } from '@react-navigation/native';
-import Button from '../../../components/Button';
 import { ROUTES } from '../../../constants/routes';
 import { useAppearance } from '../../../context/AppearanceContext';
 import { useCurrentDate } from '../../../context/ClockContext';
@@ -18,16 +17,12 @@ const RoutineSection = ({ routine }) => {
   return (
     <ActionSection
       title="Daily routine"
-      action={
-        <Button
-          label="Add item"
-          // With larger text, the icon would push the button below the heading.
-          icon={textScale > 1 ? undefined : faPlus}
-          variant="tinted"
-          isSmall
-          onPress={() => navigation.navigate(ROUTES.ROUTINE_ITEM_EDITOR)}
-        />
-      }
+      buttonProps={{
+        label: 'Add item',
+        // With larger text, the icon would push the button below the heading.
+        icon: textScale > 1 ? undefined : faPlus,
+        onPress: () => navigation.navigate(ROUTES.ROUTINE_ITEM_EDITOR),
+      }}
     >
       {/* Until the reload on a new date, `routine` has an earlier day's ticks. */}
       {routine.date === currentDate && (

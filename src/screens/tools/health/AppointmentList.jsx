@@ -11,7 +11,7 @@ import HealthList from './HealthList';
 
 const EMPTY_STATE = {
   picture: Calendar,
-  message: 'No appointments yet.\nAdd your next visit.',
+  message: 'No appointments yet. Add your next visit.',
 };
 
 const NO_UPCOMING_NOTE = { type: 'note', id: 'note' };

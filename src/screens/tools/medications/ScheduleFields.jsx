@@ -1,4 +1,4 @@
-import { faCalendarXmark } from '@fortawesome/free-solid-svg-icons/faCalendarXmark';
+import { faEraser } from '@fortawesome/free-solid-svg-icons/faEraser';
 import { useForm } from 'react-final-form';
 import Button from '../../../components/Button';
 import TextField from '../../../components/form/TextField';
@@ -26,7 +26,7 @@ const ScheduleFields = ({ otherDose }) => {
 
   const handleClear = () =>
     openDialog({
-      icon: faCalendarXmark,
+      icon: faEraser,
       title: 'Clear the days and times?',
       message: 'Without them, this medication is not listed on Today.',
       cancelLabel: 'Keep them',

@@ -24,6 +24,7 @@ const RecordDetails = ({ table, record, hasFooter }) => {
     currentDateTime,
   );
   const hasDetails = facts.length > 0 || body !== '';
+  const hasOnlyTitle = summary === '' && !hasDetails;
   const reservedHeight =
     BARS_HEIGHT + TITLE_HEIGHT * textScale + (hasFooter ? FOOTER_HEIGHT : 0);
 
@@ -37,8 +38,7 @@ const RecordDetails = ({ table, record, hasFooter }) => {
           reservedHeight={reservedHeight}
         />
       ) : (
-        !isStacked &&
-        !isShortScreen && (
+        (hasOnlyTitle || !(isStacked || isShortScreen)) && (
           <RecordThumbnail
             table={table}
             record={record}
@@ -59,7 +59,7 @@ const RecordDetails = ({ table, record, hasFooter }) => {
             {summary}
           </AppText>
         )}
-        {summary === '' && !hasDetails && (
+        {hasOnlyTitle && (
           <AppText color="foreground-muted">Tap Edit to add more.</AppText>
         )}
       </View>
