@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import AppPressable from '../../components/AppPressable';
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
 import { joinLabelParts } from '../../utils/text';
@@ -14,6 +14,8 @@ const MemoryCard = ({
   onPress,
 }) => {
   const isFaceUp = isOpen || isMatched;
+  // Disabling shows nothing, so it follows the start of the flip.
+  const isDisabled = useDeferredValue(isMatched);
   const progress = useAnimatedNumber(isFaceUp ? 1 : 0, 'flip');
 
   return (
@@ -24,7 +26,7 @@ const MemoryCard = ({
         isMatched && 'matched',
       )}
       debounce="cell"
-      disabled={isMatched}
+      disabled={isDisabled}
       onPress={() => onPress(index)}
     >
       <CardFlip
