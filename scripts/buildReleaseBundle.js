@@ -39,6 +39,8 @@ const buildReleaseBundle = platform => {
     '--entry-file=index.js',
     '--dev=false',
     '--minify=false',
+    // Metro's cache outlives a change of the Babel configuration.
+    '--reset-cache',
     `--assets-dest=${outputDirectory}`,
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
