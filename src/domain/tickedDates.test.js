@@ -25,6 +25,29 @@ describe('groupTickedDates', () => {
   });
 
   test.each([
+    ['03:59', []],
+    ['04:00', [{ formerName: 'warfarin, 2 mg', dates: ['2027-01-07'] }]],
+  ])(
+    'at %s on its first day a replacement takes the groups %j',
+    (currentTime, expected) => {
+      const replaced = buildMedication({
+        name: 'warfarin',
+        dose: '2 mg',
+        endDate: '2027-01-07',
+      });
+      const replacement = { ...warfarin, startDate: '2027-01-08' };
+
+      const groups = groupTickedDates(replacement, {
+        currentDateTime: `2027-01-08T${currentTime}`,
+        medications: [replaced, replacement],
+        ticks: [buildDoseTick(replaced, { date: '2027-01-07' })],
+      });
+
+      expect(groups).toEqual(expected);
+    },
+  );
+
+  test.each([
     ['a version 1 tick without an amount', { dose: '' }],
     [
       'a tick of the same medication before it was deleted',

@@ -120,3 +120,19 @@ describe('suggestions', () => {
     },
   );
 });
+
+test('a suggestion with the name of a saved item adds no second one', async () => {
+  const item = buildRoutineItem({
+    label: 'Eat a good meal',
+    category: 'other',
+  });
+  const { store, readRoutine } = await createRoutineStore({
+    routineItems: [item],
+  });
+
+  await store.dispatch(
+    addRoutineSuggestion({ label: 'Eat a good meal', category: 'meals' }),
+  );
+
+  expect((await readRoutine()).items).toHaveLength(1);
+});

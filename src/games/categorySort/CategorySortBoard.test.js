@@ -21,6 +21,16 @@ test('a miss shows the correct basket until "Next"', async () => {
   ).toBeOnTheScreen();
 });
 
+test('the baskets are disabled during feedback', async () => {
+  await renderApp();
+  await startGame('Category Sort');
+  const [, otherName] = listBinNames();
+
+  await pressButton(otherName);
+
+  expect(screen.getByRole('button', { name: otherName })).toBeDisabled();
+});
+
 test('a screen reader hears the new question and baskets at a switch', async () => {
   jest
     .spyOn(definition, 'createTurns')

@@ -35,6 +35,16 @@ test('a mismatch turns face down after 2 seconds', async () => {
   expect(countFaceDownCards()).toBe(6);
 });
 
+test('only the matched cards are disabled', async () => {
+  await startTwoDeals();
+
+  await openCards([0, 3]);
+
+  expect(
+    screen.getAllByRole('button', { name: /^Card/, disabled: true }),
+  ).toHaveLength(2);
+});
+
 test('the result card and the stored accuracy both count a forgotten pair', async () => {
   const { readTables } = await startTwoDeals();
 

@@ -148,3 +148,15 @@ test('warns that a backup without photos removes the saved ones', async () => {
     ),
   ).toBeOnTheScreen();
 });
+
+test('gives no warning about photos for a backup that has some', async () => {
+  const scenario = {
+    records: { people: [buildPerson({ photoUri: 'anna.jpg' })] },
+    photos: { 'anna.jpg': 'AAAA' },
+  };
+
+  await renderWithPickedFile(buildBackupFile(scenario), scenario);
+
+  expect(screen.getByText('1 photo')).toBeOnTheScreen();
+  expect(screen.queryByText(/has no photos/)).not.toBeOnTheScreen();
+});
