@@ -3,6 +3,7 @@ import { useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { findRecord } from '../../database/records';
 import { RECORD_TYPES } from '../../domain/records';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useQuery } from '../../hooks/useQuery';
 import NoticeCard from '../NoticeCard';
 import QueryError from '../QueryError';
@@ -41,6 +42,10 @@ const RecordEditor = ({ table, title, ...formProps }) => {
   const { singular, article } = RECORD_TYPES[table].nouns;
   const defaultTitle = id ? `Edit ${singular}` : `Add ${article} ${singular}`;
   const header = <ScreenHeader title={title ?? defaultTitle} />;
+  const deletedMessage =
+    !record && data === null ? `This ${singular} has been deleted.` : null;
+
+  useAnnouncement(deletedMessage);
 
   return record ? (
     <RecordForm
@@ -53,11 +58,11 @@ const RecordEditor = ({ table, title, ...formProps }) => {
   ) : (
     <Screen header={header}>
       {error && <QueryError onRetry={retry} />}
-      {data === null && (
+      {deletedMessage && (
         <NoticeCard
           icon={faTrashCan}
           accent="neutral"
-          message={`This ${singular} has been deleted.`}
+          message={deletedMessage}
         />
       )}
     </Screen>

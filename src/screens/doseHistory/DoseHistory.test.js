@@ -35,7 +35,7 @@ test('a late dose is listed at the time of its tick, with its due date', async (
   await pressControl('radio', 'Checked off');
 
   expect(listControlNames('button', /Alendronate/)[0]).toBe(
-    '9:41 AM, Alendronate, 70 mg, due January 3 at 8:00 AM',
+    '9:41 AM, Today, Alendronate, 70 mg, due January 3 at 8:00 AM',
   );
 });
 
@@ -47,4 +47,18 @@ test('an open dose states a tick of its day at an unscheduled time', async () =>
   expect(listControlNames('checkbox', /Another dose/)).toEqual([
     'Alendronate, 70 mg, due Sunday, January 3 at 8:00 AM, Another dose was checked off Sunday, January 3 at 9:00 AM, 70 mg',
   ]);
+});
+
+test('each tick states its own day', async () => {
+  const doseTicks = ['2027-01-03', '2027-01-07', '2027-01-08'].map(date =>
+    buildDoseTick(ALENDRONATE, { date }),
+  );
+
+  await renderScreen(DoseHistory, {
+    records: { medications: [ALENDRONATE], doseTicks },
+  });
+
+  expect(
+    listControlNames('button', /Alendronate/).map(name => name.split(', ')[1]),
+  ).toEqual(['Today', 'Yesterday', 'Jan 3']);
 });

@@ -39,11 +39,12 @@ const HistoryRow = ({ tick, clock, onPress }) => {
   const isSideBySide =
     useColumnCount(170, 2) === 2 && remainingWidth >= TIME_WIDTH * textScale;
   const timeText = formatTickTime(tick);
+  const dayText = formatTickDay(tick, clock.date);
   const detail = formatHistoryDetail(tick, clock);
 
   return (
     <AppPressable
-      label={joinLabelParts(timeText, tick.name, detail)}
+      label={joinLabelParts(timeText, dayText, tick.name, detail)}
       minHeight={72}
       className={`px-4 py-2.5 ${isSideBySide ? 'flex-row items-center gap-3' : 'justify-center'}`}
       onPress={() => onPress(tick)}
@@ -57,7 +58,7 @@ const HistoryRow = ({ tick, clock, onPress }) => {
         <AppText weight="bold" color={isSideBySide ? 'foreground' : 'primary'}>
           {timeText}
         </AppText>
-        <DetailText>{formatTickDay(tick, clock.date)}</DetailText>
+        <DetailText>{dayText}</DetailText>
       </View>
       <RowText
         title={<FittedTitle text={tick.name} />}

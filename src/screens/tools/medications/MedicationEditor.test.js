@@ -87,7 +87,7 @@ test('History stays reachable after the last medication is deleted, as the quest
   await pressButton(/^History/);
 
   expect(listControlNames('button', /Warfarin/)).toEqual([
-    '8:00 AM, Warfarin, due 8:00 AM',
+    '8:00 AM, Today, Warfarin, due 8:00 AM',
   ]);
 });
 
