@@ -32,8 +32,8 @@ const DoseCheckbox = ({
         {warningText}
       </AppText>
     )}
-    {notes !== '' && <DetailText>{notes}</DetailText>}
     {tickText && <DetailText>{tickText}</DetailText>}
+    {notes !== '' && <DetailText>{notes}</DetailText>}
   </CheckboxRow>
 );
 
